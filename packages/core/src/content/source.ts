@@ -3,6 +3,11 @@ import type { Grade } from './grades.ts';
 export const ITEM_TYPES = ['lesson', 'sheet', 'exercise', 'drill', 'question', 'card', 'video'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
 
+/** Titles are public, so quiz questions and cards have none: a locked one shows no text at all. */
+export function hasTitle(type: ItemType): boolean {
+  return type !== 'question' && type !== 'card';
+}
+
 /** 1: getting started, 2: practice, 3: test or exam standard. */
 export type Level = 1 | 2 | 3;
 
