@@ -1,0 +1,19 @@
+import type { Language } from './strings';
+
+const LOCALES: Record<Language, string> = { fr: 'fr-FR', en: 'en-GB' };
+const SIZE_UNITS = { fr: { kilo: 'ko', mega: 'Mo' }, en: { kilo: 'kB', mega: 'MB' } };
+
+export function formatNumber(value: number, language: Language, maximumFractionDigits = 1): string {
+  return new Intl.NumberFormat(LOCALES[language], { maximumFractionDigits }).format(value);
+}
+
+export function formatSize(bytes: number, language: Language): string {
+  const { kilo, mega } = SIZE_UNITS[language];
+  const kilobytes = Math.ceil(bytes / 1000);
+  return kilobytes < 1000 ? `${kilobytes}\u00A0${kilo}` : `${formatNumber(kilobytes / 1000, language)}\u00A0${mega}`;
+}
+
+/** `day` is a calendar date, YYYY-MM-DD: it is read and printed in UTC so that no time zone shifts it. */
+export function formatDay(day: string, language: Language, options: Intl.DateTimeFormatOptions): string {
+  return new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' }).format(new Date(day));
+}

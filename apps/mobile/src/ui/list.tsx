@@ -1,0 +1,124 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from './card';
+import { Icon, type IconShape } from './icon';
+import { Text } from './text';
+import { type ColorName, space, useTheme } from './theme';
+import type { Tone } from './tones';
+import { Touchable } from './touchable';
+
+export function Section({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.section}>
+      {title ? (
+        <Text role="heading" aria-level={2} variant="strong" color="soft" style={styles.heading}>
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+/** Rows that share one card. */
+export function List({ title, tone, children }: { title?: string; tone?: Tone; children: ReactNode }): ReactNode {
+  return (
+    <Section title={title}>
+      <Card tone={tone} style={styles.list}>
+        <View style={styles.rows}>{children}</View>
+      </Card>
+    </Section>
+  );
+}
+
+/** Any content, set in a list like a row. */
+export function Cell({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.cell}>
+      <Divider />
+      {children}
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  /** A small line above the title. */
+  overline?: string;
+  subtitle?: string;
+  icon?: IconShape;
+  iconColor?: ColorName;
+  titleColor?: ColorName;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
+  /** Takes the chevron's place; `null` leaves it empty. */
+  trailing?: ReactNode;
+  /** Makes the row one choice of several. */
+  checked?: boolean;
+  onPress?: () => void;
+}
+
+export function Row(props: RowProps): ReactNode {
+  const { title, overline, subtitle, icon, iconColor = 'ink', titleColor, leading, trailing, checked, onPress } = props;
+  const { colors } = useTheme();
+  const content = (
+    <>
+      <Divider />
+      {leading ?? (icon && <Icon icon={icon} color={iconColor} />)}
+      <View style={styles.texts}>
+        <Caption text={overline} />
+        <Text variant="strong" color={titleColor}>
+          {title}
+        </Text>
+        <Caption text={subtitle} />
+      </View>
+      {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} color="soft" /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={styles.row}
+      activeStyle={{ backgroundColor: colors.well }}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function Caption({ text }: { text?: string }): ReactNode {
+  return text ? (
+    <Text variant="caption" color="soft">
+      {text}
+    </Text>
+  ) : null;
+}
+
+function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.line }]} />;
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  heading: { fontSize: 15, marginTop: space.xs },
+  list: { padding: 0, overflow: 'hidden' },
+  // Every row draws a line above itself; the first one's is pulled out of the card and clipped.
+  rows: { marginTop: -1 },
+  divider: { position: 'absolute', top: 0, left: space.lg, right: space.lg, height: 1 },
+  cell: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    outlineOffset: -3,
+  },
+  texts: { flex: 1, gap: 1 },
+});

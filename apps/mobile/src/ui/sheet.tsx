@@ -1,0 +1,90 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../i18n/strings';
+import { IconButton } from './icon-button';
+import { uiStrings } from './strings';
+import { Text } from './text';
+import { radius, space, useTheme } from './theme';
+import { useEasedValue } from './use-eased-value';
+import { useWide } from './use-wide';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Rises from the bottom of a phone; sits in the middle of a wide screen. */
+export function Sheet(props: Props): ReactNode {
+  const { colors } = useTheme();
+  const wide = useWide();
+  if (!props.visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { backgroundColor: colors.scrim }]}
+      >
+        <Panel {...props} />
+        <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function Panel({ title, onClose, footer, children }: Props): ReactNode {
+  const t = useStrings(uiStrings);
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const translateY = useEasedValue(0, { from: 48 });
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        wide && styles.floating,
+        { backgroundColor: colors.page, paddingBottom: Math.max(insets.bottom, space.lg), transform: [{ translateY }] },
+      ]}
+    >
+      <View style={styles.top}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon={X} label={t.close} color="soft" onPress={onClose} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  floating: { borderRadius: radius.xl },
+  top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg },
+});

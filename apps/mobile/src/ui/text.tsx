@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { type ColorName, type Theme, useTheme } from './theme';
+
+interface Props extends TextProps {
+  variant?: keyof Theme['type'];
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props): ReactNode {
+  const { type, colors } = useTheme();
+  return (
+    <NativeText
+      role={variant === 'title' ? 'heading' : undefined}
+      {...props}
+      style={[type[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}
