@@ -1,0 +1,12 @@
+import type { Clock } from './clock.ts';
+import type { Database } from './database/database.ts';
+import type { Mailer } from './mail/mailer.ts';
+
+/** All that the server needs from outside. An entry point hands it in; an absent service turns its feature off. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  /** Signs session tokens, and keys the hashes of codes and addresses. */
+  secret: string;
+  mailer?: Mailer;
+}

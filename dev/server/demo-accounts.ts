@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { hashPassword } from '@cahier/server/accounts/passwords';
+import { createUser, findUser, setAuthor, type User } from '@cahier/server/accounts/users';
+import type { Services } from '@cahier/server/services';
+
+export const DEMO_PASSWORD = 'cahier-demo';
+
+export interface DemoAccount {
+  /** A new, unique address if left out. */
+  email?: string;
+  isAuthor?: boolean;
+}
+
+/** Makes an account with no e-mailed code. One that exists is left as it is. */
+export async function addDemoAccount({ db, clock }: Services, account: DemoAccount = {}): Promise<User> {
+  const { email = `eleve-${randomUUID()}@example.com`, isAuthor = false } = account;
+  const existing = await findUser(db, email);
+  if (existing) return existing;
+
+  const user = await createUser(db, { email, passwordHash: await hashPassword(DEMO_PASSWORD), createdAt: clock.now() });
+  if (!user) throw new Error(`${email} was added twice at once.`);
+  if (isAuthor) await setAuthor(db, email, true);
+  return { ...user, isAuthor };
+}

@@ -1,0 +1,19 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+
+function findChromium(): string {
+  const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : COMMANDS;
+  const found = candidates.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!found) throw new Error('Chromium was not found: put it on PATH, or set CHROMIUM_PATH to its executable.');
+  return found;
+}
+
+/** The computer's own Chromium, in which no host but this computer resolves. */
+export function chromiumOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+  };
+}
