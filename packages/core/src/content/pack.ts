@@ -33,7 +33,7 @@ export interface OpenPack extends PackHeader {
   images: Images;
 }
 
-/** The one access filter: nothing of a locked item but its summary gets past it, images and glyphs included. */
+/** The one access filter: nothing of a locked item but its summary gets past it, images included. */
 export function buildPack(
   chapter: PackHeader & { items: ContentItem[]; images: Images; locked?: ItemSummary[] },
 ): Pack {

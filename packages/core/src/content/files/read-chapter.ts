@@ -10,11 +10,12 @@ const id = z.string().regex(ID_PATTERN, ID_RULE);
 const title = z.string().trim().min(1).max(CONTENT_LIMITS.titleCharacters);
 
 function keyword<Key extends string>(keywords: Record<Key, string>): z.ZodType<Key> {
-  const error = `au choix, ${Object.values(keywords).join(', ')}`;
-  return z
-    .string()
-    .transform(keywordReader(keywords))
-    .pipe(z.custom<Key>((key) => key !== undefined, { error }));
+  const read = keywordReader(keywords);
+  return z.string().transform((word, context) => {
+    const key = read(word);
+    if (!key) context.addIssue(`au choix, ${Object.values(keywords).join(', ')}`);
+    return key ?? z.NEVER;
+  });
 }
 
 // Keys are matched without their accents.
