@@ -1,5 +1,15 @@
+import { SYNC_LIMITS } from '../sync/limits.ts';
 import type { Day } from './days.ts';
-import type { Attempt, ExamAttempt, PlannedTest, ProgressState, QuizAttempt, Records, StudyRecord } from './records.ts';
+import type {
+  Attempt,
+  ExamAttempt,
+  PlannedTest,
+  ProgressState,
+  QuizAnswer,
+  QuizAttempt,
+  Records,
+  StudyRecord,
+} from './records.ts';
 import { type Rating, replayCard } from './scheduling.ts';
 import type { SettingChoice } from './settings.ts';
 
@@ -28,6 +38,12 @@ function isStudy(change: Change): boolean {
   return ['rateCard', 'recordAttempt', 'markExam'].includes(change.type);
 }
 
+/** Pasted text can be of any length, and hold control characters that PostgreSQL will not store. */
+function storable(answer: QuizAnswer): QuizAnswer {
+  const characters = [...answer.given].filter((character) => character >= ' ');
+  return { ...answer, given: characters.slice(0, SYNC_LIMITS.charactersPerAnswer).join('') };
+}
+
 function recordsOfChange(change: Change, { records, now, today, newId }: ChangeContext): StudyRecord[] {
   // A change must beat the value that the student saw, even if this device's clock is behind.
   const after = (replaced?: { updatedAt: number }) => Math.max(now, (replaced?.updatedAt ?? 0) + 1);
@@ -44,7 +60,8 @@ function recordsOfChange(change: Change, { records, now, today, newId }: ChangeC
       const total = quiz.answers.length;
       if (total === 0) return [];
       const score = quiz.answers.filter((answer) => answer.correct).length;
-      return [{ entity: 'quizAttempts', value: { ...quiz, id: newId(), score, total, finishedAt: now } }];
+      const answers = quiz.answers.map(storable);
+      return [{ entity: 'quizAttempts', value: { ...quiz, id: newId(), answers, score, total, finishedAt: now } }];
     }
     case 'recordAttempt': {
       const { type, skills, ...attempt } = change;

@@ -24,13 +24,18 @@ function uniteRatings(a: CardState, b: CardState): CardState {
   return replayCard(a.cardId, worstByDay([...Object.entries(a.ratings), ...Object.entries(b.ratings)]));
 }
 
-function uniteAttempts(a: SkillEvidence, b: SkillEvidence): SkillEvidence {
+/** Each attempt once, oldest first. */
+export function distinctAttempts(attempts: readonly Attempt[]): Attempt[] {
   const byId = new Map<string, Attempt>();
-  for (const attempt of [...a.attempts, ...b.attempts]) {
+  for (const attempt of attempts) {
     const twin = byId.get(attempt.id);
     byId.set(attempt.id, twin ? either(twin, attempt) : attempt);
   }
-  return { ...a, attempts: [...byId.values()].sort((x, y) => x.at - y.at || (x.id < y.id ? -1 : 1)) };
+  return [...byId.values()].sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+}
+
+function uniteAttempts(a: SkillEvidence, b: SkillEvidence): SkillEvidence {
+  return { ...a, attempts: distinctAttempts([...a.attempts, ...b.attempts]) };
 }
 
 interface Rule<Value> {
