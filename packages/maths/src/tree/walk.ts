@@ -47,3 +47,12 @@ export function substitute(tree: Tree, values: Readonly<Record<string, Tree>>): 
 export function ungroup(tree: Tree): Tree {
   return tree.type === 'group' ? ungroup(tree.operand) : tree;
 }
+
+export function mentions(tree: Tree, name: string): boolean {
+  return someNode(tree, (node) => node.type === 'variable' && node.name === name);
+}
+
+/** Replaces one node, known by its identity. */
+export function replaceNode(tree: Tree, target: Tree, replacement: Tree): Tree {
+  return tree === target ? replacement : mapChildren(tree, (child) => replaceNode(child, target, replacement));
+}
