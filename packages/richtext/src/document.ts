@@ -1,5 +1,8 @@
 import type { Figure } from './figures/figure.ts';
 
+/** Raise it when `compile` gives a different result for the same text: the server then compiles its items again. */
+export const DOCUMENT_FORMAT = 1;
+
 /** Text that is ready to draw. Plain JSON: packs store it as it is. */
 export type Document = { blocks: Block[]; glyphs: Glyphs; images?: Images };
 

@@ -1,0 +1,71 @@
+import { CHARACTERS, COMMANDS, ENVIRONMENTS } from './allowed.ts';
+import { Refusal } from './refusal.ts';
+import { readArgument, readOption } from './tokens.ts';
+
+const MAX_DEPTH = 24;
+const MAX_COLUMNS = 30;
+const MAX_CELLS = 300;
+const MAX_COLUMN_TOKENS = 200;
+
+const OPENERS = new Set(['{', '\\left', '\\begin']);
+const CLOSERS = new Set(['}', '\\right', '\\end']);
+
+/** Refuses whatever is unknown, or would be slow to typeset. A student can steer the tutor, so any TeX may be hostile. */
+export function checkTokens(tokens: string[]): void {
+  let depth = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (token.startsWith('\\') && !COMMANDS.has(token)) throw new Refusal(`La commande ${token} est inconnue.`);
+    if (!/^[ -~]/.test(token) && !CHARACTERS.has(token)) {
+      throw new Refusal(`Le caractère « ${token} » ne s’écrit pas dans une formule.`);
+    }
+    if (token === '\\begin') checkEnvironment(tokens, index + 1);
+    if (CLOSERS.has(token)) depth--;
+    if (OPENERS.has(token) && ++depth > MAX_DEPTH) {
+      throw new Refusal(`La formule dépasse ${MAX_DEPTH} niveaux d’imbrication.`);
+    }
+  }
+  if (countCells(tokens) > MAX_CELLS) throw new Refusal(`Le tableau dépasse ${MAX_CELLS} cases.`);
+}
+
+/** Short rows are padded to the longest, so that is the one that counts. */
+function countCells(tokens: string[]): number {
+  let rows = 1;
+  let columns = 1;
+  let widest = 1;
+  for (const token of tokens) {
+    if (token === '&') widest = Math.max(widest, ++columns);
+    if (token !== '\\\\') continue;
+    rows++;
+    columns = 1;
+  }
+  return rows * widest;
+}
+
+function checkEnvironment(tokens: string[], from: number): void {
+  const { name, columns } = readEnvironment(tokens, from);
+  if (!ENVIRONMENTS.has(name)) throw new Refusal(`L’environnement ${name} est inconnu.`);
+  if (expandedLength(columns) > MAX_COLUMN_TOKENS) throw new Refusal('La description des colonnes est trop longue.');
+}
+
+/** Reads what follows `\begin`: a name and, for an array, its columns. */
+export function readEnvironment(tokens: string[], from: number): { name: string; columns: string[]; end: number } {
+  const argument = readArgument(tokens, from, '\\begin');
+  const name = argument.tokens.join('');
+  if (name !== 'array') return { name, columns: [], end: argument.end };
+  const next = tokens[argument.end] === ' ' ? argument.end + 1 : argument.end;
+  const columns = readArgument(tokens, readOption(tokens, next)?.end ?? next, '\\begin{array}');
+  return { name, columns: columns.tokens, end: columns.end };
+}
+
+/** The length of a column description once each `*{3}{c|}` is written out. */
+function expandedLength(columns: string[]): number {
+  const star = columns.indexOf('*');
+  if (star < 0) return columns.length;
+  const count = readArgument(columns, star + 1, '*');
+  const repeated = readArgument(columns, count.end, '*');
+  const times = count.tokens.join('');
+  if (!/^\d+$/.test(times) || Number(times) > MAX_COLUMNS) {
+    throw new Refusal(`Un tableau a au plus ${MAX_COLUMNS} colonnes.`);
+  }
+  return star + Number(times) * expandedLength(repeated.tokens) + expandedLength(columns.slice(repeated.end));
+}
