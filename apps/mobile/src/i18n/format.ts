@@ -17,3 +17,8 @@ export function formatSize(bytes: number, language: Language): string {
 export function formatDay(day: string, language: Language, options: Intl.DateTimeFormatOptions): string {
   return new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' }).format(new Date(day));
 }
+
+/** "45 min · Premium". Facts that do not apply are left out. */
+export function joinFacts(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join('\u00A0· ');
+}

@@ -5,3 +5,9 @@ export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+/** Shows Home with nothing stacked on it. */
+export function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}

@@ -73,6 +73,8 @@ export const sizes = {
   target: 44,
   /** The widest that a line of reading gets. */
   column: 680,
+  /** The widest that a form gets. */
+  form: 480,
   /** From this window width, the tabs become a side rail. */
   wide: 900,
 } as const;

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './button';
+import { Card } from './card';
+import { Text } from './text';
+import { radius, space } from './theme';
+
+interface Props {
+  overline: string;
+  title: string;
+  subtitle: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** The one thing to do next, in ink. */
+export function HeroCard({ overline, title, subtitle, action }: Props): ReactNode {
+  return (
+    <Card tone="solid" style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="caption" color="onInk">
+          {overline}
+        </Text>
+        <Text variant="heading" color="onInk">
+          {title}
+        </Text>
+        <Text color="onInk">{subtitle}</Text>
+      </View>
+      <Button variant="inverse" {...action} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, borderRadius: radius.xl },
+  words: { gap: 2 },
+});
