@@ -5,7 +5,7 @@ import type { SharedStore } from './stores';
 const inTurn = takeTurns();
 
 export const keyValueStore: SharedStore = {
-  keys: () => AsyncStorage.getAllKeys(),
+  keys: () => inTurn(() => AsyncStorage.getAllKeys()),
   async read(keys) {
     const texts = new Map(await AsyncStorage.multiGet(keys));
     return keys.map((key) => texts.get(key) ?? undefined);

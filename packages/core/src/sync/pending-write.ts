@@ -12,6 +12,10 @@ export interface PendingWrite {
   refusal?: string;
 }
 
+export function isRefused(write: PendingWrite): boolean {
+  return write.refusal !== undefined;
+}
+
 const sizeOf = (value: unknown) => JSON.stringify(value).length;
 
 export function fitsInRequest(write: PendingWrite): boolean {

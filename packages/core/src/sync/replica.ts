@@ -4,7 +4,7 @@ import { mergeInto } from '../study/merge.ts';
 import { NO_RECORDS, type Records, type StudyRecord } from '../study/records.ts';
 import { takeTurns } from './in-turn.ts';
 import type { KeyValueStore } from './key-value-store.ts';
-import type { PendingWrite } from './pending-write.ts';
+import { isRefused, type PendingWrite } from './pending-write.ts';
 import { correctedTime } from './server-time.ts';
 import { recordsIn, type Stored, StudyStorage, type SyncPoint } from './study-storage.ts';
 
@@ -89,7 +89,7 @@ export class Replica {
 
   /** What is to be sent, in order. */
   outbox(): PendingWrite[] {
-    const waiting = this.state.queue.filter((write) => write.refusal === undefined);
+    const waiting = this.state.queue.filter((write) => !isRefused(write));
     return this.lastItem ? [...waiting, this.lastItem] : waiting;
   }
 
