@@ -1,0 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Icon } from '../icon';
+import { fonts, radius, space } from '../theme';
+import { BLANK_COLORS } from './blanks';
+import type { Look } from './look';
+
+export const BLANK_WIDTH_EM = 2.4;
+
+/** A box that shows its name until the student fills it in. */
+export function BlankView({ name, look }: { name: string; look: Look }): ReactNode {
+  const { colors, fontSize } = look;
+  const { text, state } = look.blanks?.[name] ?? {};
+  const tone = BLANK_COLORS[state ?? 'idle'];
+  const box = {
+    minWidth: fontSize * BLANK_WIDTH_EM,
+    backgroundColor: colors[tone.ground],
+    borderColor: colors[tone.edge],
+  };
+  return (
+    <View style={[styles.box, box, !text && !state && styles.empty]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.text, { fontSize, fontFamily: text ? look.fontFamily : fonts.italic, color: colors[tone.text] }]}
+      >
+        {text || name}
+      </Text>
+      {state === 'right' || state === 'wrong' ? (
+        <Icon icon={state === 'right' ? Check : X} size={fontSize * 0.85} color={tone.text} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexShrink: 1,
+    maxWidth: '100%',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    borderWidth: 1.5,
+    borderRadius: radius.sm,
+  },
+  empty: { borderStyle: 'dashed' },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,13 @@
+import type { ColorName } from '../theme';
+
+export type BlankValue = { text?: string; state?: 'active' | 'right' | 'wrong' };
+
+/** What the student has put in each blank, by name. */
+export type Blanks = Record<string, BlankValue>;
+
+export const BLANK_COLORS = {
+  idle: { edge: 'outline', ground: 'card', text: 'soft' },
+  active: { edge: 'ink', ground: 'inkTint', text: 'ink' },
+  right: { edge: 'right', ground: 'rightTint', text: 'right' },
+  wrong: { edge: 'wrong', ground: 'wrongTint', text: 'wrong' },
+} satisfies Record<string, Record<'edge' | 'ground' | 'text', ColorName>>;

@@ -1,0 +1,126 @@
+import type { Inline, StyledText } from '@cahier/richtext/document';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextStyle, View } from 'react-native';
+import { fonts, space } from '../theme';
+import { BlankView } from './blank-view';
+import { FormulaDrawing, needsScrolling } from './formula-drawing';
+import { codeLookOf, FLEX_ALIGN, type Look, pixelsPerUnit, textStyleOf } from './look';
+import { SideScroll } from './side-scroll';
+import { spokenAs } from './spoken-as';
+import { type Part, spokenText, type Word, wordsOf } from './words';
+
+/** The width of a space in Figtree. */
+const SPACE_EM = 0.25;
+
+interface Props {
+  content: Inline[];
+  look: Look;
+  headingLevel?: number;
+  /** A list's bullet. It joins the first line, to stay on its baseline when a fraction makes that line taller. */
+  marker?: ReactNode;
+}
+
+/**
+ * Text with formulas is a wrapping row of words and drawings. A view inside a `Text` would be simpler, but each
+ * platform puts it at a different height.
+ */
+export function InlineText({ content, look, headingLevel, marker }: Props): ReactNode {
+  const style = textStyleOf(look);
+  const heading = headingLevel ? ({ role: 'heading', 'aria-level': headingLevel } as const) : undefined;
+  if (content.every(isText)) {
+    const text = (
+      <Text allowFontScaling={false} {...heading} style={[styles.text, style, { textAlign: look.align }]}>
+        {content.map((span, index) =>
+          typeof span === 'string' ? (
+            span
+          ) : (
+            <Text key={index} style={emphasisOf(span, look)}>
+              {span.text}
+            </Text>
+          ),
+        )}
+      </Text>
+    );
+    return marker ? (
+      <View style={styles.marked}>
+        {marker}
+        {text}
+      </View>
+    ) : (
+      text
+    );
+  }
+  return (
+    <View
+      {...spokenAs(spokenText(content, look.blanks))}
+      {...heading}
+      style={[styles.lines, look.align && { justifyContent: FLEX_ALIGN[look.align] }]}
+    >
+      {marker}
+      {wordsOf(content).map((word, index) => renderWord(word, index, style, look))}
+    </View>
+  );
+}
+
+function isText(inline: Inline): inline is string | StyledText {
+  return typeof inline === 'string' || inline.type === 'text';
+}
+
+function emphasisOf({ bold, italic, code }: StyledText, look: Look): TextStyle | undefined {
+  if (code) {
+    const { fontFamily, fontSize } = codeLookOf(look);
+    return { fontFamily, fontSize, color: look.colors.text, backgroundColor: look.colors.well, borderRadius: space.xs };
+  }
+  if (bold) return styles.bold;
+  return italic && styles.italic;
+}
+
+// Words are functions, not components: a lesson has thousands of them.
+function renderWord({ parts, spaced }: Word, key: number, style: TextStyle, look: Look): ReactNode {
+  const [only] = parts;
+  if (only && parts.length === 1) return renderPart(only, spaced, key, style, look);
+  return (
+    <View key={key} style={styles.word}>
+      {parts.map((part, index) => renderPart(part, spaced && index === parts.length - 1, index, style, look))}
+    </View>
+  );
+}
+
+function renderPart(part: Part, spaced: boolean, key: number, style: TextStyle, look: Look): ReactNode {
+  const marginRight = spaced ? look.fontSize * SPACE_EM : 0;
+  switch (part.type) {
+    case 'text':
+      return (
+        <Text
+          key={key}
+          allowFontScaling={false}
+          style={[styles.text, style, emphasisOf(part, look), part.code && { marginRight }]}
+        >
+          {spaced && !part.code ? `${part.text}\u00A0` : part.text}
+        </Text>
+      );
+    case 'piece': {
+      const gap = marginRight + (part.piece.gap ?? 0) * pixelsPerUnit(look);
+      const drawing = <FormulaDrawing key={key} pieces={[part.piece]} look={look} gapAfter={gap} />;
+      return needsScrolling(part.piece.width, look) ? <SideScroll key={key}>{drawing}</SideScroll> : drawing;
+    }
+    case 'blank':
+      return (
+        <View key={key} style={[styles.text, { marginRight }]}>
+          <BlankView name={part.name} look={look} />
+        </View>
+      );
+    case 'break':
+      return <View key={key} style={styles.lineBreak} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  marked: { flexDirection: 'row' },
+  lineBreak: { width: '100%' },
+  bold: { fontFamily: fonts.bold },
+  italic: { fontFamily: fonts.italic },
+});
