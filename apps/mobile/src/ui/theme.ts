@@ -23,6 +23,7 @@ const lightColors = {
   onHighlighter: '#151B33',
   /** The highlighter's hue, readable as text: flames and warnings. */
   amber: '#9A5200',
+  purple: '#7A35C2',
   /** Ruled paper: its lines and its red margin. */
   rule: '#DCE3F7',
   margin: '#F2A9B0',
@@ -51,6 +52,7 @@ const darkColors: Colors = {
   highlighterTint: '#36322B',
   onHighlighter: '#151B33',
   amber: '#FFD84D',
+  purple: '#CFA6FF',
   rule: '#2A3156',
   margin: '#8A4A5E',
   scrim: 'rgba(3, 5, 16, 0.7)',

@@ -3,6 +3,7 @@ import type { CatalogueChapter } from '@cahier/core/content/catalogue';
 import type { ContentItem, ItemOfType, ItemSummary } from '@cahier/core/content/items';
 import type { OpenPack } from '@cahier/core/content/pack';
 import type { ItemType } from '@cahier/core/content/source';
+import { useIsFetching, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -76,15 +77,21 @@ interface PackGateProps {
 function PackGate({ chapterId, wanted, children }: PackGateProps): ReactNode {
   const pack = usePack(chapterId);
   const tier = useTier();
-  const online = useOnline();
   const [first] = wanted;
   if (!first) return <WaitingScreen status="missing" />;
   if (!wanted.some((item) => canOpen(item, tier))) return <LockedScreen item={first} chapterId={chapterId} />;
   if (pack.status !== 'ready') return <WaitingScreen {...pack} />;
 
-  // The pack on the device can be older than the catalogue, or date from before a purchase.
   const isInPack = pack.data.items.some(({ id }) => wanted.some((item) => item.id === id));
-  return isInPack ? children(pack.data) : <WaitingScreen status={online ? 'missing' : 'offline'} retry={pack.retry} />;
+  return isInPack ? children(pack.data) : <OutdatedPackScreen />;
+}
+
+/** The pack on the device is older than the catalogue, or dates from before a purchase. The right one may be on its way. */
+function OutdatedPackScreen(): ReactNode {
+  const queryClient = useQueryClient();
+  const failure = useOnline() ? 'error' : 'offline';
+  const status = useIsFetching() > 0 ? 'loading' : failure;
+  return <WaitingScreen status={status} retry={() => void queryClient.refetchQueries({ type: 'active' })} />;
 }
 
 function WaitingScreen({ status, retry }: NotReadyProps): ReactNode {

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DeckScreen } from '../../features/cards/deck-screen';
+
+export default function DeckRoute(): ReactNode {
+  const { chapterId, all } = useLocalSearchParams<{ chapterId: string; all?: string }>();
+  return <DeckScreen chapterId={chapterId} all={all === '1'} />;
+}

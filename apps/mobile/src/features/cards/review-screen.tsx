@@ -1,0 +1,78 @@
+import type { CatalogueChapter } from '@cahier/core/content/catalogue';
+import { startedChapters } from '@cahier/core/study/progress';
+import { accessibleCards } from '@cahier/core/study/review-queue';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useCatalogue } from '../../data/catalogue/use-catalogue';
+import { useTier } from '../../data/entitlement/use-tier';
+import { usePacks } from '../../data/packs/use-pack';
+import { useRecords } from '../../data/records/use-records';
+import { useReviewQueue } from '../../data/records/use-review-queue';
+import { useOnline } from '../../data/use-online';
+import { useToday } from '../../data/use-today';
+import { useStrings } from '../../i18n/strings';
+import { List, Row } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { ErrorState, LoadingState, OfflineState } from '../../ui/states';
+import { ITEM_ICONS } from '../content/item-icons';
+import { deckHref } from '../content/links';
+import { NotReady } from '../content/not-ready';
+import { AllDone } from './all-done';
+import { CardScreen } from './card-screen';
+import { cardStrings } from './strings';
+import { useSitting } from './use-sitting';
+
+export function ReviewScreen(): ReactNode {
+  // Midnight starts a new sitting.
+  return <TodaysReview key={useToday()} />;
+}
+
+function TodaysReview(): ReactNode {
+  const t = useStrings(cardStrings);
+  const catalogue = useCatalogue();
+  const online = useOnline();
+  const queue = useReviewQueue();
+  const { packs, loading, unavailable, retry } = usePacks(useEverSeen(queue.map((card) => card.chapterId)));
+  const sitting = useSitting(queue, packs);
+  // Waiting for every pack keeps a late one from swapping the card under the student's eyes.
+  if (sitting.card && !loading) return <CardScreen title={t.title} sitting={sitting} card={sitting.card} />;
+
+  function whyNoCard(): ReactNode {
+    if (catalogue.status !== 'ready') return <NotReady {...catalogue} />;
+    if (loading) return <LoadingState />;
+    const outOfReach = queue.filter((card) => unavailable.includes(card.chapterId)).length;
+    const Failure = online ? ErrorState : OfflineState;
+    if (outOfReach > 0) return <Failure message={t.unavailable(outOfReach)} onRetry={retry} />;
+    return (
+      <>
+        <AllDone chapters={catalogue.data.chapters} />
+        <Decks chapters={catalogue.data.chapters} />
+      </>
+    );
+  }
+
+  return <Screen title={t.title}>{whyNoCard()}</Screen>;
+}
+
+/** A chapter leaves the queue with its last rating, but a second look still needs its pack. */
+function useEverSeen(ids: string[]): string[] {
+  const [seen, setSeen] = useState<string[]>([]);
+  const all = [...new Set([...seen, ...ids])];
+  if (all.length > seen.length) setSeen(all);
+  return seen;
+}
+
+function Decks({ chapters }: { chapters: CatalogueChapter[] }): ReactNode {
+  const t = useStrings(cardStrings);
+  const tier = useTier();
+  const started = useRecords((records) => startedChapters(chapters, records));
+  const decks = started.filter((chapter) => accessibleCards([chapter], tier).length > 0);
+  if (decks.length === 0) return null;
+  return (
+    <List title={t.runThroughChapter}>
+      {decks.map(({ id, title }) => (
+        <Row key={id} icon={ITEM_ICONS.card} title={title} onPress={() => router.push(deckHref(id, 'all'))} />
+      ))}
+    </List>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Flashcard } from '@cahier/core/content/items';
+import type { OpenPack } from '@cahier/core/content/pack';
+import { afterRating, type QueuedCard } from '@cahier/core/study/review-queue';
+import type { Rating } from '@cahier/core/study/scheduling';
+import { useState } from 'react';
+import { useSave } from '../../data/records/use-save';
+
+export interface Sitting {
+  /** The card on show, until the sitting is over. */
+  card: Flashcard | undefined;
+  /** Starts with the card on show. */
+  remaining: QueuedCard[];
+  ratedCount: number;
+  rate: (rating: Rating) => Promise<void>;
+}
+
+/**
+ * Goes through the cards of `queue` that `packs` hold. The queue may change meanwhile, since cards can be rated on
+ * another screen or another device.
+ */
+export function useSitting(queue: QueuedCard[], packs: OpenPack[]): Sitting {
+  const save = useSave();
+  const [ratedIds, setRatedIds] = useState<string[]>([]);
+  const [secondLooks, setSecondLooks] = useState<QueuedCard[]>([]);
+  // The card stays on show until its rating is stored, and for good if that fails.
+  const [whileSaving, setWhileSaving] = useState<QueuedCard[]>();
+
+  const cards = packs.flatMap((pack) => pack.items.filter((item) => item.type === 'card'));
+  const atHand = new Set(cards.map(({ id }) => id));
+  const unrated = queue.filter(({ cardId }) => !ratedIds.includes(cardId));
+  const remaining = whileSaving ?? [...unrated, ...secondLooks].filter(({ cardId }) => atHand.has(cardId));
+  const card = cards.find(({ id }) => id === remaining[0]?.cardId);
+
+  async function rate(rating: Rating): Promise<void> {
+    if (!card || whileSaving) return;
+    setWhileSaving(remaining);
+    if (await save({ type: 'rateCard', cardId: card.id, rating })) {
+      setRatedIds([...ratedIds, card.id]);
+      setSecondLooks(afterRating(remaining, rating).filter(({ isSecondLook }) => isSecondLook));
+    }
+    setWhileSaving(undefined);
+  }
+
+  return { card, remaining, ratedCount: ratedIds.length, rate };
+}

@@ -1,0 +1,45 @@
+import type { CatalogueChapter } from '@cahier/core/content/catalogue';
+import type { ItemType } from '@cahier/core/content/source';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Cell, List } from '../../ui/list';
+import { Text } from '../../ui/text';
+import { itemsOfType } from '../content/course-order';
+import { ItemRow } from '../content/item-row';
+import { chapterStrings } from './strings';
+
+function Items({ chapter, type }: { chapter: CatalogueChapter; type: ItemType }): ReactNode {
+  return (
+    <List>
+      {itemsOfType(chapter, type).map((item) => (
+        <ItemRow key={item.id} item={item} chapterId={chapter.id} />
+      ))}
+    </List>
+  );
+}
+
+export function LessonsTab({ chapter }: { chapter: CatalogueChapter }): ReactNode {
+  return <Items chapter={chapter} type="lesson" />;
+}
+
+export function VideosTab({ chapter }: { chapter: CatalogueChapter }): ReactNode {
+  return <Items chapter={chapter} type="video" />;
+}
+
+export function SheetTab({ chapter }: { chapter: CatalogueChapter }): ReactNode {
+  const t = useStrings(chapterStrings);
+  return (
+    <>
+      <Items chapter={chapter} type="sheet" />
+      {chapter.skills.length > 0 && (
+        <List title={t.skills}>
+          {chapter.skills.map((skill) => (
+            <Cell key={skill.id}>
+              <Text>{skill.title}</Text>
+            </Cell>
+          ))}
+        </List>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { countEn, countFr, defineStrings } from '../../i18n/strings';
+
+export const homeStrings = defineStrings({
+  fr: {
+    title: 'Ton cahier',
+    countdown: (days: number) => ['C’est le jour du bac', 'Bac demain'][days] ?? `Bac dans ${days}\u00A0jours`,
+    offline: 'Tu es hors ligne',
+    offlineBody: 'Les chapitres déjà ouverts ou téléchargés restent disponibles.',
+    comingSoonBody: 'En attendant, tu peux changer de classe dans les réglages.',
+    toBegin: 'Pour commencer',
+    begin: 'Commencer',
+    continue: 'Continuer',
+    today: 'Aujourd’hui',
+    cardsDue: (count: number) => (count === 0 ? 'Aucune carte à revoir' : `${countFr(count, 'carte')} à revoir`),
+    finished: 'Terminé',
+    started: 'En cours',
+    fresh: 'À découvrir',
+    whollyFree: 'Chapitre offert',
+    needsConnection: 'Connexion nécessaire',
+  },
+  en: {
+    title: 'Your chapters',
+    countdown: (days) => ['The bac is today', 'Bac tomorrow'][days] ?? `Bac in ${days}\u00A0days`,
+    offline: 'You’re offline',
+    offlineBody: 'Chapters that you have opened or downloaded still work.',
+    comingSoonBody: 'Meanwhile, you can pick another grade in Settings.',
+    toBegin: 'To begin',
+    begin: 'Start',
+    continue: 'Continue',
+    today: 'Today',
+    cardsDue: (count) => (count === 0 ? 'No flashcards due' : `${countEn(count, 'flashcard')} due`),
+    finished: 'Finished',
+    started: 'In progress',
+    fresh: 'Not started',
+    whollyFree: 'Free chapter',
+    needsConnection: 'Needs a connection',
+  },
+});

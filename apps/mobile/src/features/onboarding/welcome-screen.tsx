@@ -1,0 +1,50 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSetting } from '../../data/records/use-records';
+import { useStrings } from '../../i18n/strings';
+import { Brand } from '../../ui/brand';
+import { Button } from '../../ui/button';
+import { PageTitle } from '../../ui/page-title';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { sizes, space } from '../../ui/theme';
+import { SamplePage } from './sample-page';
+import { onboardingStrings } from './strings';
+
+export function WelcomeScreen(): ReactNode {
+  const t = useStrings(onboardingStrings);
+  if (useSetting('grade')) return <Redirect href="/" />;
+  return (
+    <Screen maxWidth={sizes.form} footer={<Entries />}>
+      <PageTitle />
+      <Brand />
+      <View style={styles.pitch}>
+        <SamplePage />
+        <Text variant="title" style={styles.headline}>
+          {t.headline}
+        </Text>
+        <Text variant="reading" color="soft">
+          {t.pitch}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+function Entries(): ReactNode {
+  const t = useStrings(onboardingStrings);
+  return (
+    <>
+      <Button label={t.startAsGuest} onPress={() => router.push('/grade')} />
+      <Text variant="caption" color="soft" align="center">
+        {t.guestNote}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  headline: { fontSize: 32, lineHeight: 37, marginTop: space.xl },
+});

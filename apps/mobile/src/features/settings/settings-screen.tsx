@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Screen } from '../../ui/screen';
+import { AppSection } from './app-section';
+import { DisplaySection } from './display-section';
+import { settingsStrings } from './strings';
+import { StudySection } from './study-section';
+
+export function SettingsScreen(): ReactNode {
+  const t = useStrings(settingsStrings);
+  return (
+    <Screen title={t.title}>
+      <StudySection />
+      <DisplaySection />
+      <AppSection />
+    </Screen>
+  );
+}

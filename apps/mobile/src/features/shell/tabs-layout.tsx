@@ -1,0 +1,24 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSetting } from '../../data/records/use-records';
+import { useWide } from '../../ui/use-wide';
+import { TabBar } from './tab-bar';
+
+export function TabsLayout(): ReactNode {
+  const grade = useSetting('grade');
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  if (!grade) return <Redirect href="/welcome" />;
+
+  // The bar keeps clear of its own edge of the device, so the screens need not.
+  const screenInsets = { ...insets, [wide ? 'left' : 'bottom']: 0 };
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>}
+    />
+  );
+}

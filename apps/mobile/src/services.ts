@@ -1,0 +1,17 @@
+import { createContext, use } from 'react';
+import type { Clock } from './data/clock';
+
+/** Everything that the app is given from outside, by the entry point that starts it. */
+export interface Services {
+  /** The server's origin, without `/api`. Empty for the page's own origin. */
+  apiUrl: string;
+  clock: Clock;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('The app must be started with startApp(services).');
+  return services;
+}

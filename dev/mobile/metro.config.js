@@ -1,0 +1,1 @@
+module.exports = require('@cahier/mobile/metro-base')(__dirname);
