@@ -7,6 +7,27 @@ const onNode = (displayName, roots) => ({
   transformIgnorePatterns: ['/node_modules/(?!(jose|cookie|content-disposition|p-limit|yocto-queue)/)'],
 });
 
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: 'apps/mobile',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
+    ],
+  },
+  // The icons' build for phones is made of ES modules.
+  moduleNameMapper: { '^lucide-react-native/(.*)': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/$1.js' },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/test/setup.js'],
+});
+
 export default {
   // Tests that make a database or start a worker need more than five seconds on a busy computer.
   testTimeout: 60_000,
@@ -14,5 +35,7 @@ export default {
     onNode('packages', ['<rootDir>/packages']),
     onNode('server', ['<rootDir>/apps/server']),
     onNode('tools', ['<rootDir>/tools']),
+    onPhone('ios'),
+    onPhone('android'),
   ],
 };
