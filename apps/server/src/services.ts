@@ -1,4 +1,5 @@
 import type { Clock } from './clock.ts';
+import type { CompilerPool } from './compiler/compiler-pool.ts';
 import type { Database } from './database/database.ts';
 import type { Mailer } from './mail/mailer.ts';
 
@@ -6,6 +7,7 @@ import type { Mailer } from './mail/mailer.ts';
 export interface Services {
   db: Database;
   clock: Clock;
+  compiler: CompilerPool;
   /** Signs session tokens, and keys the hashes of codes and addresses. */
   secret: string;
   mailer?: Mailer;

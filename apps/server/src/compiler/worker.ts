@@ -1,0 +1,32 @@
+import { checkItem } from '@cahier/core/checks/check-item';
+import type { ItemSource, Problem } from '@cahier/core/content/source';
+import { createCompiler } from '@cahier/richtext/compile';
+import type { Compile, Macros } from '@cahier/richtext/document';
+import { LRUCache } from 'lru-cache';
+import { encodeCompiled } from './compiled-item.ts';
+
+/** A compiler is slow to make and remembers the formulas that it has typeset. */
+const compilers = new LRUCache<string, Compile>({
+  max: 4,
+  memoMethod: (macros) => createCompiler({ macros: JSON.parse(macros) as Macros }),
+});
+
+interface CheckTask {
+  source: ItemSource;
+  macros: Macros;
+  /** How many draws of a drill to check. */
+  seeds: number;
+}
+
+function check({ source, macros, seeds }: CheckTask): { compiled: Uint8Array; problems: Problem[] } {
+  const { body, problems } = checkItem(source, { compile: compilers.memo(JSON.stringify(macros)), seeds });
+  return { compiled: encodeCompiled(source, body), problems };
+}
+
+/** What the pool can run, by name. */
+const TASKS = { check };
+export type Tasks = typeof TASKS;
+
+export default function runTask({ name, task }: { name: keyof Tasks; task: never }): unknown {
+  return TASKS[name](task);
+}
