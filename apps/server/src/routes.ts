@@ -1,6 +1,16 @@
+import { accountRoutes } from './accounts/account-routes.ts';
+import { authRoutes } from './accounts/auth-routes.ts';
+import { catalogueRoutes } from './catalogue/routes.ts';
 import type { Api } from './http/api.ts';
 import { healthRoutes } from './operations/health-routes.ts';
 import type { Services } from './services.ts';
+import { syncRoutes } from './sync/routes.ts';
 
 /** Each subject's routes. */
-export const ROUTES: ((api: Api, services: Services) => void)[] = [healthRoutes];
+export const ROUTES: ((api: Api, services: Services) => void)[] = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  catalogueRoutes,
+  syncRoutes,
+];
