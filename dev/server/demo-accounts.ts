@@ -22,3 +22,9 @@ export async function addDemoAccount({ db, clock }: Services, account: DemoAccou
   if (isAuthor) await setAuthor(db, email, true);
   return { ...user, isAuthor };
 }
+
+/** The accounts that `npm run dev` adds and prints, by their role. */
+export const DEMO_ACCOUNTS: Record<string, DemoAccount & { email: string }> = {
+  free: { email: 'eleve@example.com' },
+  author: { email: 'prof@example.com', isAuthor: true },
+};

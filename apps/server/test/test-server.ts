@@ -1,7 +1,8 @@
-import type { InjectOptions } from 'fastify';
+import type { InjectOptions, RouteOptions } from 'fastify';
 import { addDemoAccount, type DemoAccount } from '../../../dev/server/demo-accounts.ts';
 import { createInboxMailer } from '../../../dev/server/inbox-mailer.ts';
 import { createScratchDatabase } from '../../../dev/server/postgres.ts';
+import { createSourceCompiler } from '../../../dev/server/source-compiler.ts';
 import { later } from '../src/clock.ts';
 import { createServer } from '../src/create-server.ts';
 import type { Services } from '../src/services.ts';
@@ -24,12 +25,16 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
   const { db, url, drop } = await createScratchDatabase();
   const clock = createTestClock();
   const mailer = createInboxMailer();
-  const services: Services = { db, clock, mailer, secret: 'a secret that only the tests use', ...overrides };
+  const compiler = createSourceCompiler({ threads: 1 });
+  const services: Services = { db, clock, compiler, mailer, secret: 'a secret that only the tests use', ...overrides };
   const app = createServer(services);
+  const routes: RouteOptions[] = [];
+  app.addHook('onRoute', (route) => void routes.push(route));
   await app.ready();
 
   return {
     app,
+    routes,
     services,
     db,
     databaseUrl: url,
@@ -43,6 +48,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     },
     async stop() {
       await app.close();
+      await compiler.close();
       await drop();
     },
   };

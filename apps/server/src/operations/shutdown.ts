@@ -1,0 +1,15 @@
+import { exitWith, StartupError } from '../startup-error.ts';
+
+/** Longer than the slowest request. */
+const GRACE_MS = 35_000;
+
+/** Runs `stop` once, when the process is asked to end. npm passes Ctrl-C on, so the signal may come twice. */
+export function stopOnSignal(stop: () => Promise<void>): void {
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => {
+      setTimeout(() => exitWith(new StartupError('Stopped with requests still open.')), GRACE_MS);
+      stopping ??= stop().then(() => process.exit(0), exitWith);
+    });
+  }
+}

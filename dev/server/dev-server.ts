@@ -1,0 +1,47 @@
+import { createServer } from '@cahier/server/create-server';
+import type { Database } from '@cahier/server/database/database';
+import type { Mail } from '@cahier/server/mail/mailer';
+import type { Services } from '@cahier/server/services';
+import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import { createDevClock, type DevClock } from './dev-clock.ts';
+import { devRoutes } from './dev-routes.ts';
+import { createInboxMailer, type InboxMailer } from './inbox-mailer.ts';
+import { createSourceCompiler } from './source-compiler.ts';
+
+export interface DevServices extends Services {
+  clock: DevClock;
+  mailer: InboxMailer;
+}
+
+interface DevOptions {
+  webRoot?: string;
+  onMail?: (mail: Mail) => void;
+}
+
+/** The dev entry point: the real server, handed stand-ins. */
+export function createDevServer(
+  db: Database,
+  { webRoot, onMail }: DevOptions = {},
+): { server: FastifyInstance; services: DevServices } {
+  const services: DevServices = {
+    db,
+    clock: createDevClock(),
+    secret: 'a secret for development, known to all',
+    compiler: createSourceCompiler(),
+    mailer: createInboxMailer(onMail),
+  };
+  const server = createServer(services, { webRoot, log: { level: 'error' } });
+  services.clock.follow(server);
+  // Metro serves the app from another port. In production the two share an origin.
+  server.register(cors, { methods: '*', exposedHeaders: '*' });
+  server.register(
+    (api, _options, done) => {
+      devRoutes(api.withTypeProvider(), services);
+      done();
+    },
+    { prefix: '/api/dev' },
+  );
+  server.addHook('onClose', () => services.compiler.close());
+  return { server, services };
+}
