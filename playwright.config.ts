@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './test/support/chromium.ts';
+
+/** An app that is already running. Without one, Playwright starts the server below and sets this for its workers. */
+const appUrl = process.env.E2E_APP_URL;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: appUrl,
+    locale: 'fr-FR',
+    timezoneId: 'Europe/Paris',
+    viewport: { width: 390, height: 844 },
+    launchOptions: chromiumOptions(),
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: appUrl
+    ? undefined
+    : {
+        command: 'node --import tsx test/support/serve.ts',
+        wait: { stdout: /Serving the app at (?<e2e_app_url>\S+)/ },
+        timeout: 600_000,
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+      },
+});

@@ -1,0 +1,8 @@
+import { stopOnSignal } from '@cahier/server/operations/shutdown';
+import { exitWith } from '@cahier/server/startup-error';
+import { startTestApp } from './test-app.ts';
+
+const app = await startTestApp({ port: Number(process.env.E2E_PORT ?? 0) }).catch(exitWith);
+stopOnSignal(app.stop);
+// playwright.config.ts reads the address from this line.
+console.log(`Serving the app at ${app.url}`);

@@ -1,0 +1,39 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import serverPackage from '../../apps/server/package.json' with { type: 'json' };
+import rootPackage from '../../package.json' with { type: 'json' };
+
+/** One is native code, and the other starts threads from its own files. All the rest is bundled, as it was locked. */
+const INSTALLED = ['@node-rs/argon2', 'piscina'] as const;
+
+/** Writes the server, its worker, the operator's command, and the package.json that runs them. */
+export async function bundleServer(output: string): Promise<void> {
+  await build({
+    entryPoints: {
+      server: 'apps/server/src/main.ts',
+      worker: 'apps/server/src/compiler/worker.ts',
+      operator: 'apps/server/src/operator.ts',
+    },
+    outdir: output,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: [...INSTALLED],
+    // CommonJS libraries still `require` Node's own modules.
+    banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
+    sourcemap: true,
+    sourcesContent: false,
+  });
+
+  const manifest = {
+    name: rootPackage.name,
+    private: true,
+    type: 'module',
+    engines: rootPackage.engines,
+    scripts: { start: 'node server.js', operator: 'node operator.js' },
+    dependencies: Object.fromEntries(INSTALLED.map((name) => [name, serverPackage.dependencies[name]])),
+  };
+  await writeFile(join(output, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
+}
