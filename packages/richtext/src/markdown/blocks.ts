@@ -3,6 +3,7 @@ import type { Align, Block } from '../document.ts';
 import { compileFigure, isFigureKind } from '../figures/compile-figure.ts';
 import { type Marker, nestBoxes } from './boxes.ts';
 import type { Context } from './context.ts';
+import { restoreFormulas } from './extract-formulas.ts';
 import { compileInlines, compileParagraph } from './inlines.ts';
 import { keyword } from './keyword.ts';
 import { compileListing } from './listings.ts';
@@ -71,8 +72,10 @@ function alignOf({ token }: Node): Align {
   return style === 'text-align:right' ? 'right' : 'center';
 }
 
-function compileFence({ info, content }: Token, line: number, context: Context): Block {
-  const [name = ''] = info.trim().split(/\s/);
+function compileFence(token: Token, line: number, context: Context): Block {
+  // An oddly indented fence may have been taken for text, and have lost its formulas.
+  const content = restoreFormulas(token.content, context.formulas);
+  const [name = ''] = token.info.trim().split(/\s/);
   const language = LANGUAGES.get(keyword(name));
   if (isFigureKind(name)) {
     const { figure, problems } = compileFigure(name, content, context.typeset);

@@ -1,6 +1,6 @@
 import type { Problem } from '../document.ts';
 
-export type FormulaSource = { tex: string; display: boolean; line: number };
+export type FormulaSource = { tex: string; display: boolean; line: number; typed: string };
 
 export type Extraction = {
   /** The Markdown, with a marker in place of each formula. */
@@ -45,7 +45,7 @@ export function extractFormulas(markdown: string, isMacro: (command: string) => 
     const tex = displayed ?? dollar ?? parentheses ?? (command && isMacro(command) ? span : undefined);
     const lineBreaks = span.split('\n').length - 1;
     if (tex !== undefined) {
-      formulas.push({ tex, display: displayed !== undefined, line });
+      formulas.push({ tex, display: displayed !== undefined, line, typed: span });
       line += lineBreaks;
       return `\uE000${formulas.length - 1}\uE001`;
     }
@@ -60,4 +60,8 @@ export function extractFormulas(markdown: string, isMacro: (command: string) => 
     .replace(/\r\n?/g, '\n')
     .replace(/[\uE000\uE001\uFEFF]/g, '');
   return { text: clean.replace(SPANS, replace), formulas, lines, problems };
+}
+
+export function restoreFormulas(text: string, formulas: FormulaSource[]): string {
+  return text.replace(new RegExp(MARKER, 'g'), (_marker, index) => formulas[Number(index)]?.typed ?? '');
 }

@@ -13,6 +13,7 @@ export function speak(root: MmlNode): string {
     .replace(/\s+/g, ' ')
     .replace(/ ([,.])/g, '$1')
     .replace(/,+(?= ?(?:[,.;]|$))/g, '')
+    .replace(/à (?=intervalle|ensemble)/g, 'à l’')
     .trim();
 }
 
@@ -34,6 +35,8 @@ function sayTerms(terms: Term[]): string {
     } else if (kindOf(previous) === 'mn' && kindOf(term) === 'mn') {
       // Groups of digits are one number.
       words.push(`${words.pop()}${sayNode(term)}`);
+    } else if (symbolOf(term) === '⋅' && before.includes('vecteur')) {
+      words.push('scalaire');
     } else {
       if (followsOperator) words.push('de');
       words.push(sayNode(term));

@@ -5,30 +5,34 @@ import { readArgument, readOption } from './tokens.ts';
 const MAX_DEPTH = 24;
 const MAX_COLUMNS = 30;
 const MAX_CELLS = 300;
-const MAX_COLUMN_TOKENS = 200;
+/** A column description is copied into each row. */
+const MAX_COPIED_TOKENS = 1500;
 
 const OPENERS = new Set(['{', '\\left', '\\begin']);
 const CLOSERS = new Set(['}', '\\right', '\\end']);
 
 /** Refuses whatever is unknown, or would be slow to typeset. A student can steer the tutor, so any TeX may be hostile. */
 export function checkTokens(tokens: string[]): void {
+  const { rows, columns } = measureGrid(tokens);
+  if (rows * columns > MAX_CELLS) throw new Refusal(`Le tableau dépasse ${MAX_CELLS} cases.`);
   let depth = 0;
+  let copied = 0;
   for (const [index, token] of tokens.entries()) {
     if (token.startsWith('\\') && !COMMANDS.has(token)) throw new Refusal(`La commande ${token} est inconnue.`);
     if (!/^[ -~]/.test(token) && !CHARACTERS.has(token)) {
       throw new Refusal(`Le caractère « ${token} » ne s’écrit pas dans une formule.`);
     }
-    if (token === '\\begin') checkEnvironment(tokens, index + 1);
+    if (token === '\\begin') copied += rows * expandedLength(readEnvironment(tokens, index + 1).columns);
     if (CLOSERS.has(token)) depth--;
     if (OPENERS.has(token) && ++depth > MAX_DEPTH) {
       throw new Refusal(`La formule dépasse ${MAX_DEPTH} niveaux d’imbrication.`);
     }
   }
-  if (countCells(tokens) > MAX_CELLS) throw new Refusal(`Le tableau dépasse ${MAX_CELLS} cases.`);
+  if (copied > MAX_COPIED_TOKENS) throw new Refusal('La description des colonnes est trop longue.');
 }
 
 /** Short rows are padded to the longest, so that is the one that counts. */
-function countCells(tokens: string[]): number {
+function measureGrid(tokens: string[]): { rows: number; columns: number } {
   let rows = 1;
   let columns = 1;
   let widest = 1;
@@ -38,22 +42,18 @@ function countCells(tokens: string[]): number {
     rows++;
     columns = 1;
   }
-  return rows * widest;
-}
-
-function checkEnvironment(tokens: string[], from: number): void {
-  const { name, columns } = readEnvironment(tokens, from);
-  if (!ENVIRONMENTS.has(name)) throw new Refusal(`L’environnement ${name} est inconnu.`);
-  if (expandedLength(columns) > MAX_COLUMN_TOKENS) throw new Refusal('La description des colonnes est trop longue.');
+  return { rows, columns: widest };
 }
 
 /** Reads what follows `\begin`: a name and, for an array, its columns. */
 export function readEnvironment(tokens: string[], from: number): { name: string; columns: string[]; end: number } {
   const argument = readArgument(tokens, from, '\\begin');
   const name = argument.tokens.join('');
+  if (!ENVIRONMENTS.has(name)) throw new Refusal(`L’environnement ${name} est inconnu.`);
   if (name !== 'array') return { name, columns: [], end: argument.end };
   const next = tokens[argument.end] === ' ' ? argument.end + 1 : argument.end;
   const columns = readArgument(tokens, readOption(tokens, next)?.end ?? next, '\\begin{array}');
+  if (columns.tokens.includes('\\begin')) throw new Refusal('La description des colonnes contient un tableau.');
   return { name, columns: columns.tokens, end: columns.end };
 }
 

@@ -18,7 +18,7 @@ export function applyFrenchSpacing(tokens: string[]): string[] {
     if (end > index) {
       result.push(...tokens.slice(index, end));
       index = end - 1;
-    } else if (token === ',' && isDigit(tokens[index - 1]) && isDigit(tokens[index + 1])) {
+    } else if (token === ',' && isInNumber(tokens[index - 1]) && isInNumber(tokens[index + 1])) {
       result.push('{,}');
     } else if (token === '[' || token === ']') {
       result.push(classifyBracket(token, openers));
@@ -35,8 +35,8 @@ export function applyFrenchSpacing(tokens: string[]): string[] {
   return result;
 }
 
-function isDigit(token = ''): boolean {
-  return token >= '0' && token <= '9';
+function isInNumber(token = ''): boolean {
+  return (token >= '0' && token <= '9') || token === '\\caret';
 }
 
 /** The end of what starts at `index` and is not maths (words, lengths, columns), or `index` if it is maths. */
