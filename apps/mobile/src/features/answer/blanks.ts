@@ -1,0 +1,21 @@
+import type { Response } from '@cahier/core/content/items';
+import { fieldReply, isFieldRight, latestText, type Reply } from '@cahier/core/practice/reply';
+import { shownAnswer } from '@cahier/core/practice/shown-answer';
+import type { Blanks } from '../../ui/rich-text/blanks';
+
+/** What stands in each blank of a table, tree or listing. With no blank it is undefined, so that typing redraws no text. */
+export function blanksOf(response: Response | undefined, reply: Reply, showsSolution: boolean): Blanks | undefined {
+  if (response?.kind !== 'typed' || !response.fields.some((field) => field.blank)) return undefined;
+  const blanks: Blanks = {};
+  response.fields.forEach((field, index) => {
+    if (!field.blank) return;
+    const written = fieldReply(reply, index);
+    const text = latestText(field, written) || undefined;
+    const isWrong = written.entry.tokens.length === 0 && written.lines.at(-1)?.remark.status === 'wrong';
+    if (isFieldRight(written)) blanks[field.blank] = { text, state: 'right' };
+    else if (showsSolution) blanks[field.blank] = { text: shownAnswer(field.spec) };
+    else if (isWrong) blanks[field.blank] = { text, state: 'wrong' };
+    else blanks[field.blank] = { text, state: index === reply.focus ? 'active' : undefined };
+  });
+  return blanks;
+}
