@@ -1,1 +1,3 @@
-export { DownloadsScreen as default } from '../features/downloads/downloads-screen';
+import { deferred } from '../features/shell/deferred';
+
+export default deferred('DownloadsScreen');

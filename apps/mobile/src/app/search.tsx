@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { SearchScreen } from '../features/search/search-screen';
+import { deferred } from '../features/shell/deferred';
+
+const SearchScreen = deferred('SearchScreen');
 
 export default function SearchRoute(): ReactNode {
   const { q } = useLocalSearchParams<{ q?: string }>();

@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '../../features/progress/progress-screen';
+import { deferred } from '../../features/shell/deferred';
+
+export default deferred('ProgressScreen');

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { DeckScreen } from '../../features/cards/deck-screen';
+import { deferred } from '../../features/shell/deferred';
+
+const DeckScreen = deferred('DeckScreen');
 
 export default function DeckRoute(): ReactNode {
   const { chapterId, all } = useLocalSearchParams<{ chapterId: string; all?: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ChapterScreen } from '../../features/chapter/chapter-screen';
+import { deferred } from '../../features/shell/deferred';
+
+const ChapterScreen = deferred('ChapterScreen');
 
 export default function ChapterRoute(): ReactNode {
   const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { lazyScreen } from '../../features/shell/lazy-screen';
+import { deferred } from '../../features/shell/deferred';
 
-const DrillScreen = lazyScreen(() => import('../../features/drill/drill-screen'));
+const DrillScreen = deferred('DrillScreen');
 
 export default function DrillRoute(): ReactNode {
   const { chapterId, item } = useLocalSearchParams<{ chapterId: string; item?: string }>();

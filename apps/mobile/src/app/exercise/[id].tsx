@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { lazyScreen } from '../../features/shell/lazy-screen';
+import { deferred } from '../../features/shell/deferred';
 
-const ExerciseScreen = lazyScreen(() => import('../../features/exercise/exercise-screen'));
+const ExerciseScreen = deferred('ExerciseScreen');
 
 export default function ExerciseRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

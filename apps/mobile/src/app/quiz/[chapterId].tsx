@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { lazyScreen } from '../../features/shell/lazy-screen';
+import { deferred } from '../../features/shell/deferred';
 
-const QuizScreen = lazyScreen(() => import('../../features/quiz/quiz-screen'));
+const QuizScreen = deferred('QuizScreen');
 
 export default function QuizRoute(): ReactNode {
   const { chapterId } = useLocalSearchParams<{ chapterId: string }>();

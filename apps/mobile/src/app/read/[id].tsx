@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ReaderScreen } from '../../features/reader/reader-screen';
+import { deferred } from '../../features/shell/deferred';
+
+const ReaderScreen = deferred('ReaderScreen');
 
 export default function ReaderRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

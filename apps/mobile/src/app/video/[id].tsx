@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { VideoScreen } from '../../features/video/video-screen';
+import { deferred } from '../../features/shell/deferred';
+
+const VideoScreen = deferred('VideoScreen');
 
 export default function VideoRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

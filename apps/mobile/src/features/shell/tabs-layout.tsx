@@ -1,15 +1,20 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSetting } from '../../data/records/use-records';
 import { useWide } from '../../ui/use-wide';
+import { loadDeferredScreens } from './deferred';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
   const grade = useSetting('grade');
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  // Once Home is drawn, the other screens are fetched ahead of the first tap.
+  useEffect(() => {
+    if (grade) loadDeferredScreens();
+  }, [grade]);
   if (!grade) return <Redirect href="/welcome" />;
 
   // The bar keeps clear of its own edge of the device, so the screens need not.

@@ -1,0 +1,16 @@
+// The screens that a first visit does not need. They make one chunk, not one each, because Metro moves whatever two
+// chunks share into the first load.
+
+export { DeckScreen } from '../cards/deck-screen';
+export { ReviewScreen } from '../cards/review-screen';
+export { ChapterScreen } from '../chapter/chapter-screen';
+export { DownloadsScreen } from '../downloads/downloads-screen';
+export { default as DrillScreen } from '../drill/drill-screen';
+export { default as ExerciseScreen } from '../exercise/exercise-screen';
+export { ProgressScreen } from '../progress/progress-screen';
+export { default as QuizScreen } from '../quiz/quiz-screen';
+export { ReaderScreen } from '../reader/reader-screen';
+export { SearchScreen } from '../search/search-screen';
+export { AboutScreen } from '../settings/about-screen';
+export { SettingsScreen } from '../settings/settings-screen';
+export { VideoScreen } from '../video/video-screen';
