@@ -62,7 +62,11 @@ export type ItemBody<Text = Document> =
   | { type: 'video'; videoId: string; channel: string };
 
 /** What anyone may know of a published item, locked or not. */
-export type ItemSummary = Omit<ItemSource, 'body'> & { order: number };
+export type ItemSummary = Omit<ItemSource, 'body'> & {
+  order: number;
+  /** The name under which an author signed it off, if one has. */
+  reviewer?: string;
+};
 
 /** An item that the student may open. */
 export type ContentItem<Text = Document> = ItemSummary & { chapterId: string } & ItemBody<Text>;
