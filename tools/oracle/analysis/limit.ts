@@ -63,6 +63,8 @@ function trendOf(samples: number[]) {
 type Sampler = (scale: Decimal.Value) => number;
 
 function limitOfTerms(sample: Sampler): number | undefined {
+  const last = sample(50_001);
+  if (Math.abs(last - sample(30_000)) < 1e-9) return last;
   const { limit, estimate } = trendOf(RANKS.map(sample));
   return limit ?? (estimate && Math.abs(estimate) < 1e-5 ? 0 : estimate);
 }
@@ -71,10 +73,11 @@ function limitOfFormula(sample: Sampler): number | undefined {
   const near = trendOf(NEAR.map(sample));
   if (near.limit !== undefined) return near.limit;
   if (Math.abs(near.step) < 1e-5) return near.estimate ?? near.last;
-  // So far out, cancellation can eat every digit: the result must continue the way that the near samples went.
-  const remote = near.isSteady ? (trendOf(REMOTE.map(sample)).limit ?? NaN) : NaN;
+  const remote = trendOf(REMOTE.map(sample)).limit ?? NaN;
+  if (Math.abs(remote) === Infinity) return remote;
+  // So far out, cancellation can eat every digit: a finite result must continue the way that the near samples went.
   const stepsLeft = (remote - near.last) / near.step;
-  return stepsLeft >= 0 && (near.estimate === undefined || stepsLeft < 1) ? remote : near.estimate;
+  return near.isSteady && stepsLeft >= 0 && (near.estimate === undefined || stepsLeft < 1) ? remote : near.estimate;
 }
 
 /** NaN when the term is undefined on that side; undefined when it has no limit. */

@@ -18,7 +18,7 @@ export interface Search extends Study {
 }
 
 const MAX_ROOTS = 60;
-const FAR = integers(1, 100).map((step) => 16 * 1.2 ** step);
+const FAR = [...integers(1, 70).map((step) => 16 * 1.2 ** step), ...integers(7, 30).map((power) => 10 ** power)];
 const GRID = [...FAR.map((x) => -x), ...integers(-128, 128).map((step) => step / 8), ...FAR];
 const OFFSETS = [0.03, 1e-2, 1e-3, 1e-5, 1e-7, 1e-10, 1e-20, 1e-50].flatMap((offset) => [-offset, offset]);
 /** Zeros that stretch further than this are underflow or an identity, not a root. */
@@ -107,8 +107,9 @@ export function findStationaryPoints(term: Term, grid: number[], search: Search)
   const sizes = grid.map((x) => Math.abs(slope(x)));
   // Where the slope dips towards zero, it may cross twice within one cell.
   const finer = sizes.flatMap((size, index) => {
-    if (!(size < (sizes[index - 1] ?? 0) && size <= (sizes[index + 1] ?? -1))) return [];
-    return spread(nth(grid, index - 1), nth(grid, index + 1), 32);
+    const around = [sizes[index - 1] ?? NaN, sizes[index + 1] ?? NaN];
+    const isDip = size <= Math.min(...around) && size < 0.9 * Math.max(...around);
+    return isDip ? spread(nth(grid, index - 1), nth(grid, index + 1), 32) : [];
   });
   return scan(slope, sortedPoints([...grid, ...finer]));
 }
@@ -123,7 +124,7 @@ export function findRoots(term: Term, search: Search): number[] {
   const f = graphOf(term, search);
   // Beside a hole such as 0/0, rounding makes up zeros.
   const isBesideHole = (root: number) =>
-    breaks.some((x) => Math.abs(root - x) < 1e-4 && Number.isNaN(f(x)) && Math.abs(f(2 * root - x)) < 1e-3);
+    breaks.some((x) => Math.abs(root - x) < 1e-6 && Number.isNaN(f(x)) && Math.abs(f(2 * root - x)) < 1e-3);
   const roots = scan(f, sortedPoints([...grid, ...stationary]), [...breaks, ...stationary]).filter(
     (root) => !isBesideHole(root),
   );

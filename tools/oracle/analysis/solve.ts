@@ -1,6 +1,6 @@
 import { add, COMPARISONS } from '../functions/arithmetic.ts';
 import { contains, endsOf, isSamePoint, setWhere, toSet } from '../functions/sets.ts';
-import { call, ClaimError, nth, number, type Term } from '../term.ts';
+import { call, ClaimError, isCall, nth, number, type Term } from '../term.ts';
 import { toNumbers, type RealSet, type Value } from '../value.ts';
 import { findBreaks, findRoots, findStationaryPoints, graphOf, gridOf, type Search, type Study } from './roots.ts';
 
@@ -21,7 +21,9 @@ function readCondition(term: Term, search: Search): Condition {
   if (term.kind !== 'call') throw new ClaimError('une équation ou une inéquation est attendue');
   const compare = COMPARISONS[term.name];
   if (compare) {
-    const difference = call('-', ...term.args);
+    // Two exponentials compare as their exponents do, and those cannot overflow.
+    const exponents = term.args.flatMap((side) => (isCall(side, 'exp') ? side.args : []));
+    const difference = call('-', ...(exponents.length === 2 ? exponents : term.args));
     const gap = graphOf(difference, search);
     const roots = findRoots(difference, search);
     const isRoot = (x: number) => !Number.isNaN(gap(x)) && roots.some((root) => isSamePoint(root, x));

@@ -11,7 +11,7 @@ export interface Sample {
 }
 
 const POSITIVE = [0.371, 1.313, 2.647, 0.829, 4.159, 1.871, 7.723, 3.347, 0.113, 5.531, 13.39];
-const ANY_SIGN = [...POSITIVE, 61.7, 430.3].flatMap((x) => [x, -0.93 * x]);
+const ANY_SIGN = [...POSITIVE, 23.9, 61.7, 113.9, 430.3].flatMap((x) => [x, -0.93 * x]);
 const RANKS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const MIN_SAMPLES = 3;
 

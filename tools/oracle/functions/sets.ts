@@ -26,7 +26,7 @@ export function contains(set: RealSet, x: number): boolean {
 
 /** A point between two others, near 0 if it can be, since far away exponentials overflow or vanish. */
 function probeBetween(low: number, high: number): number {
-  const margin = 0.437 * Math.min(1, high - low);
+  const margin = 0.437 * Math.min(1 + 1e-3 * Math.max(low, -high, 0), high - low);
   return Math.min(Math.max(0.0731, low + margin), high - margin);
 }
 

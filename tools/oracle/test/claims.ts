@@ -180,4 +180,10 @@ export const CLAIMS: [string, string, string, string][] = [
   ['moyenne((8 ; 12) ; (3 ; 1))', 'nombre', '9', '10'],
   ['vérifie(colinéaires(réponse ; (1 ; 2)))', 'coordonnées', '(2 ; 4)', '(2 ; 1)'],
   ['e^y = 2x', 'équation', 'y = ln(2x)', 'y = 2ln(x)'],
+  ['solutions(ln(x) > 25)', 'intervalle', ']e^25 ; +inf[', ']e^24 ; +inf['],
+  ['solutions(x ln(x) + 10x = 0)', 'ensemble', '{e^(-10)}', '{0 ; e^(-10)}'],
+  ['solutions(e^(7x + 1) >= e^(6x + 120))', 'intervalle', '[119 ; +inf[', '[121 ; +inf['],
+  ['limite(ln(x)^2 - 50ln(x) ; +inf)', 'limite', '+inf', '-inf'],
+  ['limite(u(n) ; +inf) avec u(0) = 1 ; u(n+1) = 0,999u(n) + 3', 'limite', '3000', '2999'],
+  ['dérivée(sin(x)cos(x))', 'expression', 'cos^2(x) - sin²(x)', 'cos²(x) + sin²(x)'],
 ];
