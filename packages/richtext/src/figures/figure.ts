@@ -37,5 +37,5 @@ export type BlankShape = { type: 'blank' } & BlankBox;
 /** Every position is laid out in advance, so that moving the slider computes and typesets nothing. */
 export type Slider = { start: number; parameter: Readout; readouts: Readout[] };
 
-/** `values` holds the text shown at each position. */
+/** `values` holds what follows the label at each position, such as `≈ 0,33`. */
 export type Readout = { label: (string | Formula)[]; speech: string; values: string[] };
