@@ -12,7 +12,7 @@ const FORMULA_SIZE = 15;
 const TEXT_SIZE = 13;
 export const SMALL = 0.9;
 
-const BLANK = { width: 40, ascent: 17, depth: 9 };
+const BLANK_BOX = { width: 40, ascent: 17, depth: 9 };
 
 /** Figtree's advances, in ems. Text is drawn from its middle, which halves the error of this estimate. */
 const ADVANCES: [RegExp, number][] = [
@@ -61,7 +61,7 @@ export class Labels {
   /** A value in students' notation, a blank, a question mark or a free label. */
   value(source: string, scale = 1): Label {
     const [blank, name] = BLANK.exec(source) ?? [];
-    if (name && blank === source) return labelOf([{ type: 'blank', name, size: TEXT_SIZE, ...BLANK }]);
+    if (name && blank === source) return labelOf([{ type: 'blank', name, size: TEXT_SIZE, ...BLANK_BOX }]);
     return /["$]|^(\?|…|\.\.\.)$/.test(source) ? this.free(source, scale) : this.tex(valueTex(source), scale);
   }
 
