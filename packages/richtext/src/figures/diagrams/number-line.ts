@@ -3,9 +3,9 @@ import { type AxisWishes, chooseAxis, readAxis, scaleOf } from '../draw/axis.ts'
 import { Canvas, GUIDE, type Sketch } from '../draw/canvas.ts';
 import { type Label, SMALL } from '../draw/labels.ts';
 import { roughly } from '../draw/numbers.ts';
-import { polyline } from '../draw/paths.ts';
+import { describeInterval, drawInterval } from '../draw/interval.ts';
 import { drawRuler } from '../draw/ruler.ts';
-import { beside, inOrder, spotsAlong } from '../draw/spots.ts';
+import { beside, inOrder } from '../draw/spots.ts';
 import { add, centroid, DOWN, UP, vec } from '../draw/vectors.ts';
 import { type Colour, FIGURE_WIDTH } from '../figure.ts';
 import type { Context } from '../read/context.ts';
@@ -120,37 +120,16 @@ export function layOutNumberLine(lines: Line[], context: Context): Sketch {
   }
 
   bands.forEach((band, rank) => {
-    drawBand(canvas, band, toX, isStacked ? y - STOREY * (bands.length - rank) : 0);
+    const height = isStacked ? y - STOREY * (bands.length - rank) : 0;
+    drawInterval(canvas, band, [vec(toX(band.min), height), vec(toX(band.max), height)], band.style);
+    canvas.say(describeInterval(band, band.style));
     band.ends.forEach((label, index) => {
       const value = index ? band.max : band.min;
-      if (Number.isFinite(value)) writeValue(value, label, band.style.colour);
+      if (!Number.isFinite(value)) return;
+      if (isStacked) canvas.line(vec(toX(value), height + 8), vec(toX(value), 0), GUIDE);
+      writeValue(value, label, band.style.colour);
     });
   });
   drawRuler(canvas, axis, LENGTH, context.labels, isGraduated);
   return canvas.finish();
-}
-
-function drawBand(canvas: Canvas, band: Band, toX: (value: number) => number, y: number): void {
-  const { colour, label } = band.style;
-  const [from, to] = [vec(toX(band.min) + 1, y), vec(toX(band.max) - 1, y)];
-  canvas.line(from, to, { colour, width: 3.2 });
-  const bounds = [
-    { value: band.min, isIncluded: band.includesMin, inwards: 1 },
-    { value: band.max, isIncluded: band.includesMax, inwards: -1 },
-  ];
-  const told = bounds.map(({ value, isIncluded, inwards }) => {
-    if (!Number.isFinite(value)) return roughly(value);
-    const x = toX(value);
-    const tips = x + 4.5 * (isIncluded ? inwards : -inwards);
-    canvas.stroke(polyline(vec(tips, y - 8), vec(x, y - 8), vec(x, y + 8), vec(tips, y + 8)), { colour, width: 2 });
-    if (y < 0) canvas.line(vec(x, y + 8), vec(x, 0), GUIDE);
-    return `${roughly(value)} ${isIncluded ? 'inclus' : 'exclu'}`;
-  });
-  if (label)
-    canvas.float(
-      label,
-      spotsAlong(label, [from, to], [0.5, 0.35, 0.65, 0.2, 0.8]).filter(({ centre }) => centre.y < y),
-      colour,
-    );
-  canvas.say(`${named('Intervalle', band.style)} de ${told.join(' à ')}`);
 }

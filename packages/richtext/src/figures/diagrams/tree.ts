@@ -10,6 +10,7 @@ import { type Branch, leavesOf, readBranches } from './read-tree.ts';
 
 const NODE_GAP = 5;
 const NOTE_GAP = 14;
+const FAMILY_GAP = 8;
 
 type Node = { branch: Branch; y: number; nodes: Node[] };
 
@@ -57,9 +58,8 @@ function placeNodes(branches: Branch[], cursor: { y: number }): Node[] {
   const pitch = Math.max(events + 10, weights && (branches.length > 2 ? 1.5 * weights + 14 : 1.3 * weights + 21));
   return branches.map((branch) => {
     const nodes = placeNodes(branch.branches, cursor);
-    if (nodes.length > 0) return { branch, nodes, y: middleOf(nodes) };
-    cursor.y += pitch;
-    return { branch, nodes, y: cursor.y - pitch / 2 };
+    cursor.y += nodes.length > 0 ? FAMILY_GAP : pitch;
+    return { branch, nodes, y: nodes.length > 0 ? middleOf(nodes) : cursor.y - pitch / 2 };
   });
 }
 

@@ -3,7 +3,7 @@ import { AXIS } from '../draw/frame.ts';
 import { SMALL } from '../draw/labels.ts';
 import { formatPi, roughly } from '../draw/numbers.ts';
 import { arc, circle } from '../draw/paths.ts';
-import { beside, inOrder } from '../draw/spots.ts';
+import { beside, inOrder, spotsOutside } from '../draw/spots.ts';
 import { add, boxAround, grown, ORIGIN, polar, UP, unit, vec } from '../draw/vectors.ts';
 import { type Colour, FIGURE_WIDTH } from '../figure.ts';
 import { drawAngle } from '../geometry/angles.ts';
@@ -14,7 +14,7 @@ import { drawLine } from '../geometry/strokes.ts';
 import type { Context } from '../read/context.ts';
 import { type Line, readEach } from '../read/line.ts';
 import { clamp, readEnds } from '../read/ranges.ts';
-import { named, readStyle } from '../read/style.ts';
+import { named, readStyle, type Style } from '../read/style.ts';
 import { readMarks } from './marks.ts';
 
 const RADIUS = 98;
@@ -40,11 +40,14 @@ export function layOutUnitCircle(lines: Line[], context: Context): Sketch {
     const [from, to] = /^de /i.test(content) ? readEnds(content, scope) : [0, scope.number(content)];
     return [from, clamp(to, { min: from - TURN, max: from + TURN })];
   };
+  const nameAt = (angle: number, { label, side, colour }: Style) => {
+    if (label) canvas.float(label, spotsOutside(label, polar(angle, RADIUS), side ?? polar(angle)), colour);
+  };
   const point = (line: Line) => {
     const guides = readGuides(line, labels);
     for (const { value, style, isNamed, hollow } of readMarks(line, context, 'blue')) {
       canvas.dot(polar(value, RADIUS), style.colour, { hollow, radius: 3.4 });
-      canvas.name(polar(value, RADIUS), style, polar(value));
+      nameAt(value, style);
       if (guides) drawGuides(canvas, polar(value, RADIUS), ORIGIN, guides);
       canvas.say(`${isNamed ? named('Point', style) : 'Point'} associé à ${told(value)}`);
     }
@@ -70,7 +73,7 @@ export function layOutUnitCircle(lines: Line[], context: Context): Sketch {
       const [from, to] = readTurn(line);
       const style = readStyle(line, labels, 'orange');
       canvas.stroke(arc(ORIGIN, RADIUS, from, to), { ...style, width: 3.6, layer: 'curve' });
-      canvas.name(polar((from + to) / 2, RADIUS), style, polar((from + to) / 2));
+      nameAt((from + to) / 2, style);
       canvas.say(`${named('Arc', style)} de ${told(from)} à ${told(to)}`);
     },
     droite(line) {

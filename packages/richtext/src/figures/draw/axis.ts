@@ -37,7 +37,7 @@ export function chooseAxis(wishes: AxisWishes, needed: Range, length: number): A
   const range = wishes.range ?? needed;
   const finest = roundStep((span(range) * LEAST_TICK_GAP) / length);
   // Students count squares, so a square is one unit whenever that leaves enough of them.
-  const step = wishes.step ?? (span(range) >= 4 ? Math.max(1, finest) : finest);
+  const step = wishes.step ?? (span(range) >= 4 ? Math.max(1, finest) : Math.max(finest, roundStep(span(range) / 12)));
   if (!(span(range) / step <= MAX_TICKS)) {
     atLine(wishes.line ?? { number: 1 }, () => refuse(`Un axe porte au plus ${MAX_TICKS} graduations.`));
   }

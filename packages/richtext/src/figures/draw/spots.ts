@@ -19,10 +19,10 @@ export function offLine({ width, height }: Label, anchor: Vec, normal: Vec, gap:
 /** All round a point, best first in the `preferred` direction and close by. */
 export function spotsAround(label: Label, anchor: Vec, preferred: Vec, gap = 6): Spot[] {
   const turns = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7, 8];
-  return [0, 4, 9].flatMap((further) =>
+  return [0, 4, 9, 15].flatMap((further) =>
     turns.map((turn) => ({
       centre: beside(label, anchor, polar(angleOf(preferred) + (turn * Math.PI) / 8), gap + further),
-      penalty: Math.abs(turn) * 0.4 + further * 1.1,
+      penalty: Math.abs(turn) * 1.2 + further * 1.6,
     })),
   );
 }
@@ -44,4 +44,9 @@ export function inOrder(centres: Vec[], step = 1): Spot[] {
 /** On a point if that is clear, else close to it. */
 export function spotsWithin(label: Label, centre: Vec): Spot[] {
   return [{ centre, penalty: -2 }, ...spotsAround(label, centre, UP, -2)];
+}
+
+/** Outside a circle, by the point of it that lies in this direction. */
+export function spotsOutside(label: Label, point: Vec, direction: Vec): Spot[] {
+  return spotsAround(label, point, direction).filter(({ centre }) => dot(heading(point, centre), direction) > 0.5);
 }

@@ -1,4 +1,5 @@
 import { clipPolyline } from '../draw/clip.ts';
+import { describeInterval, drawInterval } from '../draw/interval.ts';
 import { formatPoint, roughly } from '../draw/numbers.ts';
 import { circle, joined, polygon, polyline } from '../draw/paths.ts';
 import { beside, inOrder, spotsWithin } from '../draw/spots.ts';
@@ -117,5 +118,18 @@ export function readCircle(line: Line, scene: PlaneScene): void {
     }
     const measures = view.graduated ? `centre ${formatPoint(centre)} et de rayon ${roughly(radius)}` : line.content;
     canvas.say(`${named('Cercle', style)} de ${measures}`);
+  });
+}
+
+export function readAxisInterval(line: Line, scene: PlaneScene): void {
+  const interval = readInterval(line.content, scene.scope);
+  const isVertical = line.has('vertical');
+  const style = readStyle(line, scene.labels, 'green');
+  const pointAt = (value: number) => (isVertical ? vec(0, value) : vec(value, 0));
+  scene.add(line, [interval.min, interval.max].filter(Number.isFinite).map(pointAt), ({ canvas, frame, box }) => {
+    const onAxis = (value: number) =>
+      keptIn(box, isVertical ? vec(frame.crossing.x, frame.toY(value)) : vec(frame.toX(value), frame.crossing.y));
+    drawInterval(canvas, interval, [onAxis(interval.min), onAxis(interval.max)], style);
+    canvas.say(`${describeInterval(interval, style)}, sur l'axe des ${isVertical ? 'ordonnées' : 'abscisses'}`);
   });
 }

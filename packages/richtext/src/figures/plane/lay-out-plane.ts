@@ -14,7 +14,7 @@ import { drawVector } from '../geometry/strokes.ts';
 import type { Context } from '../read/context.ts';
 import { atLine, refuse } from '../read/fault.ts';
 import { dispatch, type Line, type Readers } from '../read/line.ts';
-import { readArea, readCircle, readRectangles } from './areas.ts';
+import { readArea, readAxisInterval, readCircle, readRectangles } from './areas.ts';
 import {
   BY_FORMULA,
   BY_POINTS,
@@ -54,6 +54,7 @@ const READERS: Readers<PlaneScene> = {
   sécante: readSecant,
   asymptote: readAsymptote,
   aire: readArea,
+  intervalle: readAxisInterval,
   rectangles: readRectangles,
   suite: readSequence,
   escalier: readCobweb,

@@ -1,5 +1,6 @@
 import { type Axis, chooseAxis } from '../draw/axis.ts';
 import { widthBeside } from '../draw/frame.ts';
+import { formatPi } from '../draw/numbers.ts';
 import { ORIGIN, type Vec } from '../draw/vectors.ts';
 import { FIGURE_WIDTH } from '../figure.ts';
 import { clamp, overlap, type Range, rangeOf, span, subdivide } from '../read/ranges.ts';
@@ -43,8 +44,16 @@ function withEqualUnits({ wishes, shows }: PlaneScene, xs: Range, ys: Range): Wi
   const isFramed = shows.axes || shows.grid;
   const unitFor = (x: Range, y: Range) => Math.min(WIDTH / span(x), (isFramed ? HEIGHTS.max : 240) / span(y));
   const rough = unitFor(xs, ys);
-  const x = { ...chooseAxis(wishes.x, xs, rough * span(xs)), ...(!isFramed && xs) };
-  const y = { ...chooseAxis(wishes.y, ys, rough * span(ys)), ...(!isFramed && ys) };
+  // One step for both axes makes a grid of squares.
+  const step =
+    wishes.x.step ??
+    wishes.y.step ??
+    Math.max(...[xs, ys].map((range) => chooseAxis({}, range, rough * span(range)).step));
+  const x = { ...chooseAxis({ step, ...wishes.x }, xs, rough * span(xs)), ...(!isFramed && xs) };
+  const y = {
+    ...chooseAxis({ step: formatPi(step) ? 1 : step, ...wishes.y }, ys, rough * span(ys)),
+    ...(!isFramed && ys),
+  };
   return { x, y, width: unitFor(x, y) * span(x), height: unitFor(x, y) * span(y) };
 }
 

@@ -15,7 +15,8 @@ export function readTree(text: string, vocabulary?: Vocabulary): Tree {
 
 /** Drills put brackets round negative numbers and fractions, which a cell does not need. */
 export function valueTex(text: string): string {
-  return toTex(ungroup(readTree(text)));
+  // The reader takes `f'(x)` for a product, and would space it as one.
+  return /^[a-zA-Z]'*\([a-z]\)$/.test(text) ? text : toTex(ungroup(readTree(text)));
 }
 
 /** The TeX of a letter with an index or primes, such as `A`, `R1`, `u_n` or `B'`. */

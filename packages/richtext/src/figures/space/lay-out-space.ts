@@ -31,7 +31,7 @@ import { dispatch, type Line, type Readers } from '../read/line.ts';
 import { nameTex } from '../read/notation.ts';
 import { rangeOf, span } from '../read/ranges.ts';
 import { named, readStyle } from '../read/style.ts';
-import { choosePerspective, type Depth } from './perspective.ts';
+import { choosePerspective, type Depth, distanceToSegment } from './perspective.ts';
 import { edgesOf, type Face, faceOf, hullOf, isHidden, sectionOf, splitByVisibility } from './polyhedra.ts';
 import { SOLIDS, type Solid } from './solids.ts';
 
@@ -70,7 +70,8 @@ export function layOutSpace(lines: Line[], context: Context): Sketch {
   for (const line of [...lines].sort((a, b) => isFrame(a) - isFrame(b))) dispatch(line, READERS, scene);
   if (scene.extent.length === 0) refuse('Place un solide, un repère ou des points.');
 
-  const { project, toEye, width, height } = choosePerspective(scene.depth, scene.extent, edgesOf(scene.faces));
+  const edges = edgesOf(scene.faces);
+  const { project, toEye, width, height } = choosePerspective(scene.depth, scene.extent, edges);
   const box = grown({ left: 0, top: 0, right: width, bottom: height }, 20);
   const canvas = new Canvas(grown(box, 10));
   const middle = project(centroid(scene.extent));
@@ -85,6 +86,9 @@ export function layOutSpace(lines: Line[], context: Context): Sketch {
       for (const { from, to, hidden } of splitByVisibility(start, end, (point) =>
         isHidden(point, scene.faces, toEye),
       )) {
+        // Two dashed strokes on one line would fill each other's gaps.
+        const isOnEdge = () => edges.some((edge) => distanceToSegment(centroid([from, to]), ...edge) < 1e-6);
+        if (hidden && pen === AXIS && isOnEdge()) continue;
         canvas.line(
           project(from),
           project(to),

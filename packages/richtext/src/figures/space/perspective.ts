@@ -30,7 +30,7 @@ function oblique(depth: Depth, degrees: number, ratio: number, points: Vec[]): P
   };
 }
 
-function distanceToSegment(point: Vec, from: Vec, to: Vec): number {
+export function distanceToSegment(point: Vec, from: Vec, to: Vec): number {
   const share = dot(between(from, point), between(from, to)) / distance(from, to) ** 2 || 0;
   return distance(point, along(from, to, clamp(share, SEGMENT)));
 }
