@@ -2,25 +2,19 @@ import { toText } from '../print/to-text.ts';
 import { call, divide, INFINITY, literal, multiply, power, variable } from '../tree/build.ts';
 import type { Comparator, Connective, Tree } from '../tree/tree.ts';
 import { ungroup } from '../tree/walk.ts';
-import { type ReadErrorCode, ReadFailure } from './errors.ts';
+import { Cursor } from './cursor.ts';
 import type { Token } from './tokens.ts';
 
-const MAX_DEPTH = 40;
 const COMPARATORS: readonly Comparator[] = ['=', '≠', '≈', '<', '≤', '>', '≥'];
 
 /** Recursive descent. The methods go from the loosest operator to the tightest. */
-export class Parser {
-  private readonly tokens: Token[];
-  private readonly end: Token;
+export class Parser extends Cursor {
   private readonly sequences: readonly string[];
-  private index = 0;
-  private depth = 0;
   /** `|` and `[` can open or close. This is the one that would close, here. */
   private closer = '';
 
   constructor(tokens: Token[], length: number, sequences: readonly string[]) {
-    this.tokens = tokens;
-    this.end = { kind: 'end', text: '', position: length, afterSpace: false };
+    super(tokens, length);
     this.sequences = sequences;
   }
 
@@ -105,7 +99,7 @@ export class Parser {
 
   private startsFactor(): boolean {
     const { kind, text } = this.next;
-    if (kind === 'number' && this.tokens[this.index - 1]?.kind === 'number') throw this.failure('missingOperator');
+    if (kind === 'number' && this.previous?.kind === 'number') throw this.failure('missingOperator');
     if (kind === 'symbol') return text === '(' || ((text === '|' || text === '[') && text !== this.closer);
     return kind !== 'end' && kind !== 'reals';
   }
@@ -208,40 +202,11 @@ export class Parser {
   }
 
   private nested<T>(closer: string, read: () => T): T {
-    if (++this.depth > MAX_DEPTH) throw this.failure('tooDeep');
     const outer = this.closer;
     this.closer = closer;
-    const inside = read();
+    const inside = this.deeper(read);
     this.closer = outer;
-    this.depth--;
     return inside;
-  }
-
-  private get next(): Token {
-    return this.tokens[this.index] ?? this.end;
-  }
-
-  private advance(): Token {
-    return this.tokens[this.index++] ?? this.end;
-  }
-
-  private sees(symbol: string): boolean {
-    const { kind, text } = this.next;
-    return kind === 'symbol' && text === symbol;
-  }
-
-  private take(symbol: string): boolean {
-    const found = this.sees(symbol);
-    if (found) this.index++;
-    return found;
-  }
-
-  private expect(symbol: string): void {
-    if (!this.take(symbol)) throw this.failure(this.next.kind === 'end' ? 'unclosedBracket' : 'unexpectedSymbol');
-  }
-
-  private failure(code: ReadErrorCode, token = this.next): ReadFailure {
-    return new ReadFailure(code, token.position, token.text);
   }
 }
 

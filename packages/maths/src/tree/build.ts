@@ -27,3 +27,12 @@ export function fromRational(value: Fraction): Tree {
   const size = value.d === 1n ? numerator : divide(numerator, literal(String(value.d)));
   return value.s < 0n ? negate(size) : size;
 }
+
+/** The shortest decimal that stands for a finite double. */
+export function fromFloat(value: number): Tree {
+  const [mantissa = '', exponent] = String(Math.abs(value)).split('e');
+  const size = exponent
+    ? multiply(literal(mantissa), power(literal('10'), fromFloat(Number(exponent))))
+    : literal(mantissa);
+  return value < 0 ? negate(size) : size;
+}

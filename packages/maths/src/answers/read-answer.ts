@@ -1,0 +1,95 @@
+import { evaluateFloat } from '../evaluate/float.ts';
+import { splitLabel } from '../read/label.ts';
+import { overwrite, withBothSigns, withoutPhrases } from '../read/phrases.ts';
+import { MAX_LENGTH, type Reading, readMaths } from '../read/read-maths.ts';
+import { hasReversedBounds } from '../solve/real-sets.ts';
+import { exponentOfE } from '../tree/shapes.ts';
+import type { Tree } from '../tree/tree.ts';
+import { someNode, variablesOf } from '../tree/walk.ts';
+import { shapeAnswer } from './answer-shape.ts';
+import type { UnreadableReason } from './reasons.ts';
+import type { AnswerKind } from './spec.ts';
+import { withoutUnit } from './units.ts';
+
+export type AnswerReading = { ok: true; tree: Tree } | { ok: false; error: UnreadableReason };
+
+interface Context {
+  kind: AnswerKind;
+  unit?: string;
+  sequences?: string[];
+}
+
+const LARGEST_EXPONENT = 10_000;
+const LARGEST_FACTORIAL = 500;
+/** The `(d) :` before an equation. Elsewhere a colon divides. */
+const NAME_OF_CURVE = /^\s*\(?[A-WΔdp][\w']{0,3}\)?\s*:/;
+const RANGE_OF_PARAMETER = /[,;\s]*(avec|où|pour|et)?\s*\(?[a-zα-ω]'?\s*(∈\s*(ℝ|I?R)|réel)\)?\s*$/;
+const SIDE_OF_ZERO = /^\s*0\s*(\^?\(?[+-]\)?|[⁺⁻])\s*$/;
+
+/** Reads an answer and brings it to the shape of its kind. */
+export function readAnswer(text: string, context: Context): AnswerReading {
+  const reading = readAsTyped(text, context);
+  if (!reading.ok) return reading;
+  const error = flawOf(reading.tree);
+  const tree = error ? undefined : shapeAnswer(context.kind, reading.tree);
+  return tree ? { ok: true, tree } : { ok: false, error: error ?? { code: 'wrongKind', kind: context.kind } };
+}
+
+/** Reads an answer without the words, name and unit around it. */
+export function readAsTyped(text: string, { kind, unit, sequences }: Context): Reading {
+  if (text.length > MAX_LENGTH) return readMaths(text);
+  const plain = withoutPhrases(text);
+  return readMaths(trim(unit ? withoutUnit(plain, unit) : plain, kind), {
+    sequences,
+    sets: kind === 'set' || kind === 'interval',
+  });
+}
+
+function trim(text: string, kind: AnswerKind): string {
+  switch (kind) {
+    case 'set':
+    case 'interval':
+      return withBothSigns(text);
+    case 'tuple':
+    case 'vector':
+      return text;
+    case 'equation':
+      return overwrite(text, NAME_OF_CURVE);
+    case 'line':
+      return overwrite(overwrite(text, NAME_OF_CURVE).replace(/[{}]/g, ' '), RANGE_OF_PARAMETER).replace(
+        /[,\n](?=\s*[yz]\s*=)/g,
+        ';',
+      );
+    case 'limit':
+      return overwrite(splitLabel(text).rest, SIDE_OF_ZERO, '0');
+    default:
+      return splitLabel(text).rest;
+  }
+}
+
+/** What makes a well-formed text unusable all the same. */
+export function flawOf(tree: Tree): UnreadableReason | undefined {
+  if (someNode(tree, isTooLarge)) return { code: 'tooLarge' };
+  return hasReversedBounds(tree) ? { code: 'reversedBounds' } : undefined;
+}
+
+function isTooLarge(node: Tree): boolean {
+  if (node.type === 'factorial') return evaluateFloat(node.operand) > LARGEST_FACTORIAL;
+  if (node.type === 'power' && Math.abs(evaluateFloat(node.left)) === Infinity) return true;
+  const exponent = node.type === 'power' ? node.right : exponentOfE(node);
+  return !!exponent && Math.abs(evaluateFloat(exponent)) > LARGEST_EXPONENT;
+}
+
+/** The letters that the tree uses as sequences: the u of `u_n`. */
+export function sequencesOf(tree: Tree): string[] {
+  return variablesOf(tree).flatMap((name) => /^(.)_\(?n/.exec(name)?.[1] ?? []);
+}
+
+/** Spots `X` or `x2` typed for `x`, which is a slip of the keyboard more than a mistake. */
+export function mistypedLetter(given: Tree, wantedLetters: string[]): UnreadableReason | undefined {
+  for (const typed of variablesOf(given).filter((name) => !wantedLetters.includes(name))) {
+    const wanted = wantedLetters.find((name) => name.toLowerCase() === typed.replace(/_\d+$/, '').toLowerCase());
+    if (wanted) return { code: 'otherLetter', typed: typed.replace(/_(?=\d)/, ''), wanted };
+  }
+  return undefined;
+}

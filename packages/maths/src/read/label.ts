@@ -1,0 +1,31 @@
+import { FUNCTIONS } from './vocabulary.ts';
+
+const NAME = /^[|‖]*[a-zA-ZÀ-ÖĀ-žα-ωΑ-Ωℓ][\wÀ-Öà-öĀ-žα-ωΑ-Ω\u0300-\u036f\u20d7₀-ₜ'’′″.·|‖\s]*$/;
+
+/**
+ * Splits off the name that students put before a value: `x =`, `f'(x) =`, `P(A∩B) ≈`, `AB² =`, or a bare `=`.
+ * In `rest` it is replaced by spaces, so that positions still refer to what was typed.
+ */
+export function splitLabel(text: string): { label?: string; rest: string } {
+  let depth = 0;
+  let outsideBrackets = '';
+  for (let index = 0; index < text.length; index++) {
+    const character = text.charAt(index);
+    if (character === '(' || character === '{') depth++;
+    else if (character === ')' || character === '}') depth--;
+    else if (depth === 0 && (character === '=' || character === '≈')) {
+      const label = text.slice(0, index).trim();
+      if (!isLabel(label, outsideBrackets.trim())) break;
+      return { label, rest: ' '.repeat(index + 1) + text.slice(index + 1) };
+    } else if (depth === 0) outsideBrackets += character;
+  }
+  return { rest: text };
+}
+
+function isLabel(label: string, outsideBrackets: string): boolean {
+  if (label === '' || /^[A-Z]{2}(²|\^2|\^\(2\))$/.test(label)) return true;
+  const head = /^[a-zA-Z]*/.exec(label)?.[0] ?? '';
+  // x(x − 3) = 0 and ln(x) = 2 are equations.
+  const isProduct = head.length === 1 && /[+-]/.test(label) && label.includes(head, 1);
+  return NAME.test(outsideBrackets) && !isProduct && ![...FUNCTIONS.keys()].some((name) => head.startsWith(name));
+}
