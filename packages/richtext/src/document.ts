@@ -53,6 +53,8 @@ export type Piece = Drawing & {
   depth: number;
   /** The space between this piece and the next. */
   gap?: number;
+  /** It starts a step of a displayed chain. A chain that wraps gives each step a line. */
+  step?: true;
   tinted?: (Drawing & { tint: Tint })[];
   blanks?: BlankBox[];
 };

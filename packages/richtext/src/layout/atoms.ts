@@ -7,7 +7,18 @@ import type { Box } from './mathjax.ts';
 
 /** One of the things that stand side by side on a formula's baseline. A line never breaks inside one. */
 export type Atom = {
-  role: 'space' | 'words' | 'link' | 'relation' | 'punctuation' | 'sum' | 'product' | 'open' | 'close' | 'other';
+  role:
+    | 'space'
+    | 'quad'
+    | 'words'
+    | 'link'
+    | 'relation'
+    | 'punctuation'
+    | 'sum'
+    | 'product'
+    | 'open'
+    | 'close'
+    | 'other';
   left: number;
   right: number;
   ascent: number;
@@ -28,12 +39,14 @@ export function atomsOf(box: Box, context: Context = ROOT_CONTEXT): Atom[] {
   const { w, h, d, scale } = box.getOuterBBox();
   const units = scale * UNITS_PER_EM;
   const left = inner.frame.x;
-  return [{ role: roleOf(box), left, right: left + w * units, ascent: h * units, depth: d * units, element, context }];
+  return [
+    { role: roleOf(box, w), left, right: left + w * units, ascent: h * units, depth: d * units, element, context },
+  ];
 }
 
-function roleOf({ node }: Box): Atom['role'] {
+function roleOf({ node }: Box, widthEm: number): Atom['role'] {
   const symbol = symbolOf(node);
-  if (node.kind === 'mspace') return node.attributes.hasExplicit('height') ? 'other' : 'space';
+  if (node.kind === 'mspace' && !node.attributes.hasExplicit('height')) return widthEm >= 1 ? 'quad' : 'space';
   if (node.kind === 'mtext' && /\s|../.test(symbol)) return symbol.trim() ? 'words' : 'space';
   switch (node.texClass) {
     case TEXCLASS.REL:

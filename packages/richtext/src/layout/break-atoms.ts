@@ -5,7 +5,7 @@ type Rule = { before?: Atom['role'][]; after?: Atom['role'][]; inBrackets?: true
 
 // From the best place to the worst. Seven em fit a 320 px screen at twice the text size.
 const IN_TEXT: Rule[] = [
-  { after: ['link', 'words', 'punctuation'], before: ['words'], over: 7000, join: 7000 },
+  { after: ['link', 'words', 'punctuation', 'quad'], before: ['words'], over: 7000, join: 7000 },
   { after: ['relation'], over: 7000, join: 7000 },
   { after: ['sum'], over: 7000, join: 7000 },
   { after: ['product'], over: 8000, join: 7000 },
@@ -15,11 +15,11 @@ const IN_TEXT: Rule[] = [
 
 // As on a board, a new line starts with its relation.
 const DISPLAYED: Rule[] = [
-  { before: ['link', 'words'], after: ['punctuation'], over: 7000, join: 0 },
-  { before: ['relation'], over: 11000, join: 0 },
-  { before: ['sum'], over: 14000, join: 10000 },
-  { before: ['product'], over: 14000, join: 10000 },
-  { after: ['punctuation'], inBrackets: true, over: 14000, join: 10000 },
+  { before: ['link', 'words'], after: ['punctuation', 'quad'], over: 7000, join: 0 },
+  { before: ['relation'], over: 7000, join: 0 },
+  { before: ['sum'], over: 7000, join: 6000 },
+  { before: ['product'], over: 9000, join: 7000 },
+  { after: ['punctuation'], inBrackets: true, over: 14000, join: 7000 },
 ];
 
 /** Cuts a formula into the runs between which a line may break. Few runs are better: each one is a view. */
@@ -40,7 +40,9 @@ function cut(atoms: Atom[], rule: Rule): Atom[][] {
   let brackets = 0;
   let previous: Atom | undefined;
   for (const [index, atom] of atoms.entries()) {
-    if (atom.role !== 'space') {
+    if (atom.role === 'quad') {
+      previous &&= atom;
+    } else if (atom.role !== 'space') {
       // Words at the very end are a unit, which stays with its number.
       const isUnit = atom.role === 'words' && index >= atoms.length - 2;
       const breaks = previous && (rule.after?.includes(previous.role) || rule.before?.includes(atom.role));
@@ -65,5 +67,6 @@ function joinShort(runs: Atom[][], limit: number): Atom[][] {
 }
 
 function withoutTrailingSpace(run: Atom[]): Atom[] {
-  return run.at(-1)?.role === 'space' ? withoutTrailingSpace(run.slice(0, -1)) : run;
+  const role = run.at(-1)?.role;
+  return role === 'space' || role === 'quad' ? withoutTrailingSpace(run.slice(0, -1)) : run;
 }

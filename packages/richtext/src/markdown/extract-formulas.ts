@@ -18,7 +18,7 @@ const oneOf = (...patterns: RegExp[]) => new RegExp(patterns.map((pattern) => pa
 
 // A formula stops at an empty line, so that a forgotten delimiter spoils one paragraph at most.
 const SPANS = oneOf(
-  /^[ >]*(?:(?:[-*+]|\d+[.)]) +)?(```+|~~~+)[^`\n]*$[^]*?(?:^[ >]*\1[`~]* *$|(?![^]))/,
+  /^[ >]*(?:(?:[-*+]|\d+[.)]) +)?(```+|~~~+(?!~))[^`\n]*$[^]*?(?:^[ >]*\1[`~]* *$|(?![^]))/,
   /``[^\n]+?``|`[^`\n]+`/,
   /\$\$((?:\\[^]|[^\\$\n]|\$(?!\$)|\n(?! *\n))+)\$\$/,
   /\\\[((?:\\[^[\]]|[^\\\n]|\n(?! *\n))+)\\\]/,

@@ -2,6 +2,7 @@ import { CHARACTERS, COMMANDS, ENVIRONMENTS } from './allowed.ts';
 import { Refusal } from './refusal.ts';
 import { readArgument, readOption } from './tokens.ts';
 
+const MAX_SYMBOLS = 600;
 const MAX_DEPTH = 24;
 const MAX_COLUMNS = 30;
 const MAX_CELLS = 300;
@@ -13,6 +14,9 @@ const CLOSERS = new Set(['}', '\\right', '\\end']);
 
 /** Refuses whatever is unknown, or would be slow to typeset. A student can steer the tutor, so any TeX may be hostile. */
 export function checkTokens(tokens: string[]): void {
+  if (tokens.filter((token) => !' {}'.includes(token)).length > MAX_SYMBOLS) {
+    throw new Refusal(`La formule dépasse ${MAX_SYMBOLS} symboles : coupe-la en plusieurs.`);
+  }
   const { rows, columns } = measureGrid(tokens);
   if (rows * columns > MAX_CELLS) throw new Refusal(`Le tableau dépasse ${MAX_CELLS} cases.`);
   let depth = 0;

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { Card } from '../card';
 import { Icon } from '../icon';
-import { type ColorName, fonts, sizes, space } from '../theme';
+import { type ColorName, fonts, sizes, space, useTheme } from '../theme';
 import { Touchable } from '../touchable';
 import { InlineText } from './inline-text';
 import { type Look, labelLookOf } from './look';
@@ -20,7 +20,7 @@ const LABEL_COLORS: Record<BoxKind, ColorName> = {
   method: 'right',
   example: 'soft',
   remark: 'soft',
-  proof: 'soft',
+  proof: 'ink',
   mistake: 'wrong',
 };
 
@@ -31,7 +31,7 @@ interface BoxProps {
   children: ReactNode;
 }
 
-/** What is to be learnt sits on a card. Examples and remarks only get a line in the margin, so the cards stand out. */
+/** What is to be learnt sits on a card. The rest only gets a line in the margin, so the cards stand out. */
 export function CourseBox({ kind, title, look, children }: BoxProps): ReactNode {
   const heading = (
     <View style={styles.heading}>
@@ -41,11 +41,9 @@ export function CourseBox({ kind, title, look, children }: BoxProps): ReactNode 
   );
   if (kind === 'proof') {
     return (
-      <Card>
-        <Fold heading={() => heading} color="soft">
-          {children}
-        </Fold>
-      </Card>
+      <View style={[styles.aside, styles.proof, { borderColor: look.colors.line }]}>
+        <Fold heading={() => heading}>{children}</Fold>
+      </View>
     );
   }
   if (kind === 'example' || kind === 'remark') {
@@ -66,12 +64,13 @@ export function CourseBox({ kind, title, look, children }: BoxProps): ReactNode 
 
 export function Reveal({ question, answer, look }: { question: ReactNode; answer: ReactNode; look: Look }): ReactNode {
   const { showAnswer, hideAnswer } = useStrings(strings);
+  const { scheme } = useTheme();
   const buttonLook: Look = { ...look, fontFamily: fonts.semibold, color: 'ink' };
   return (
-    <Card tone="warning">
+    <Card tone={scheme === 'dark' ? 'plain' : 'warning'} style={{ borderColor: look.colors.highlighter }}>
       <InlineText content={['À toi']} look={labelLookOf(look, 'amber')} />
       {question}
-      <Fold heading={(open) => <InlineText content={[open ? hideAnswer : showAnswer]} look={buttonLook} />} color="ink">
+      <Fold heading={(open) => <InlineText content={[open ? hideAnswer : showAnswer]} look={buttonLook} />}>
         {answer}
       </Fold>
     </Card>
@@ -80,17 +79,16 @@ export function Reveal({ question, answer, look }: { question: ReactNode; answer
 
 interface FoldProps {
   heading: (open: boolean) => ReactNode;
-  color: ColorName;
   children: ReactNode;
 }
 
-function Fold({ heading, color, children }: FoldProps): ReactNode {
+function Fold({ heading, children }: FoldProps): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
         <View style={styles.toggleLabel}>{heading(open)}</View>
-        <Icon icon={open ? ChevronUp : ChevronDown} size={20} color={color} />
+        <Icon icon={open ? ChevronUp : ChevronDown} size={20} color="ink" />
       </Touchable>
       {open ? children : null}
     </>
@@ -100,7 +98,8 @@ function Fold({ heading, color, children }: FoldProps): ReactNode {
 const styles = StyleSheet.create({
   heading: { gap: 2 },
   aside: { gap: space.sm, paddingLeft: space.md, paddingVertical: 2, marginVertical: space.xs, borderLeftWidth: 2 },
-  // The target reaches into the card's padding, so that it is tall enough for a thumb without looking so.
+  proof: { paddingVertical: space.sm },
+  // The target reaches into its parent's padding, so that it is tall enough for a thumb without looking so.
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,6 +12,8 @@ const CENTRE_TO_BASELINE = (0.95 - 0.25) / 2;
 /** Room for ink that overhangs its box, and air between the fractions of two lines. */
 const BLEED_EM = 0.12;
 const SMALLEST_SHRINK = 0.85;
+/** Not for small drawings: a parent that hugs one is narrower by its bleed, and would visibly shrink it. */
+const SHRINK_TO_FIT = { maxWidth: '100%', flexShrink: 1 } as const;
 
 interface Props {
   pieces: Piece[];
@@ -43,7 +45,7 @@ export function FormulaDrawing({ pieces, look, gapAfter = 0 }: Props): ReactNode
       width={width}
       height={2 * half}
       viewBox={viewBox}
-      style={{ marginLeft: -bleed, marginRight: gapAfter - bleed, maxWidth: '100%', flexShrink: 1 }}
+      style={{ marginLeft: -bleed, marginRight: gapAfter - bleed, ...(width > look.room / 2 && SHRINK_TO_FIT) }}
     >
       <Path d={outline.path} fill={look.colors[look.color]} />
       {outline.tinted.map(({ tint, path }, index) => (

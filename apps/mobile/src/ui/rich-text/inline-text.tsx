@@ -94,7 +94,12 @@ function renderPart(part: Part, spaced: boolean, key: number, style: TextStyle, 
         <Text
           key={key}
           allowFontScaling={false}
-          style={[styles.text, style, emphasisOf(part, look), part.code && { marginRight }]}
+          style={[
+            styles.text,
+            style,
+            emphasisOf(part, look),
+            part.code && { marginRight, lineHeight: look.fontSize * 1.2 },
+          ]}
         >
           {spaced && !part.code ? `${part.text}\u00A0` : part.text}
         </Text>

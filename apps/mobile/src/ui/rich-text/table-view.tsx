@@ -67,7 +67,13 @@ export function TableView({ table, look }: { table: Extract<Block, { type: 'tabl
 /** Flexbox has no table layout, so each column gets an estimated width and a share of the spare room. */
 function sizeColumn(cells: Inline[][], look: Look): { width: number; flexGrow: number } {
   const sum = (widths: number[]) => widths.reduce((total, width) => total + width, 0);
-  const words = cells.map((cell) => wordsOf(cell).map(({ parts }) => sum(parts.map((part) => widthOf(part, look)))));
+  // A line may also break after a hyphen.
+  const breakable = cells.map((cell) =>
+    cell.map((span) => (typeof span === 'string' ? span.replaceAll('-', '- ') : span)),
+  );
+  const words = breakable.map((cell) =>
+    wordsOf(cell).map(({ parts }) => sum(parts.map((part) => widthOf(part, look)))),
+  );
   const longestCell = Math.max(look.fontSize, ...words.map(sum));
   const narrowest = Math.max(look.fontSize, longestCell / LINES_PER_CELL, ...words.flat());
   return { width: Math.ceil(narrowest) + 2 * CELL_PADDING + 1, flexGrow: longestCell };
@@ -92,7 +98,7 @@ function widthOf(part: Part, look: Look): number {
 /** Errs on the wide side: a column that is too narrow would cut a word in two. */
 function textWidthOf(text: string, look: Look): number {
   const wide = text.match(/[A-Z0-9mw%€]/g)?.length ?? 0;
-  return (0.55 * text.length + 0.17 * wide + 0.25) * look.fontSize;
+  return (0.52 * text.length + 0.2 * wide + 0.25) * look.fontSize;
 }
 
 const styles = StyleSheet.create({
