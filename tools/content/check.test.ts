@@ -115,10 +115,10 @@ test('skills are checked across the course, and a named chapter answers for itse
   });
   expect((await course.run(['check'])).lines).toEqual([
     expect.stringMatching(/^t-a\/chapitre\.yaml:8: .*2-absent-base/),
-    expect.stringMatching(/^t-b\/chapitre\.yaml:8: .*t-b-un → t-b-deux → t-b-un/),
-    expect.stringMatching(/^t-b\/chapitre\.yaml:11: .*en rond/),
     expect.stringMatching(/^t-b\/a\.md:1: .*t-a-bse/),
     expect.stringMatching(/^t-b\/b\.md:1: .*déjà pris/),
+    expect.stringMatching(/^t-b\/chapitre\.yaml:8: .*t-b-un → t-b-deux → t-b-un/),
+    expect.stringMatching(/^t-b\/chapitre\.yaml:11: .*en rond/),
     expect.stringContaining('5 fault(s)'),
   ]);
   expect(await course.run(['check', 't-a'])).toMatchObject({ status: 0 });

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { afterAll } from '@jest/globals';
 
 export function chapterFile(id: string, skills: Record<string, string[]> = { [`${id}-base`]: [] }) {
   const lines = Object.entries(skills).flatMap(([skill, needs]) => [

@@ -17,10 +17,10 @@ export function roundTo(value: number, decimals: number): number {
   return (Math.sign(value) * Math.round(scaled)) / 10 ** decimals;
 }
 
-const divide = (a: number, b: number) => (b === 0 ? NaN : a / b);
-const sin = (x: number) => denoise(Math.sin(x), x);
-const cos = (x: number) => denoise(Math.cos(x), x);
-const floor = (x: number) => (add(x, -Math.round(x)) === 0 ? Math.round(x) : Math.floor(x));
+const divide = (a: number, b: number): number => (b === 0 ? NaN : a / b);
+const sin = (x: number): number => denoise(Math.sin(x), x);
+const cos = (x: number): number => denoise(Math.cos(x), x);
+const floor = (x: number): number => (add(x, -Math.round(x)) === 0 ? Math.round(x) : Math.floor(x));
 const isNatural = (x: number) => Number.isInteger(x) && x >= 0;
 const onIntegers = (operate: (a: number, b: number) => number) => (a: number, b: number) =>
   Number.isInteger(a) && Number.isInteger(b) ? operate(a, b) : NaN;

@@ -1,7 +1,7 @@
 import { differentiate } from '../analysis/differentiate.ts';
 import { createPrepare, FUNCTION_NAMES } from '../evaluate.ts';
 import { STATISTICS } from '../functions/statistics.ts';
-import { call, ClaimError, isCall, lettersOf, nth, substitute, type Call, type Term } from '../term.ts';
+import { call, ClaimError, isCall, letter, lettersOf, nth, substitute, type Call, type Term } from '../term.ts';
 import type { Prepare } from '../value.ts';
 import { readTerm } from './read-term.ts';
 import { rewrite, SHORTHAND_NAMES } from './shorthands.ts';
@@ -105,12 +105,10 @@ export function readClaim(text: string, answer: Term): Claim {
   if (isCall(written, 'verifie') !== lettersOf(call('tuple', written, defined)).includes(ANSWER)) {
     throw new ClaimError('« vérifie » et « réponse » vont ensemble');
   }
-  const values = abbreviations
-    .filter(({ parameters }) => parameters.length === 0)
-    .map(({ name, body }) => [name, body] as const);
+  const values = lettersOf(written).map((name) => [name, expand(letter(name))] as const);
   return {
     term: expand(written),
-    written: substitute(written, { ...Object.fromEntries(values), [ANSWER]: answer }),
+    written: substitute(written, Object.fromEntries(values)),
     prepare: createPrepare(rules),
   };
 }
