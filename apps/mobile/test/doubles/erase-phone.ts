@@ -1,0 +1,10 @@
+import { asyncStorage } from './async-storage';
+import { disk } from './expo-file-system';
+import { keychain } from './expo-secure-store';
+
+/** Leaves the doubles as on a phone that has never had the app. */
+export function erasePhone(): void {
+  asyncStorage.reset();
+  disk.reset();
+  keychain.clear();
+}
