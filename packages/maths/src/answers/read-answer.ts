@@ -5,7 +5,7 @@ import { MAX_LENGTH, type Reading, readMaths } from '../read/read-maths.ts';
 import { hasReversedBounds } from '../solve/real-sets.ts';
 import { exponentOfE } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { someNode, variablesOf } from '../tree/walk.ts';
+import { isConstant, someNode, variablesOf } from '../tree/walk.ts';
 import { shapeAnswer } from './answer-shape.ts';
 import type { UnreadableReason } from './reasons.ts';
 import type { AnswerKind } from './spec.ts';
@@ -31,8 +31,11 @@ export function readAnswer(text: string, context: Context): AnswerReading {
   const reading = readAsTyped(text, context);
   if (!reading.ok) return reading;
   const error = flawOf(reading.tree);
-  const tree = error ? undefined : shapeAnswer(context.kind, reading.tree);
-  return tree ? { ok: true, tree } : { ok: false, error: error ?? { code: 'wrongKind', kind: context.kind } };
+  if (error) return { ok: false, error };
+  const tree = shapeAnswer(context.kind, reading.tree);
+  if (tree) return { ok: true, tree };
+  const isChain = reading.tree.type === 'compare' && isConstant(reading.tree);
+  return { ok: false, error: isChain ? { code: 'severalValues' } : { code: 'wrongKind', kind: context.kind } };
 }
 
 /** Reads an answer without the words, name and unit around it. */

@@ -1,37 +1,43 @@
-export type AnswerKind =
-  | 'number'
-  | 'expression'
-  | 'interval'
-  | 'set'
-  | 'tuple'
-  | 'equation'
-  | 'limit'
+export const ANSWER_KINDS = [
+  'number',
+  'expression',
+  'interval',
+  'set',
+  'tuple',
+  'equation',
+  'limit',
   /** Up to an added constant. */
-  | 'antiderivative'
+  'antiderivative',
   /** A direction or normal vector: up to a non-zero factor. */
-  | 'vector'
+  'vector',
   /** A parametric line: any point and direction that give the same line. */
-  | 'line'
+  'line',
   /** A Python expression or condition, judged by value. */
-  | 'python';
+  'python',
+] as const;
 
-export type AnswerForm =
-  | 'any'
-  | 'calculated'
-  | 'expanded'
-  | 'factored'
-  | 'canonical'
-  | 'irreducible'
-  | 'decimal'
-  | 'scientific'
+export type AnswerKind = (typeof ANSWER_KINDS)[number];
+
+export const ANSWER_FORMS = [
+  'any',
+  'calculated',
+  'expanded',
+  'factored',
+  'canonical',
+  'irreducible',
+  'decimal',
+  'scientific',
   /** a√b with b as small as possible. */
-  | 'radical'
-  | 'singleFraction'
-  | 'power'
-  | 'singleLn'
-  | 'singleExp'
+  'radical',
+  'singleFraction',
+  'power',
+  'singleLn',
+  'singleExp',
   /** An equation solved for one letter, as in y = mx + p. */
-  | 'reduced';
+  'reduced',
+] as const;
+
+export type AnswerForm = (typeof ANSWER_FORMS)[number];
 
 /** What a typed answer is judged against. Every string is in the notation that students type. */
 export interface AnswerSpec {

@@ -1,8 +1,8 @@
-import { all, holds, isDefined, requirementsOf, type Truth } from '../solve/conditions.ts';
+import { all, holds, isDefined, type Truth } from '../solve/conditions.ts';
 import { type Place, pointOf } from '../solve/point.ts';
 import { INTEGER_LETTER, probesFor } from '../solve/probes.ts';
-import { joinConditions, membership } from '../solve/real-sets.ts';
-import { compare, fromFloat, ZERO } from '../tree/build.ts';
+import { domainOf, membership } from '../solve/real-sets.ts';
+import { fromFloat, ZERO } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { substitute, variablesOf } from '../tree/walk.ts';
 import type { Equality } from './are-equal.ts';
@@ -61,11 +61,7 @@ interface Trials {
 
 function tryOneLetter(a: Tree, b: Tree, letter: string, { domain, start = ZERO }: Setting): Trials {
   const inDomain = domain && membership(domain, letter);
-  const edges = joinConditions(
-    'and',
-    requirementsOf(start).map(({ expression, comparator }) => compare(expression, comparator, ZERO)),
-  );
-  const { probes, isComplete } = probesFor([a, b, edges], letter, inDomain);
+  const { probes, isComplete } = probesFor([a, b, domainOf(start)], letter, inDomain);
   const trials = probes.flatMap((probe) => {
     const place = { [letter]: probe };
     const counts = all([isDefined(start, place), inDomain ? holds(inDomain, place) : true]);

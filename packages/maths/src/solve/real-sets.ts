@@ -4,6 +4,7 @@ import { compare, ONE, variable, ZERO } from '../tree/build.ts';
 import { infinitySign, isExpression, splitOn } from '../tree/shapes.ts';
 import type { Interval, Tree } from '../tree/tree.ts';
 import { isConstant, someNode, ungroup } from '../tree/walk.ts';
+import { requirementsOf } from './conditions.ts';
 
 const ALWAYS = compare(ZERO, '=', ZERO);
 const NEVER = compare(ZERO, '=', ONE);
@@ -96,4 +97,12 @@ export function isSolved(condition: Tree): boolean {
     const unknowns = part.items.filter((item) => !isConstant(item));
     return unknowns.length === 1 && unknowns.every((item) => ungroup(item).type === 'variable');
   });
+}
+
+/** The condition for a tree to be defined. */
+export function domainOf(tree: Tree): Tree {
+  return joinConditions(
+    'and',
+    requirementsOf(tree).map(({ expression, comparator }) => compare(expression, comparator, ZERO)),
+  );
 }

@@ -56,3 +56,8 @@ export function mentions(tree: Tree, name: string): boolean {
 export function replaceNode(tree: Tree, target: Tree, replacement: Tree): Tree {
   return tree === target ? replacement : mapChildren(tree, (child) => replaceNode(child, target, replacement));
 }
+
+/** The variable among these letters. The others are parameters. */
+export function mainLetter(letters: string[]): string {
+  return ['x', 't'].find((name) => letters.includes(name)) ?? letters.at(-1) ?? 'x';
+}

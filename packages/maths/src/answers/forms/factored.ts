@@ -3,7 +3,7 @@ import { contentOf } from '../../algebra/polynomial.ts';
 import { isReducible } from '../../algebra/reducible.ts';
 import { signOfRatio } from '../../compare/are-equal.ts';
 import { evaluateFloat } from '../../evaluate/float.ts';
-import { factorsOf, isSum, termsOf, unsigned } from '../../tree/shapes.ts';
+import { factorsOf, isSum, unsigned } from '../../tree/shapes.ts';
 import type { Tree } from '../../tree/tree.ts';
 import { isConstant, someNode } from '../../tree/walk.ts';
 import type { WrongFormReason } from '../reasons.ts';

@@ -3,7 +3,7 @@ import { areEqual, signOfRatio } from '../../compare/are-equal.ts';
 import { add, multiply, subtract, variable, ZERO } from '../../tree/build.ts';
 import { isExpression } from '../../tree/shapes.ts';
 import type { Tree } from '../../tree/tree.ts';
-import { substitute, variablesOf } from '../../tree/walk.ts';
+import { mainLetter, substitute, variablesOf } from '../../tree/walk.ts';
 import { checkForm } from '../forms/check-form.ts';
 import { BY_EQUALITY, INCORRECT, incorrect } from '../judgements.ts';
 import type { Judgement } from '../reasons.ts';
@@ -36,8 +36,7 @@ export function checkExpression(expected: Tree, given: Tree, rules: Rules): Judg
 
 export function checkAntiderivative(expected: Tree, given: Tree, { constant, domain, form }: Rules): Judgement {
   if (!isExpression(given)) return INCORRECT;
-  const letters = variablesOf(expected).filter((name) => name !== constant);
-  const letter = ['x', 't'].find((name) => letters.includes(name)) ?? letters.at(-1) ?? 'x';
+  const letter = mainLetter(variablesOf(expected).filter((name) => name !== constant));
   // Adding 0 × F keeps the domain of F: ln(−x) has the derivative of ln(x), but nowhere that ln(x) exists.
   const slopeOf = (tree: Tree): Tree => add(differentiate(tree, letter), multiply(ZERO, tree));
   const equality = areEqual(slopeOf(expected), slopeOf(given), domain);

@@ -1,0 +1,40 @@
+import type { UnreadableReason } from '../answers/reasons.ts';
+import { readRealSet } from '../solve/real-sets.ts';
+import { mainLetter, variablesOf } from '../tree/walk.ts';
+import { combine, OK, UNDECIDED } from './exercise.ts';
+import { Follower, TOO_LONG } from './follower.ts';
+import { readStart } from './read-line.ts';
+import type { LineResult, Working, WorkingResult } from './results.ts';
+
+const MAX_LINES = 40;
+const VERDICTS = { ok: 'correct', wrong: 'incorrect', unreadable: 'unreadable', undecided: 'undecided' } as const;
+
+/** Checks that each line follows from the one before. An unusable start or domain makes line 0 unreadable. */
+export function checkWorking(working: Working): WorkingResult {
+  const lines = checkLines(working);
+  const firstWrongLine = lines.findIndex(({ status }) => status === 'wrong');
+  return {
+    verdict: VERDICTS[combine(lines).status],
+    lines,
+    firstWrongLine: firstWrongLine < 0 ? null : firstWrongLine,
+  };
+}
+
+function checkLines({ lines: [first = '', ...lines], domain: domainText, final }: Working): LineResult[] {
+  const withoutStart = (reason: UnreadableReason): LineResult[] => [
+    { status: 'unreadable', reason },
+    ...lines.map(() => UNDECIDED),
+  ];
+  const start = readStart(first);
+  if (!start.ok) return withoutStart(start.error);
+  const domain = domainText ? readRealSet(domainText) : undefined;
+  if (domainText && !domain) return withoutStart({ code: 'wrongKind', kind: 'interval' });
+
+  const follower = new Follower({ start: start.tree, letter: mainLetter(variablesOf(start.tree)), domain });
+  return [
+    OK,
+    ...lines.map((line, index) =>
+      index < MAX_LINES ? follower.check(line, final && index === lines.length - 1) : TOO_LONG,
+    ),
+  ];
+}
