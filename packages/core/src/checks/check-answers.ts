@@ -1,3 +1,4 @@
+import { answerToTex } from '@cahier/maths/answers/answer-tex';
 import { checkAnswer } from '@cahier/maths/answers/check-answer';
 import type { Judgement } from '@cahier/maths/answers/reasons';
 import type { AnswerSpec } from '@cahier/maths/answers/spec';
@@ -11,6 +12,8 @@ const OPTION_KEYWORDS = { tolerance: 'tolérance', domain: 'sur', round: 'arrond
 export function checkStoredAnswer({ spec, line, field }: WrittenAnswer): Problem[] {
   const fault = faultOf(spec, checkAnswer(spec, spec.expected));
   if (fault) return [{ line, message: `La réponse « ${spec.expected} » ${fault}.` }];
+  if (field.start && !answerToTex('working', field.start))
+    return [{ line, message: `Le @départ « ${field.start} » est illisible.` }];
 
   return field.mistakes.flatMap(({ given, explanation }) => {
     const { verdict } = checkAnswer(spec, given);

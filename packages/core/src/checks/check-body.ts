@@ -16,6 +16,9 @@ export function checkBody({ body, answers }: ReturnType<typeof readBody>): Probl
     }
     const fields = asked.response.kind === 'typed' ? asked.response.fields : [];
     for (const { field, line } of answers.filter((answer) => fields.includes(answer.field))) {
+      if (field.blank && !asked.wording.includes(`[[${field.blank}]]`)) {
+        problems.push({ line, message: `Le trou [[${field.blank}]] n’est ni dans l’énoncé ni dans cette question.` });
+      }
       const copied = findRetypable(field, asked.wording);
       if (copied)
         problems.push({

@@ -1,7 +1,7 @@
 import { findFalseSteps } from '@cahier/maths/tex/false-steps';
 import type { Problem, SourceText } from '../content/source.ts';
 import { fold } from '../text/fold.ts';
-import { findFormulas, findSpans, linesBefore } from '../text/spans.ts';
+import { findFormulas, linesBefore, proseOf } from '../text/spans.ts';
 
 // These are tried on the formula's sentence, without accents, where § stands for the formula and # for any other.
 /** The sentence quotes a mistake, or rounds otherwise than to the nearest. */
@@ -35,10 +35,7 @@ export function checkChains({ text, line }: SourceText): Problem[] {
 }
 
 function sentenceAround(text: string, start: number, end: number): string {
-  const prose = (part: string): string[] =>
-    findSpans(part)
-      .reduceRight((rest, span) => `${rest.slice(0, span.start)}#${rest.slice(span.end)}`, part)
-      .split(/[.!]\s|\n\s*\n|\n:::/);
+  const prose = (part: string): string[] => proseOf(part).split(/[.!]\s|\n\s*\n|\n:::/);
   return fold(`${prose(text.slice(0, start)).at(-1) ?? ''}§${prose(text.slice(end))[0] ?? ''}`);
 }
 

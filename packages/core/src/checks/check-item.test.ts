@@ -21,6 +21,11 @@ describe('answers', () => {
     expect(exercise('Calcule.', '@réponse nombre, arrondi 2 : sqrt(2)')).toEqual([]);
   });
 
+  test('a first line of working is readable, and a blank is shown', () => {
+    expect(exercise('Résous.', '@réponse nombre : 2', '@départ 2x = *4')).toEqual(at(2, '@départ'));
+    expect(exercise('Complète [[a]].', '@trou b nombre : 2')).toEqual(at(2, '[[b]]'));
+  });
+
   test('a known mistake is wrong', () => {
     expect(exercise('Calcule.', '@réponse nombre : 1/2', '@erreur 2 : Non.', '@erreur 0,5 : Non.')).toEqual(
       at(4, 'acceptée'),
@@ -110,6 +115,10 @@ describe('drills', () => {
 
   test('the author may write 0x on purpose', () => {
     expect(drill('$0x = {{a}}$ et ${{2,1}}x$')).toEqual([]);
+  });
+
+  test('a placeholder left open', () => {
+    expect(drill('{{a}} et {{a} €')).toEqual(at(2, 'mal refermé'));
   });
 
   test('too few statements', () => {

@@ -1,5 +1,5 @@
 import type { Problem, SourceText } from '../content/source.ts';
-import { findFormulas, linesBefore } from '../text/spans.ts';
+import { findFormulas, linesBefore, proseOf } from '../text/spans.ts';
 
 const SLIPS = [
   // 1x, 0x, 1(x + 2), 1\sqrt{2}
@@ -15,6 +15,8 @@ function slipsIn(tex: string): string[] {
 
 /** What no teacher would write, such as `1x` or `+ -3`, unless the drill's author typed it that way. */
 export function checkPrinting({ text, line }: SourceText, writtenAt: (line: number) => string): Problem[] {
+  if (/\{\{|\}\}/.test(proseOf(text)))
+    return [{ line, message: 'Un {{…}} est mal refermé, ou contient du TeX hors guillemets.' }];
   return findFormulas(text).flatMap(({ content, start, end }) =>
     slipsIn(content).flatMap((slip) => {
       const first = line + linesBefore(text, start);

@@ -28,9 +28,10 @@ describe('printing', () => {
     $5 - {{a}} + {{q}}^2$ → $5 - \left(-3\right) + \left(\dfrac{3}{4}\right)^2$
     $y = {{f}}\e^x = {{f}}$ → $y = \left(2 x - 1\right)\e^x = 2 x - 1$
     $x {{+a}} {{+c}}{{+b}}$ → $x - 3 + 12$
+    $2{{b}} + {{b}}{{a}} \to {{a}}^+$ → $2 \times 12 + 12 \times \left(-3\right) \to -3^+$
     $x {{"<="}}{{p}}$ → $x \leqslant 0{,}25$
     @départ {{q}}x - {{f}} = 1/{{q}} + {{a}}^2 → @départ (3/4)x - (2x - 1) = 1/(3/4) + (-3)^2
-    @contrôle dérivée({{f}}e^{{a*x}} + {{b}}{{b}}) → @contrôle dérivée((2x - 1)e^(-3x) + 12(12))
+    @contrôle dérivée({{f}}e^{{a*x}} + {{b}}{{b}}) → @contrôle dérivée((2x - 1)e^(-3x) + 12*12)
     @réponse ensemble : {{{a}} ; {{p}}} → @réponse ensemble : {-3 ; 0,25}
     @erreur {{q}} : Pas {{q}}. → @erreur 3/4 : Pas $\dfrac{3}{4}$.`;
   test.each(
@@ -124,6 +125,11 @@ describe('dropping', () => {
   });
 });
 
+test('functions cannot call each other without end', () => {
+  const template = '@poser f(x) = x\n@pour k dans 1..500\n@poser f(x) = si(x > 0 ; f(x) ; 0)\n@fin\n{{f(1)}}';
+  expect(drawDrill(template, 1).problems).toEqual([{ line: 5, message: expect.stringContaining('Trop de fonctions') }]);
+});
+
 test.each([
   ['@tirer a de 1 à 5', 's’écrit comme'],
   ['@tirer e dans 1..5', 'a déjà un sens'],
@@ -133,6 +139,7 @@ test.each([
   ['@si 1 < 2', 'Il manque le @fin'],
   ['@si 1 <\n@sinon\n@fin', 'il manque une valeur'],
   ['@sinon', 'ne suit aucun @si'],
+  ['Soit {{k}}.', 'ni tiré ni posé'],
   ['Soit {{1/0}}.', 'Division par zéro'],
   ['@pour k dans 1..9999\n@fin', '500 valeurs au plus'],
 ])('%s is refused at its line', (text, message) => {

@@ -36,6 +36,14 @@ export function findFormulas(markdown: string): Span[] {
   return findSpans(markdown).filter((span) => span.kind === 'formula');
 }
 
+/** The prose alone, with # in place of each span. */
+export function proseOf(markdown: string): string {
+  return findSpans(markdown).reduceRight(
+    (rest, { start, end }) => `${rest.slice(0, start)}#${rest.slice(end)}`,
+    markdown,
+  );
+}
+
 export function linesBefore(text: string, offset: number): number {
   return text.slice(0, offset).split('\n').length - 1;
 }

@@ -100,6 +100,7 @@ describe('lists, laws and vectors', () => {
     mediane((8 ; 10 ; 12) ; (5 ; 0 ; 5)) → 10
     variance((-1 ; 0 ; 5) ; (0,5 ; 0,3 ; 0,2)) → 5,25
     (L[1] ; A[3] ; position(L ; 4) ; somme(suite(k^2 ; k ; 1 ; 10))) → (7 ; 3 ; 4 ; 385)
+    2trier(L)[L[2]] + (A ; B)[2][1] → 12
     cumuls(filtrer(v > 4 ; v ; trier(L))) → 7 ; 16 ; 28
     (binome(49 ; 6) ; binomiale(3 ; 0,2 ; 1) ; binomiale(4 ; 1/2 ; 3 ; 9)) → (13983816 ; 0,384 ; 5/16)
     arrondi(binomiale(1000 ; 0,5 ; 0 ; 500) ; 4) → 0,5126
@@ -151,6 +152,8 @@ test.each(
     ln(a) → ensemble de définition
     L[0] → numérotée de 1 à 6
     max(a, b) → point-virgule
+    max(1,2) → point-virgule
+    a % 2 → mod(a ; b)
     mod(a) → prend 2 argument
     m > 0 → « m » n’a pas de valeur
     acos(0,3) → arrondi(…)

@@ -3,7 +3,7 @@ import { GREEK_LETTERS } from '../read/vocabulary.ts';
 import { literal, multiply, variable } from '../tree/build.ts';
 import type { Comparison, Tree } from '../tree/tree.ts';
 import { someNode, variablesOf } from '../tree/walk.ts';
-import { bind, type Context, type Definition, lookUp } from './context.ts';
+import { bind, type Context, type Definition, enterCall, lookUp, weightOf } from './context.ts';
 import { FormulaError, NeedsNumber } from './errors.ts';
 import { derivativeOf } from './functions/algebra.ts';
 import { Arguments } from './functions/arguments.ts';
@@ -24,12 +24,6 @@ export function evaluateFormula(tree: Tree, context: Context): Value {
   const value = evaluateNode(tree, context);
   context.spend(weightOf(value));
   return value;
-}
-
-/** Multiplying two sums takes a step for each pair of terms. */
-function weightOf(value: Value): number {
-  if ('items' in value) return value.items.reduce((weight, item) => weight + weightOf(item), 1);
-  return value.kind === 'maths' ? Math.max(1, value.expression.length ** 2) : 1;
 }
 
 function evaluateNode(tree: Tree, context: Context): Value {
@@ -122,10 +116,8 @@ function apply({ parameters, body, scope }: Definition, values: Value[], context
   if (values.length !== parameters.length) {
     throw new FormulaError(`Cette fonction prend ${parameters.length} argument(s), pas ${values.length}.`);
   }
-  const inner = values.reduce<Context>((outer, value, index) => bind(outer, parameters[index] ?? '', value), {
-    ...context,
-    scope,
-  });
+  const start = enterCall(context, scope);
+  const inner = values.reduce((outer, value, index) => bind(outer, parameters[index] ?? '', value), start);
   return evaluateFormula(body, inner);
 }
 

@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 import { areEqual } from '../compare/are-equal.ts';
 import { toText } from '../print/to-text.ts';
+import { variable } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { FormulaError } from './errors.ts';
 import {

@@ -26,7 +26,10 @@ const FUNCTIONS = new Map(
 
 export function callFunction(name: string, given: Arguments): Value {
   const entry = FUNCTIONS.get(name.replaceAll('é', 'e').replaceAll('ô', 'o'));
-  if (!entry) throw new FormulaError(`La fonction « ${name} » n’existe pas. Pour un produit, écrire ${name}*(…).`);
+  if (!entry)
+    throw new FormulaError(
+      `La fonction « ${name} » n’existe pas. La définir par @poser ${name}(x) = … ou, pour un produit, écrire ${name}*(…).`,
+    );
   const [least, most, apply] = entry;
   const count = given.trees.length;
   if (count < least || count > most) {

@@ -82,11 +82,18 @@ function modulo(a: Expression, b: Expression): Expression {
 }
 
 function rationals(given: Arguments): Fraction[] {
-  return given.spread().map(asRational);
+  return several(given).map(asRational);
+}
+
+/** `max(1,2)` would otherwise quietly be 1,2. */
+function several(given: Arguments): Value[] {
+  if (!given.has(1) && given.tree(0).type === 'number')
+    throw new FormulaError('Les valeurs se séparent par un point-virgule.');
+  return given.spread();
 }
 
 function extreme(given: Arguments, end: 0 | -1): Value {
-  const value = sorted(given.spread()).at(end);
+  const value = sorted(several(given)).at(end);
   if (!value) throw new UndefinedValue('Cette liste est vide.');
   return value;
 }

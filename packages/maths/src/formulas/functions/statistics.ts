@@ -9,6 +9,7 @@ import type { Arguments, FunctionTable } from './arguments.ts';
 
 type Series = [value: Expression, weight: Expression][];
 
+const STEPS_PER_VALUE = 8;
 const LARGEST_COUNT = 1_000_000_000;
 
 export const STATISTICS_FUNCTIONS: FunctionTable = {
@@ -27,6 +28,7 @@ function indicator(compute: (series: Series) => Expression): FunctionTable[strin
 
 function seriesOf(given: Arguments): Series {
   const values = given.expressions(0);
+  given.context.spend(values.length * STEPS_PER_VALUE);
   return zip(values, given.has(1) ? given.expressions(1) : values.map(() => ONE));
 }
 

@@ -26,7 +26,7 @@ const below =
 const TEX_RULES: Rule[] = [
   { before: /\+\s*$/, brackets: isNegative },
   { before: /(-|\/|\\(times|cdot|div|pm|ln|exp|sin|cos|tan))\s*$/, brackets: below(Level.product) },
-  { after: /^\s*(\^(?!\{?\\circ)|!)/, brackets: below(Level.atom) },
+  { after: /^\s*(\^(?!\{?\\circ|[-+]|\{[-+]\})|!)/, brackets: below(Level.atom) },
   {
     before: /([\d)]|(^|[^a-zA-Z\\])[a-z]|\\(pi|e)|(\^|\\sqrt|frac\{[^{}]*\})\{[^{}]*\})\s*$/,
     after:
@@ -54,12 +54,18 @@ const RULES: Record<Medium, Rule[]> = { tex: TEX_RULES, notation: TYPED_RULES, p
 const REACH = 60;
 
 const ONE_ARGUMENT =
-  /([_^]|\\([dt]?frac|[dt]?binom|sqrt|vec|vectt?|vv|overrightarrow|overline|widehat|text\w*|math\w+|np))$/;
+  /([_^]|\\([dt]?frac\d?|[dt]?binom|sqrt|vec|vectt?|vv|overrightarrow|overline|widehat|text\w*|math\w+|np))$/;
+
+export const startsLikeNumber = (printed: string): boolean => /^([-\d]|\\d?frac)/.test(printed);
 
 /** Gives a printed value the brackets or braces that keep it whole among the signs around it. */
 export function embed(value: Value, bare: string, { medium, before, after }: Surroundings): string {
-  let printed = bare;
   const near = before.slice(-REACH);
+  // Side by side, 2 and 3 would read as 23, and 2 and -3 as a difference.
+  if (medium === 'tex' && value.kind !== 'text' && /(^|[^\w^])\d+$/.test(near) && startsLikeNumber(bare)) {
+    return ` \\times ${embed(value, bare, { medium, before: `${before}\\times `, after })}`;
+  }
+  let printed = bare;
   if (value.kind === 'maths' || (value.kind === 'written' && !value.relation)) {
     const tree = asTree(value);
     const applies = (rule: Rule): boolean =>

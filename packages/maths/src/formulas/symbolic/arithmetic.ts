@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import { FormulaError, UndefinedValue } from '../errors.ts';
 import {
+  approximate,
   atomOf,
   type Expression,
   type Factor,
@@ -10,9 +11,11 @@ import {
   isNumeric,
   keyOf,
   loneFactor,
+  MAX_BITS,
   ONE,
   rational,
   type Term,
+  toNumber,
   toRational,
   UNIT,
   ZERO,
@@ -114,6 +117,10 @@ export function exponential(base: Expression | undefined, exponent: Expression):
 }
 
 export function integerPower(base: Expression, exponent: number): Expression {
+  const value = toRational(base);
+  if (value && Math.abs(exponent) * Math.log2(Math.max(Number(value.n), Number(value.d))) > MAX_BITS) {
+    return approximate(toNumber(base) ** exponent);
+  }
   return exponent < 0 ? invert(repeat(base, -exponent, multiply)) : repeat(base, exponent, multiply);
 }
 

@@ -39,7 +39,8 @@ export type Atom = Shape & { key: string; value: number; letters: readonly strin
 const MAX_TERMS = 40;
 const MAX_KEY_LENGTH = 600;
 /** Room for 100!, yet small enough that reducing a fraction stays quick on a phone. */
-const TOO_LARGE = 1n << 640n;
+export const MAX_BITS = 640;
+const TOO_LARGE = 1n << BigInt(MAX_BITS);
 
 export const ZERO: Expression = [];
 export const UNIT: Term = { coefficient: new Fraction(1), radicand: 1n, factors: [], writing: Writing.fraction };
