@@ -36,7 +36,7 @@ test('a right course passes, is remembered, and fails at its line once an answer
     status: 1,
     lines: [
       "t-a/a.md:5: La réponse est « 9 », mais l'oracle trouve 6.",
-      expect.stringMatching(/^t-a\/b\.md:6: Tirage \d+ : La réponse est/),
+      expect.stringMatching(/^t-a\/b\.md:6: La réponse est .*tirage \d+/),
       expect.stringContaining('2 fault(s)'),
     ],
   });

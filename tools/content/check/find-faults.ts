@@ -18,7 +18,7 @@ export default async function findFaults({ item, seeds }: Job): Promise<Problem[
   for (let seed = 1; seed <= seeds; seed++) {
     const faults = (await recompute(item, seed)).problems;
     if (faults.length > 0)
-      return [...problems, ...faults.map(({ line, message }) => ({ line, message: `Tirage ${seed} : ${message}` }))];
+      return [...problems, ...faults.map(({ line, message }) => ({ line, message: `${message} (tirage ${seed})` }))];
   }
   return problems;
 }

@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import type {
   ConstantNode,
   FunctionNode,
@@ -7,9 +8,11 @@ import type {
   RelationalNode,
   SymbolNode,
 } from 'mathjs';
-import { parse } from 'mathjs/number';
 import { call, ClaimError, letter, nth, number, type Term } from '../term.ts';
 import { normalise, translate, type Vocabulary } from './translate.ts';
+
+// Its CommonJS build loads in a third of the time that its ES modules take.
+const { parse } = createRequire(import.meta.url)('mathjs/number') as typeof import('mathjs');
 
 const CONSTANTS: Record<string, Term> = {
   e: call('exp', number(1)),
