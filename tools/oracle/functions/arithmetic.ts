@@ -1,4 +1,4 @@
-import { combinations, factorial, gcd, lcm } from 'mathjs/number';
+import { combinations, factorial, gcd, lcm } from '../mathjs.ts';
 import { toNumber, type Functions, type RealFunction, type Value } from '../value.ts';
 
 const NOISE = 1e-12;

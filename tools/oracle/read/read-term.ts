@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import type {
   ConstantNode,
   FunctionNode,
@@ -8,11 +7,9 @@ import type {
   RelationalNode,
   SymbolNode,
 } from 'mathjs';
+import { parse } from '../mathjs.ts';
 import { call, ClaimError, letter, nth, number, type Term } from '../term.ts';
 import { normalise, translate, type Vocabulary } from './translate.ts';
-
-// Its CommonJS build loads in a third of the time that its ES modules take.
-const { parse } = createRequire(import.meta.url)('mathjs/number') as typeof import('mathjs');
 
 const CONSTANTS: Record<string, Term> = {
   e: call('exp', number(1)),
