@@ -12,7 +12,8 @@ export function assemble(sketches: Sketch[]): Omit<Figure, 'description'> {
     const frames = sketches.map((sketch) =>
       sketch.shapes.filter((item) => item.layer === layer).map(({ shape }) => shape),
     );
-    return mergePaths(shareShapes(frames));
+    // Bars and rectangles all move together, so those of one position are best stored as one path.
+    return mergePaths(shareShapes(layer === 'fill' ? frames.map(mergePaths) : frames));
   });
   return {
     left: rounded(left),

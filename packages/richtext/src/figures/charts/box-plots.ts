@@ -3,10 +3,10 @@ import { Canvas, type Sketch } from '../draw/canvas.ts';
 import { GRID } from '../draw/frame.ts';
 import { SMALL } from '../draw/labels.ts';
 import { formatNumber } from '../draw/numbers.ts';
-import { polygon } from '../draw/paths.ts';
+import { rectangle } from '../draw/paths.ts';
 import { drawRuler } from '../draw/ruler.ts';
 import { beside, inOrder } from '../draw/spots.ts';
-import { cornersOf, DOWN, pairs, UP, vec } from '../draw/vectors.ts';
+import { DOWN, pairs, UP, vec } from '../draw/vectors.ts';
 import { FIGURE_WIDTH } from '../figure.ts';
 import type { Context } from '../read/context.ts';
 import { atLine, refuse } from '../read/fault.ts';
@@ -29,7 +29,7 @@ export function layOutBoxPlots(lines: Line[], context: Context): Sketch {
   }
   const { min, max } = rangeOf(series.flatMap(({ values }) => values));
   const margin = (max - min) / 50 || 1;
-  const axis = chooseAxis(x, { min: min && min - margin, max: max + margin }, 1.4 * LENGTH);
+  const axis = chooseAxis(x, { min: min && min - margin, max: max + margin }, 1.6 * LENGTH);
   if (min < axis.min || max > axis.max) refuse("Des valeurs sortent de l'axe : élargis « x de … à … ».");
   const toX = scaleOf(axis, 0, LENGTH);
 
@@ -46,7 +46,7 @@ export function layOutBoxPlots(lines: Line[], context: Context): Sketch {
     const y = top + rank * pitch + above + HALF_HEIGHT;
     const [lowest = 0, left = 0, median = 0, right = 0, highest = 0] = values.map(toX);
     const box = { left, top: y - HALF_HEIGHT, right, bottom: y + HALF_HEIGHT };
-    canvas.paint(polygon(cornersOf(box)), { fill: colour, opacity: 0.18, stroke: colour, width: 1.5 }, 'line');
+    canvas.paint(rectangle(box), { fill: colour, opacity: 0.18, stroke: colour, width: 1.5 }, 'line');
     canvas.tick(vec(median, y), UP, HALF_HEIGHT - 0.6, { colour, width: 2.6 });
     canvas.line(vec(lowest, y), vec(left, y), { colour });
     canvas.line(vec(right, y), vec(highest, y), { colour });

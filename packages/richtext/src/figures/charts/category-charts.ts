@@ -3,9 +3,9 @@ import { RULE, type Sketch } from '../draw/canvas.ts';
 import { Frame, widthBeside } from '../draw/frame.ts';
 import { type Label, type Labels, SMALL, widest } from '../draw/labels.ts';
 import { formatNumber } from '../draw/numbers.ts';
-import { polygon, polyline } from '../draw/paths.ts';
+import { polyline, rectangle } from '../draw/paths.ts';
 import { beside, inOrder, spotsAlong } from '../draw/spots.ts';
-import { boxAround, cornersOf, DOWN, pairs, UP, vec } from '../draw/vectors.ts';
+import { boxAround, DOWN, pairs, UP, vec } from '../draw/vectors.ts';
 import type { Colour } from '../figure.ts';
 import type { Context } from '../read/context.ts';
 import { refuse } from '../read/fault.ts';
@@ -68,7 +68,7 @@ function drawFrame(
   needed: Range,
   labels: Labels,
 ): { frame: Frame; bottom: number } {
-  const y = chooseAxis(chart.y, needed, HEIGHT * 0.7);
+  const y = chooseAxis(chart.y, needed, HEIGHT * 0.9);
   const x = { min: -0.6, max: chart.categories.length - 0.4, step: 1, title: chart.x.title };
   const frame = new Frame(x, y, widthBeside(y, HEIGHT, labels), HEIGHT, labels);
   frame.crossing.x = 0;
@@ -142,7 +142,7 @@ export function layOutBars(lines: Line[], context: Context): Sketch {
         ? seriesPaint(highlight.colour, 0)
         : seriesPaint(style.colour, highlights.length > 0 ? 1 : rank);
       if (Math.abs(at(0, value).y - at(0, 0).y) > 0.1) {
-        canvas.paint(polygon(cornersOf(boxAround([at(-0.45, 0), at(0.45, value)]))), paint, 'fill');
+        canvas.paint(rectangle(boxAround([at(-0.45, 0), at(0.45, value)])), paint, 'fill');
       }
       if (!chart.showsValues) return;
       const label = context.labels.text(formatNumber(value, 3), SMALL);

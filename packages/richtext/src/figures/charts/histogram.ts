@@ -3,9 +3,9 @@ import { RULE, type Sketch } from '../draw/canvas.ts';
 import { AXIS, Frame, widthBeside } from '../draw/frame.ts';
 import { SMALL } from '../draw/labels.ts';
 import { formatNumber } from '../draw/numbers.ts';
-import { polygon } from '../draw/paths.ts';
+import { rectangle } from '../draw/paths.ts';
 import { beside, inOrder } from '../draw/spots.ts';
-import { boxAround, cornersOf, DOWN, pairs, UP, vec } from '../draw/vectors.ts';
+import { boxAround, DOWN, pairs, UP, vec } from '../draw/vectors.ts';
 import type { Context } from '../read/context.ts';
 import { refuse } from '../read/fault.ts';
 import type { Line } from '../read/line.ts';
@@ -58,7 +58,7 @@ export function layOutHistogram(lines: Line[], context: Context): Sketch {
   const { colour } = chart.first.style;
   for (const { from, to, count, height } of classes) {
     const bar = boxAround([vec(frame.toX(from), frame.crossing.y), frame.project(vec(to, clamp(height, y)))]);
-    canvas.paint(polygon(cornersOf(bar)), { fill: colour, opacity: 0.3, stroke: colour, width: 1.3 }, 'line');
+    canvas.paint(rectangle(bar), { fill: colour, opacity: 0.3, stroke: colour, width: 1.3 }, 'line');
     if (chart.showsValues || !isEven) {
       canvas.writeBeside(
         labels.text(formatNumber(count, 3), SMALL),

@@ -1,7 +1,7 @@
 import type { Canvas } from '../draw/canvas.ts';
 import type { Label } from '../draw/labels.ts';
-import { polygon } from '../draw/paths.ts';
-import { cornersOf, RIGHT, type Vec, vec } from '../draw/vectors.ts';
+import { rectangle } from '../draw/paths.ts';
+import { RIGHT, type Vec, vec } from '../draw/vectors.ts';
 import type { Colour, Paint } from '../figure.ts';
 
 const SWATCH = 11;
@@ -22,7 +22,7 @@ export function drawLegend(
   for (const { label, paint } of entries) {
     if (!label) continue;
     if (x > corner.x && x + SWATCH + 6 + label.width > corner.x + width) [x, y] = [corner.x, y + 20];
-    canvas.paint(polygon(cornersOf({ left: x, top: y, right: x + SWATCH, bottom: y + SWATCH })), paint, 'line');
+    canvas.paint(rectangle({ left: x, top: y, right: x + SWATCH, bottom: y + SWATCH }), paint, 'line');
     canvas.writeBeside(label, vec(x + SWATCH, y + SWATCH / 2), RIGHT);
     x += SWATCH + label.width + 22;
   }

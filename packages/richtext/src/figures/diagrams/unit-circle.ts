@@ -17,7 +17,7 @@ import { clamp, readEnds } from '../read/ranges.ts';
 import { named, readStyle, type Style } from '../read/style.ts';
 import { readMarks } from './marks.ts';
 
-const RADIUS = 98;
+const RADIUS = 106;
 const REACH = RADIUS + 18;
 const TURN = 2 * Math.PI;
 

@@ -1,7 +1,7 @@
 import { Canvas, RULE, type Sketch } from '../draw/canvas.ts';
 import type { Label } from '../draw/labels.ts';
-import { arc, circle, joined, type Outline, polygon } from '../draw/paths.ts';
-import { add, cornersOf, polar, RIGHT, vec } from '../draw/vectors.ts';
+import { arc, circle, joined, type Outline, rectangle } from '../draw/paths.ts';
+import { add, polar, RIGHT, vec } from '../draw/vectors.ts';
 import type { Context } from '../read/context.ts';
 import { refuse } from '../read/fault.ts';
 import { type Line, readEach } from '../read/line.ts';
@@ -29,7 +29,7 @@ function outlineOf([inFirst, inSecond]: boolean[]): Outline {
   const down = arc(FIRST, RADIUS, MEET, inSecond ? -MEET : 2 * Math.PI - MEET);
   const up = arc(SECOND, RADIUS, Math.PI + MEET, inFirst ? Math.PI - MEET : 3 * Math.PI - MEET);
   const inner = joined(down, up);
-  return inFirst || inSecond ? inner : { ...inner, d: polygon(cornersOf(UNIVERSE)).d + inner.d };
+  return inFirst || inSecond ? inner : { ...inner, d: rectangle(UNIVERSE).d + inner.d };
 }
 
 function membership(text: string, names: string[]): (isIn: boolean[]) => boolean {
@@ -75,7 +75,7 @@ export function layOutVenn(lines: Line[], { labels }: Context): Sketch {
     canvas.writeBeside(label, add(centre, direction, RADIUS), direction, colour, 9);
     return label.speech;
   });
-  canvas.stroke(polygon(cornersOf(UNIVERSE)), RULE);
+  canvas.stroke(rectangle(UNIVERSE), RULE);
   canvas.say(`Diagramme de Venn de ${a} et ${b}`);
   const places = [`Dans ${a} seulement`, 'Dans les deux', `Dans ${b} seulement`, 'Dans aucun des deux'];
   REGIONS.forEach(({ centre }, index) => {

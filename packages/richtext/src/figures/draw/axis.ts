@@ -6,7 +6,8 @@ import { type Label, type Labels, SMALL } from './labels.ts';
 import { formatNumber, formatPi, isWhole } from './numbers.ts';
 
 const MAX_TICKS = 120;
-const LEAST_TICK_GAP = 14;
+const LEAST_TICK_GAP = 19;
+const LEAST_UNIT = 13;
 
 /** What the author asked of an axis. */
 export type AxisWishes = { range?: Range; step?: number; title?: Label; line?: Line };
@@ -35,9 +36,9 @@ function roundStep(least: number): number {
 /** An axis of this length on the canvas. With no range from the author, it covers `needed` and ends on ticks. */
 export function chooseAxis(wishes: AxisWishes, needed: Range, length: number): Axis {
   const range = wishes.range ?? needed;
-  const finest = roundStep((span(range) * LEAST_TICK_GAP) / length);
+  const fitsUnits = span(range) >= 3 && length / span(range) >= LEAST_UNIT;
   // Students count squares, so a square is one unit whenever that leaves enough of them.
-  const step = wishes.step ?? (span(range) >= 4 ? Math.max(1, finest) : Math.max(finest, roundStep(span(range) / 12)));
+  const step = wishes.step ?? (fitsUnits ? 1 : roundStep((span(range) * LEAST_TICK_GAP) / length));
   if (!(span(range) / step <= MAX_TICKS)) {
     atLine(wishes.line ?? { number: 1 }, () => refuse(`Un axe porte au plus ${MAX_TICKS} graduations.`));
   }

@@ -2,7 +2,7 @@ import type { Colour, Paint, Shape } from '../figure.ts';
 import { refuse } from '../read/fault.ts';
 import { Crowding } from './crowding.ts';
 import { type Label, labelBox, labelShapes } from './labels.ts';
-import { circle, type Outline, polygon, polyline } from './paths.ts';
+import { circle, type Outline, polygon, polyline, rectangle } from './paths.ts';
 import { beside, type Spot, spotsAround } from './spots.ts';
 import { add, type Box, boxAround, cornersOf, distance, grown, heading, turned, type Vec } from './vectors.ts';
 
@@ -110,7 +110,7 @@ export class Canvas {
     for (const floating of this.floating) this.settle(floating);
     if (this.shapes.length === 0) refuse('Cette figure ne contient rien à dessiner.');
     if (this.shapes.some(({ layer }) => layer === 'grid')) {
-      for (const box of this.written) this.paint(polygon(cornersOf(grown(box, 1))), { fill: 'paper' }, 'mask');
+      for (const box of this.written) this.paint(rectangle(grown(box, 1)), { fill: 'paper' }, 'mask');
     }
     return { shapes: this.shapes, bounds: boxAround(this.extent), sentences: this.sentences };
   }

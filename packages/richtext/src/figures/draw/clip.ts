@@ -1,5 +1,5 @@
-import { overlap, type Range, rangeOf } from '../read/ranges.ts';
-import { along, type Box, distance, pairs, type Vec } from './vectors.ts';
+import { clamp, overlap, type Range, rangeOf } from '../read/ranges.ts';
+import { along, type Box, distance, pairs, type Vec, vec } from './vectors.ts';
 
 export const SEGMENT: Range = { min: 0, max: 1 };
 export const RAY: Range = { min: 0, max: Infinity };
@@ -31,4 +31,9 @@ export function clipPolyline(points: Vec[], box: Box): Vec[][] {
     else stretches.push([start, end]);
   }
   return stretches;
+}
+
+/** The nearest point of the box. */
+export function keptIn(box: Box, { x, y }: Vec): Vec {
+  return vec(clamp(x, { min: box.left, max: box.right }), clamp(y, { min: box.top, max: box.bottom }));
 }

@@ -3,7 +3,7 @@ import { type Axis, scaleOf, type Tick, ticksOf } from './axis.ts';
 import { Canvas, type Pen, RULE } from './canvas.ts';
 import type { Labels } from './labels.ts';
 import { beside, inOrder } from './spots.ts';
-import { add, type Box, DOWN, LEFT, RIGHT, UP, type Vec, vec } from './vectors.ts';
+import { add, type Box, DOWN, LEFT, RIGHT, scaled, UP, type Vec, vec } from './vectors.ts';
 
 export const GRID: Pen = { colour: 'grid', width: 1, layer: 'grid' };
 export const AXIS: Pen = { ...RULE, width: 1.2 };
@@ -83,7 +83,7 @@ export class Frame {
   }
 
   /** Call it after placing what else stands on the axis: ticks give way to those labels, and step aside for curves. */
-  graduate(axis: 'x' | 'y', { skipZero = false } = {}): void {
+  graduate(axis: 'x' | 'y', { skipZero = false, holdStill = false } = {}): void {
     const [outwards, lengthwise] = axis === 'x' ? [DOWN, RIGHT] : [LEFT, UP];
     for (const { value, label } of axis === 'x' ? this.xTicks : this.yTicks) {
       if (!label || (skipZero && value === 0)) continue;
@@ -91,8 +91,12 @@ export class Frame {
       this.canvas.tick(at, outwards, 2.5, RULE);
       const usual = beside(label, at, outwards, 6);
       const nudges = axis === 'x' ? [0, -4, 4, -7, 7] : [0, 4, -4];
-      const spots = nudges.map((nudge) => add(usual, lengthwise, nudge));
-      this.canvas.float(label, inOrder(spots, 3), 'grey', { optional: true });
+      const spots = inOrder(
+        nudges.map((nudge) => add(usual, lengthwise, nudge)),
+        2,
+      );
+      spots.push({ centre: beside(label, at, scaled(outwards, -1), 6), penalty: 13 });
+      this.canvas.float(label, holdStill ? spots.slice(0, 1) : spots, 'grey', { optional: true });
     }
   }
 }

@@ -1,6 +1,6 @@
 import { refuse } from '../read/fault.ts';
 import { subdivide } from '../read/ranges.ts';
-import { add, polar, type Vec } from './vectors.ts';
+import { add, type Box, cornersOf, polar, type Vec } from './vectors.ts';
 
 const MAX_COORDINATE = 1e5;
 
@@ -23,6 +23,11 @@ export function polyline(...points: Vec[]): Outline {
 
 export function polygon(corners: Vec[]): Outline {
   return { d: `${polyline(...corners).d}Z`, points: [...corners, ...corners.slice(0, 1)] };
+}
+
+export function rectangle(box: Box): Outline {
+  const [left, top, right, bottom] = [box.left, box.top, box.right, box.bottom].map(rounded);
+  return { ...polygon(cornersOf(box)), d: `M${left} ${top}H${right}V${bottom}H${left}Z` };
 }
 
 /** From one angle to another, anticlockwise if the second is greater. At most one turn. */

@@ -1,9 +1,9 @@
-import { clipPolyline } from '../draw/clip.ts';
+import { keptIn } from '../draw/clip.ts';
 import { describeInterval, drawInterval } from '../draw/interval.ts';
-import { formatPoint, roughly } from '../draw/numbers.ts';
-import { circle, joined, polygon, polyline } from '../draw/paths.ts';
-import { beside, inOrder, spotsWithin } from '../draw/spots.ts';
-import { add, type Box, centroid, contains, distance, polar, type Vec, vec } from '../draw/vectors.ts';
+import { roughly } from '../draw/numbers.ts';
+import { joined, rectangle } from '../draw/paths.ts';
+import { spotsWithin } from '../draw/spots.ts';
+import { boxAround, centroid, distance, type Vec, vec } from '../draw/vectors.ts';
 import type { RealFunction } from '../read/calculus.ts';
 import type { Line } from '../read/line.ts';
 import { clamp, overlap, readInterval, span, subdivide } from '../read/ranges.ts';
@@ -14,10 +14,6 @@ import type { PlaneScene } from './plane-scene.ts';
 import { smoothOutline } from './sampling.ts';
 
 const MAX_RECTANGLES = 100;
-
-function keptIn(box: Box, { x, y }: Vec): Vec {
-  return vec(clamp(x, { min: box.left, max: box.right }), clamp(y, { min: box.top, max: box.bottom }));
-}
 
 export function readArea(line: Line, scene: PlaneScene): void {
   const form = /^(?:entre |sous )?(\S+)(?: et (\S+))? sur (.+)$/i;
@@ -71,11 +67,9 @@ export function readRectangles(line: Line, scene: PlaneScene): void {
     .map((x) => vec(x, pointOn(f, clamp(x + (width * rule) / 2, interval)).y));
   scene.add(line, [...tops, vec(interval.max, 0)], ({ canvas, project, box }) => {
     for (const { x, y } of tops) {
-      const corners = [vec(x, 0), vec(x, y), vec(x + width, y), vec(x + width, 0)].map((corner) =>
-        keptIn(box, project(corner)),
-      );
+      const corners = [vec(x, 0), vec(x + width, y)].map((corner) => keptIn(box, project(corner)));
       canvas.paint(
-        polygon(corners),
+        rectangle(boxAround(corners)),
         { fill: colour, opacity: 0.22, stroke: colour, width: count > 30 ? 0.5 : 1 },
         'fill',
       );
@@ -84,40 +78,6 @@ export function readRectangles(line: Line, scene: PlaneScene): void {
     canvas.say(
       `${count} rectangles de même largeur entre ${roughly(interval.min)} et ${roughly(interval.max)}, ${height}`,
     );
-  });
-}
-
-function centreAndRadius(text: string, scene: PlaneScene): [Vec, number] {
-  const diameter = /^(?:de )?diam[eè]tre (.+)$/i.exec(text)?.[1];
-  if (diameter) return [centroid(scene.two(diameter)), distance(...scene.two(diameter)) / 2];
-  const form = /^(?:de )?centre (.+?) (?:(?:et )?(?:de )?rayon (.+)|(?:passant )?par (.+))$/i;
-  const [name, radius, through] = expectForm(text, form, 'cercle centre A rayon 2');
-  const centre = scene.one(name);
-  return [centre, radius ? scene.scope.positive(radius) : distance(centre, scene.one(through))];
-}
-
-export function readCircle(line: Line, scene: PlaneScene): void {
-  const [centre, radius] = centreAndRadius(line.content, scene);
-  const style = readStyle(line, scene.labels, 'blue');
-  const filled = line.has('rempli');
-  scene.hasEqualUnits = true;
-  scene.add(line, [add(centre, vec(radius, radius)), add(centre, vec(-radius, -radius))], (view) => {
-    const { canvas, project, box } = view;
-    const { label, colour } = style;
-    const middle = project(centre);
-    const reach = distance(middle, project(add(centre, vec(radius, 0))));
-    const around = subdivide({ min: 0, max: 2 * Math.PI }, 120).map((angle) => add(middle, polar(angle, reach)));
-    const isWhole = around.every((point) => contains(box, point));
-    const parts = isWhole ? [circle(middle, reach)] : clipPolyline(around, box).map((part) => polyline(...part));
-    for (const part of parts) canvas.stroke(part, style);
-    if (filled)
-      canvas.shade(isWhole ? circle(middle, reach) : polygon(around.map((point) => keptIn(box, point))), colour, 0.14);
-    if (label) {
-      const directions = [1, 3, 7, 5, 2, 0, 4, 6].map((eighth) => polar((eighth * Math.PI) / 4));
-      canvas.float(label, inOrder(directions.map((way) => beside(label, add(middle, way, reach), way, 4))), colour);
-    }
-    const measures = view.graduated ? `centre ${formatPoint(centre)} et de rayon ${roughly(radius)}` : line.content;
-    canvas.say(`${named('Cercle', style)} de ${measures}`);
   });
 }
 

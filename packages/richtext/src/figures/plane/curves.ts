@@ -3,7 +3,7 @@ import { spotsAlong } from '../draw/spots.ts';
 import { contains, pairs, type Vec, vec } from '../draw/vectors.ts';
 import { lineOfEquation } from '../geometry/constructions.ts';
 import { drawLine } from '../geometry/strokes.ts';
-import { derivative, type RealFunction } from '../read/calculus.ts';
+import { type RealFunction, strictDerivative } from '../read/calculus.ts';
 import { refuse } from '../read/fault.ts';
 import type { Line } from '../read/line.ts';
 import { nameTex } from '../read/notation.ts';
@@ -93,7 +93,9 @@ export function pointOn(f: RealFunction, x: number): Vec {
 
 function tangentAt(f: RealFunction, x: number): [Vec, Vec] {
   const contact = pointOn(f, x);
-  return [contact, vec(x + 1, contact.y + pointOn(derivative(f), x).y)];
+  const slope = strictDerivative(f)(x);
+  if (!Number.isFinite(slope)) refuse(`La fonction n'est pas dérivable en ${roughly(x)}.`);
+  return [contact, vec(x + 1, contact.y + slope)];
 }
 
 export function readTangent(line: Line, scene: PlaneScene): void {

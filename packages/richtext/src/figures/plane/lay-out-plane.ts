@@ -7,14 +7,27 @@ import { SMALL } from '../draw/labels.ts';
 import { roughly } from '../draw/numbers.ts';
 import { polyline } from '../draw/paths.ts';
 import { beside, inOrder } from '../draw/spots.ts';
-import { centroid, contains, DOWN, distance, heading, LEFT, ORIGIN, unit, type Vec, vec } from '../draw/vectors.ts';
+import {
+  add,
+  centroid,
+  contains,
+  DOWN,
+  distance,
+  heading,
+  LEFT,
+  ORIGIN,
+  unit,
+  type Vec,
+  vec,
+} from '../draw/vectors.ts';
 import { drawGuides, readGuides, readPoints } from '../geometry/points.ts';
 import { GEOMETRY_READERS } from '../geometry/readers.ts';
 import { drawVector } from '../geometry/strokes.ts';
 import type { Context } from '../read/context.ts';
 import { atLine, refuse } from '../read/fault.ts';
 import { dispatch, type Line, type Readers } from '../read/line.ts';
-import { readArea, readAxisInterval, readCircle, readRectangles } from './areas.ts';
+import { readArea, readAxisInterval, readRectangles } from './areas.ts';
+import { readCircle } from './circles.ts';
 import {
   BY_FORMULA,
   BY_POINTS,
@@ -75,7 +88,7 @@ export function layOutPlane(kind: PlaneKind, lines: Line[], contexts: Context[],
   const main = scenes[start];
   if (!main) return [];
   const { x, y, width, height } = chooseWindow(main, scenes);
-  return scenes.map((scene) => drawScene(scene, new Frame(x, y, width, height, scene.labels)));
+  return scenes.map((scene) => drawScene(scene, new Frame(x, y, width, height, scene.labels), scenes.length > 1));
 }
 
 function readScene(scene: PlaneScene, lines: Line[]): PlaneScene {
@@ -90,7 +103,9 @@ function readScene(scene: PlaneScene, lines: Line[]): PlaneScene {
 function viewOf(scene: PlaneScene, frame: Frame): PlaneView {
   const { canvas, box } = frame;
   const project = (point: Vec) => frame.project(point);
-  const middle = project(centroid(scene.extent));
+  const isFlat = scene.extent.every(({ y }) => y === scene.extent[0]?.y);
+  // Labels point away from here. Points in a row are all named from above.
+  const middle = add(project(centroid(scene.extent)), DOWN, isFlat ? 10 * box.right : 0);
   return {
     frame,
     canvas,
@@ -107,7 +122,7 @@ function viewOf(scene: PlaneScene, frame: Frame): PlaneView {
   };
 }
 
-function drawScene(scene: PlaneScene, frame: Frame): Sketch {
+function drawScene(scene: PlaneScene, frame: Frame, hasSlider: boolean): Sketch {
   const { axes, grid, ticks, basis } = scene.shows;
   const view = viewOf(scene, frame);
   const told = ({ min, max, title }: Axis) =>
@@ -132,6 +147,7 @@ function drawScene(scene: PlaneScene, frame: Frame): Sketch {
       optional: true,
     });
   }
-  if (ticks && !basis) for (const axis of ['x', 'y'] as const) frame.graduate(axis, { skipZero: meetAtOrigin });
+  if (ticks && !basis)
+    for (const axis of ['x', 'y'] as const) frame.graduate(axis, { skipZero: meetAtOrigin, holdStill: hasSlider });
   return frame.canvas.finish();
 }

@@ -33,8 +33,9 @@ export function chooseWindow(main: PlaneScene, scenes: PlaneScene[]): Window {
   const isComparable = HEIGHTS.min <= (WIDTH * span(neededY)) / span(neededX) && span(neededY) <= 1.15 * span(neededX);
   if (main.hasEqualUnits || (isComparable && kind === 'graph')) return withEqualUnits(main, neededX, neededY);
 
+  const isWave = formatPi(wishes.x.step ?? 0) !== undefined;
   const rows = wishes.y.step ? span(neededY) / wishes.y.step : 0;
-  const height = clamp(rows * 18, { min: USUAL_HEIGHT, max: HEIGHTS.max });
+  const height = clamp(rows * 18, { min: isWave ? HEIGHTS.min : USUAL_HEIGHT, max: HEIGHTS.max });
   const y = chooseAxis(wishes.y, neededY, height);
   const width = -neededX.min > 0.1 * span(neededX) ? WIDTH : Math.min(WIDTH, widthBeside(y, height, labels));
   return { x: chooseAxis(wishes.x, neededX, width), y, width, height };
@@ -74,7 +75,7 @@ function abscissas(points: Vec[], curves: Curve[], { extent, sequences, kind }: 
     const searched = overlap(domain, { min: -15, max: 15 });
     const features = [...zerosOf(f, searched), ...turningPointsOf(f, searched).map(({ x }) => x)];
     const around = features.length > 5 ? [-6, 6] : features.flatMap((x) => [x - 1.5, x + 1.5]);
-    const candidates = [...around, -3, 3, domain.min + 5, domain.max - 5];
+    const candidates = [...around, ...(features.length > 2 ? [] : [-3, 3]), domain.min + 5, domain.max - 5];
     values.push(...candidates.filter((x) => clamp(x, domain) === x && !Number.isNaN(f(x))));
   }
   if (extent.length + curves.length === 0) values.push(-4, 4);
@@ -82,7 +83,7 @@ function abscissas(points: Vec[], curves: Curve[], { extent, sequences, kind }: 
 }
 
 function ordinates(points: Vec[], curves: Curve[], xs: Range, { extent }: PlaneScene): Range {
-  const values = points.filter(({ x }) => clamp(x, xs) === x || x === 0).map(({ y }) => y);
+  const values = points.filter((point) => clamp(point.x, xs) === point.x || point === ORIGIN).map(({ y }) => y);
   for (const { f, domain } of curves) {
     const range = overlap(domain, xs);
     if (span(range) > 0) values.push(...turningPointsOf(f, range).map(({ y }) => y), ...bulkOf(f, range));

@@ -13,6 +13,16 @@ export function derivative(f: RealFunction): RealFunction {
   };
 }
 
+/** The derivative, or NaN where there is none: at a corner, a jump or a vertical tangent. */
+export function strictDerivative(f: RealFunction): RealFunction {
+  const estimate = derivative(f);
+  return (x) => {
+    const [y, slope] = [f(x), estimate(x)];
+    const disagrees = (h: number) => Math.abs((f(x + h) - y) / h - slope) > 0.05 * (1 + Math.abs(slope));
+    return Number.isNaN(y) || disagrees(STEP / 10) || disagrees(-STEP / 10) ? NaN : slope;
+  };
+}
+
 /** Gauss's two-point rule, which never needs the values at the ends. */
 export function integral(f: RealFunction, from: number, to: number): number {
   const width = (to - from) / STRIPS;

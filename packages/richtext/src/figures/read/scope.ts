@@ -2,7 +2,7 @@ import { evaluateFloat } from '@cahier/maths/evaluate/float';
 import { readMaths } from '@cahier/maths/read/read-maths';
 import type { Tree } from '@cahier/maths/tree/tree';
 import { mapChildren, nodesOf } from '@cahier/maths/tree/walk';
-import { derivative, integral, type RealFunction } from './calculus.ts';
+import { integral, type RealFunction, strictDerivative } from './calculus.ts';
 import { refuse } from './fault.ts';
 import { readTree } from './notation.ts';
 
@@ -47,8 +47,8 @@ export class Scope {
       const y = earlier?.(x) ?? NaN;
       return Number.isNaN(y) ? piece(x) : y;
     };
-    const slope = derivative(f);
-    this.functions.set(name, f).set(`${name}'`, slope).set(`${name}''`, derivative(slope));
+    const slope = strictDerivative(f);
+    this.functions.set(name, f).set(`${name}'`, slope).set(`${name}''`, strictDerivative(slope));
   }
 
   named(name: string): RealFunction {

@@ -75,6 +75,7 @@ export function layOutSpace(lines: Line[], context: Context): Sketch {
   const box = grown({ left: 0, top: 0, right: width, bottom: height }, 20);
   const canvas = new Canvas(grown(box, 10));
   const middle = project(centroid(scene.extent));
+  const isOnEdge = (point: Vec) => edges.some((edge) => distanceToSegment(point, ...edge) < 1e-6);
   const view: View = {
     canvas,
     box,
@@ -87,13 +88,12 @@ export function layOutSpace(lines: Line[], context: Context): Sketch {
         isHidden(point, scene.faces, toEye),
       )) {
         // Two dashed strokes on one line would fill each other's gaps.
-        const isOnEdge = () => edges.some((edge) => distanceToSegment(centroid([from, to]), ...edge) < 1e-6);
-        if (hidden && pen === AXIS && isOnEdge()) continue;
-        canvas.line(
-          project(from),
-          project(to),
-          hidden ? { ...pen, dashed: true, width: Math.min(pen.width ?? 1.1, 1.5) } : pen,
-        );
+        const parts =
+          hidden && pen === AXIS
+            ? splitByVisibility(from, to, isOnEdge).filter((part) => !part.hidden)
+            : [{ from, to }];
+        const stroke = hidden ? { ...pen, dashed: true, width: Math.min(pen.width ?? 1.1, 1.5) } : pen;
+        for (const part of parts) canvas.line(project(part.from), project(part.to), stroke);
       }
     },
   };
@@ -211,7 +211,7 @@ function readFrame(line: Line, scene: SpaceScene): void {
         if (value !== 0) canvas.tick(project(scaled(direction, value)), turned(way), 2.5, RULE);
       }
       const one = labels.text('1', SMALL);
-      if (!showsBasis && size > 1)
+      if (!showsBasis && size > 1.5)
         canvas.float(one, inOrder([beside(one, project(direction), unit(side), 6)]), 'grey', { optional: true });
     });
   }

@@ -14,7 +14,7 @@ export type Solid = {
 
 /** A regular polygon on the ground. Its first side runs along the x axis, unless it is a triangle that `pointsForward`. */
 function base(corners: number, side: number, pointsForward = false): Vec[] {
-  const start = corners === 3 && pointsForward ? -Math.PI / 3 : 0;
+  const start = corners === 3 && pointsForward ? -Math.PI / 4 : 0;
   let corner = vec(0, 0);
   return Array.from({ length: corners }, (_, index) => {
     const angle = start + (2 * Math.PI * (index - 1)) / corners;

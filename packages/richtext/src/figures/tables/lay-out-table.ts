@@ -2,8 +2,8 @@ import { Canvas, type Pen, RULE, type Sketch } from '../draw/canvas.ts';
 import { clipLine, clipPolyline, SEGMENT } from '../draw/clip.ts';
 import { labelBox, tallest, widest } from '../draw/labels.ts';
 import { sum } from '../draw/numbers.ts';
-import { polygon, polyline } from '../draw/paths.ts';
-import { along, type Box, boxAround, cornersOf, grown, pairs, type Vec, vec } from '../draw/vectors.ts';
+import { polyline, rectangle } from '../draw/paths.ts';
+import { along, type Box, boxAround, grown, pairs, type Vec, vec } from '../draw/vectors.ts';
 import { FIGURE_WIDTH } from '../figure.ts';
 import type { Context } from '../read/context.ts';
 import type { Line } from '../read/line.ts';
@@ -28,7 +28,7 @@ export function layOutTable(lines: Line[], { labels }: Context): Sketch {
   const { columns, right } = placeColumns(table, left);
 
   let bottom = tallest([table.variable, ...table.values]) + 2 * PADDING + 4;
-  canvas.shade(polygon(cornersOf({ left: 0, top: 0, right, bottom })), 'blue', 0.08);
+  canvas.shade(rectangle({ left: 0, top: 0, right, bottom }), 'blue', 0.08);
   canvas.write(table.variable, vec(left / 2, bottom / 2));
   table.values.forEach((value, index) => canvas.write(value, vec(columns[index] ?? 0, bottom / 2)));
 
@@ -42,7 +42,7 @@ export function layOutTable(lines: Line[], { labels }: Context): Sketch {
     bottom = band.bottom;
   }
   canvas.line(vec(left, 0), vec(left, bottom), RULE);
-  canvas.stroke(polygon(cornersOf({ left: 0, top: 0, right, bottom })), RULE);
+  canvas.stroke(rectangle({ left: 0, top: 0, right, bottom }), RULE);
   for (const sentence of describeTable(table)) canvas.say(sentence);
   return canvas.finish();
 }
