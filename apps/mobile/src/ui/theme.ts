@@ -24,6 +24,8 @@ const lightColors = {
   /** The highlighter's hue, readable as text: flames and warnings. */
   amber: '#9A5200',
   purple: '#7A35C2',
+  /** For strokes and fills only: too pale for text. */
+  orange: '#DD7A00',
   /** Ruled paper: its lines and its red margin. */
   rule: '#DCE3F7',
   margin: '#F2A9B0',
@@ -53,6 +55,7 @@ const darkColors: Colors = {
   onHighlighter: '#151B33',
   amber: '#FFD84D',
   purple: '#CFA6FF',
+  orange: '#FFD84D',
   rule: '#2A3156',
   margin: '#8A4A5E',
   scrim: 'rgba(3, 5, 16, 0.7)',
