@@ -10,7 +10,7 @@ export function readPersonalData(db: Database, userId: string): Promise<Record<s
     const links = await sql<{ name: string; userColumn: string }>`
       select conrelid::regclass::text as name, attname as user_column
       from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
-      where confrelid = 'users'::regclass and confdeltype = 'c'
+      where confrelid = 'users'::regclass and confdeltype = 'c' and conparentid = 0
       order by name`.execute(snapshot);
 
     const data: Record<string, unknown[]> = {};

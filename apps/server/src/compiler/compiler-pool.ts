@@ -26,6 +26,8 @@ export interface PoolOptions {
 export function createCompilerPool(workerFile: URL, options: PoolOptions = {}): CompilerPool {
   const { threads = Math.min(availableParallelism(), MAX_THREADS), deadlineMs = DEADLINE_MS } = options;
   const pool = new Piscina({ filename: workerFile.href, minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
+  // A thread that dies fails its own task and is replaced. Unheard, this event would end the process too.
+  pool.on('error', () => {});
   // Tasks queue here, not in the pool, so that waiting for a thread does not count against the deadline.
   const inTurn = pLimit(threads);
 

@@ -2,6 +2,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { allowGuest, requireAuthor, requireUser } from '../accounts/guards.ts';
+import type { Api } from './api.ts';
 
 const SECURITY_BY_GUARD = new Map<unknown, Record<string, string[]>[]>([
   [allowGuest, [{}, { session: [] }]],
@@ -9,7 +10,7 @@ const SECURITY_BY_GUARD = new Map<unknown, Record<string, string[]>[]>([
   [requireAuthor, [{ session: ['author'] }]],
 ]);
 
-/** Serves a description made from the schemas and guards of the routes that are added after this call. */
+/** Gathers a description from the schemas and guards of the routes that are added after this call. */
 export function describeApi(server: FastifyInstance): void {
   server.register(swagger, {
     openapi: {
@@ -23,5 +24,8 @@ export function describeApi(server: FastifyInstance): void {
       return { schema: { ...schema, security }, url };
     },
   });
-  server.get('/api/openapi.json', () => server.swagger());
+}
+
+export function openApiRoutes(api: Api): void {
+  api.get('/openapi.json', { schema: { summary: 'This description' } }, () => api.swagger());
 }

@@ -1,0 +1,10 @@
+import { createCompilerPool, DeadlineError } from './compiler-pool.ts';
+
+test('a task that never ends is stopped, and the one that waited behind it still runs', async () => {
+  const worker = new URL('../../test/spinning-worker.js', import.meta.url);
+  const pool = createCompilerPool(worker, { threads: 1, deadlineMs: 3000 });
+  const [endless, next] = await Promise.allSettled([pool.run('check', 'spin'), pool.run('check', 'quick')]);
+  await pool.close();
+  expect(endless).toEqual({ status: 'rejected', reason: expect.any(DeadlineError) });
+  expect(next).toEqual({ status: 'fulfilled', value: 'quick' });
+});

@@ -1,0 +1,19 @@
+import { authClient } from './auth.ts';
+import type { TestServer } from './test-server.ts';
+
+/** Appears in the busy student's data, and nowhere else. */
+export const PRIVATE_MARKER = 'private-marker';
+
+/** A student who has used every feature that keeps personal data. The deletion test fails if one is left out. */
+export async function createBusyStudent(server: TestServer, email: string) {
+  const auth = authClient(server);
+  const student = await auth.signUp(email);
+  await auth.askCode(email, 'reset');
+  await auth.signIn(email, 'a typing mistake');
+
+  const progress = { entity: 'progress', value: { itemId: PRIVATE_MARKER, state: 'read', updatedAt: 1 } };
+  const writes = [{ id: 'write-1', payload: [progress] }];
+  await server.request('POST', '/api/sync', { as: student, body: { cursor: null, writes } });
+
+  return student;
+}

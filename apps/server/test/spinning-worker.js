@@ -1,0 +1,4 @@
+export default function runTask({ task }) {
+  while (task === 'spin');
+  return task;
+}
