@@ -27,8 +27,8 @@ const TEX: Record<string, string> = {
   '∅': '\\varnothing ',
   ℝ: '\\mathbb{R}',
   e: '\\mathrm{e}',
-  ou: '\\text{ ou }\\allowbreak ',
-  et: '\\text{ et }\\allowbreak ',
+  ou: '\\mathrel{\\text{ou}}',
+  et: '\\mathrel{\\text{et}}',
 };
 
 const DRAWS_ITSELF = /^[\dA-Za-zα-ωΔ+\-±=≈≠<>()[\];:!∞∪∩∈]?$/;
