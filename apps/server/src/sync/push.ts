@@ -5,52 +5,56 @@ import { applyWrites, type ClampedWrite } from '@cahier/core/sync/apply-writes';
 import { SYNC_LIMITS } from '@cahier/core/sync/limits';
 import { refusal } from '../accounts/refusals.ts';
 import type { Database } from '../database/database.ts';
-import { type NumberedRecord, readSnapshot, writeIfUnchanged } from './record-store.ts';
+import { readSnapshot, writeIfUnchanged } from './record-store.ts';
 
 /** A device learns the right time from its first reply, so only a few requests' worth can ever be repeated. */
 const CLAMPED_IDS_KEPT = 5 * SYNC_LIMITS.writesPerRequest;
-
-type ByPath = ReadonlyMap<string, StudyRecord>;
 
 interface Pushed {
   epoch: string;
   /** The user's sequence before this push. */
   sequenceBefore: number;
-  written: NumberedRecord[];
+  /** In the order of their numbers, which follow `sequenceBefore`. */
+  written: StudyRecord[];
   /** The writes left out because the account would outgrow its limits. */
   overLimit: ClampedWrite[];
 }
 
-function outgrowsLimits({ payload }: ClampedWrite, known: ByPath, merged: ByPath, recordCount: number): boolean {
-  return payload.map(pathOf).some((path) => {
-    const record = merged.get(path);
-    const isCrowded =
-      record?.entity === 'evidence' && record.value.attempts.length > SYNC_LIMITS.attemptsPerSkillAndDay;
-    return isCrowded || (recordCount >= SYNC_LIMITS.recordsPerUser && !known.has(path));
-  });
+const byPath = (records: StudyRecord[]) => new Map(records.map((record) => [pathOf(record), record]));
+
+function isCrowded({ entity, value }: StudyRecord): boolean {
+  return entity === 'evidence' && value.attempts.length > SYNC_LIMITS.attemptsPerSkillAndDay;
 }
 
 /** Undefined when another sync of the same user got in between the read and the write. */
 async function tryPush(db: Database, userId: string, writes: ClampedWrite[]): Promise<Pushed | undefined> {
-  const sent = writes.flatMap(({ payload }) => payload);
-  const { epoch, sequence, recordCount, clampedWriteIds, ...snapshot } = await readSnapshot(db, userId, sent);
-  const known = new Map(snapshot.known.map((record) => [pathOf(record), record]));
+  const sent = byPath(writes.flatMap(({ payload }) => payload));
+  const snapshot = await readSnapshot(db, userId, [...sent.values()]);
+  const { epoch, sequence, recordCount } = snapshot;
+  const known = byPath(snapshot.known);
+  const { records, clampedIds } = applyWrites(writes, known, new Set(snapshot.clampedWriteIds));
 
-  const apply = (some: ClampedWrite[]) => applyWrites(some, known, new Set(clampedWriteIds));
-  const withAll = apply(writes);
-  const overLimit = writes.filter((write) => outgrowsLimits(write, known, withAll.records, recordCount));
-  const { records, clampedIds } =
-    overLimit.length === 0 ? withAll : apply(writes.filter((write) => !overLimit.includes(write)));
+  const written: StudyRecord[] = [];
+  const excess = new Set<string>();
+  let added = 0;
+  for (const [path, record] of records) {
+    const before = known.get(path);
+    if (!before) added += 1;
+    if (!before || !isDeepStrictEqual(record.value, before.value)) written.push(record);
+    if (isCrowded(record) || (!before && recordCount + added > SYNC_LIMITS.recordsPerUser)) excess.add(path);
+  }
 
-  const changed = [...records].filter(([path, record]) => !isDeepStrictEqual(record, known.get(path)));
-  const written = changed.map(([, record], index) => ({ ...record, sequence: sequence + index + 1 }));
-  const head = {
-    sequence: sequence + written.length,
-    recordCount: recordCount + changed.filter(([path]) => !known.has(path)).length,
-    clampedWriteIds: [...clampedWriteIds, ...clampedIds].slice(-CLAMPED_IDS_KEPT),
-  };
-  const isDone = written.length === 0 || (await writeIfUnchanged(db, userId, sequence, head, written));
-  return isDone ? { epoch, sequenceBefore: sequence, written, overLimit } : undefined;
+  if (excess.size > 0) {
+    const overLimit = writes.filter(({ payload }) => payload.some((record) => excess.has(pathOf(record))));
+    const others = writes.filter((write) => !overLimit.includes(write));
+    const pushed = await tryPush(db, userId, others);
+    return pushed && { ...pushed, overLimit: [...overLimit, ...pushed.overLimit] };
+  }
+
+  const clampedWriteIds = [...snapshot.clampedWriteIds, ...clampedIds].slice(-CLAMPED_IDS_KEPT);
+  const commit = { sequence, records: written, added, clampedWriteIds };
+  const isDone = written.length === 0 || (await writeIfUnchanged(db, userId, commit));
+  return isDone ? { epoch, sequenceBefore: sequence, written, overLimit: [] } : undefined;
 }
 
 /**

@@ -8,6 +8,7 @@ import {
 import { clampWrites, type Write } from '@cahier/core/sync/apply-writes';
 import { SYNC_LIMITS } from '@cahier/core/sync/limits';
 import { requireUser, userOf } from '../accounts/guards.ts';
+import type { Database } from '../database/database.ts';
 import type { Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
 import { push } from './push.ts';
@@ -27,6 +28,16 @@ function validate(writes: SyncRequest['writes']): { valid: Write[]; refusals: Ma
   return { valid, refusals };
 }
 
+async function pull(db: Database, userId: string, after: number) {
+  const changes = await readChanges(db, userId, after, SYNC_LIMITS.recordsPerPage + 1);
+  const page = changes.slice(0, SYNC_LIMITS.recordsPerPage);
+  return {
+    records: page.map(({ sequence, ...record }) => record),
+    sequence: page.at(-1)?.sequence ?? after,
+    more: changes.length > page.length,
+  };
+}
+
 async function sync({ db, clock }: Services, userId: string, { cursor, writes }: SyncRequest): Promise<SyncReply> {
   const serverTime = clock.now().getTime();
   const { valid, refusals } = validate(writes);
@@ -37,18 +48,13 @@ async function sync({ db, clock }: Services, userId: string, { cursor, writes }:
   const reset = cursor?.epoch !== epoch || cursor.sequence > sequenceBefore;
   const after = reset ? 0 : cursor.sequence;
   // A device that was up to date lacks only what it has just sent.
-  const changes =
-    after === sequenceBefore ? written : await readChanges(db, userId, after, SYNC_LIMITS.recordsPerPage + 1);
-  const page = changes.slice(0, SYNC_LIMITS.recordsPerPage);
+  const { records, sequence, more } =
+    after === sequenceBefore && written.length <= SYNC_LIMITS.recordsPerPage
+      ? { records: written, sequence: after + written.length, more: false }
+      : await pull(db, userId, after);
 
-  return {
-    results: writes.map(({ id }) => ({ id, refusal: refusals.get(id) })),
-    records: page.map(({ sequence, ...record }) => record),
-    cursor: { epoch, sequence: page.at(-1)?.sequence ?? after },
-    more: changes.length > page.length,
-    reset,
-    serverTime,
-  };
+  const results = writes.map(({ id }) => ({ id, refusal: refusals.get(id) }));
+  return { results, records, cursor: { epoch, sequence }, more, reset, serverTime };
 }
 
 export function syncRoutes(api: Api, services: Services): void {
@@ -57,6 +63,8 @@ export function syncRoutes(api: Api, services: Services): void {
     {
       onRequest: requireUser,
       bodyLimit: BODY_LIMIT_BYTES,
+      // The reply's records were checked on their way in.
+      serializerCompiler: () => (reply) => JSON.stringify(reply),
       schema: {
         summary: 'Push pending writes, and pull the records changed after a cursor',
         body: syncRequestSchema,

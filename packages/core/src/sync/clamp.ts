@@ -7,25 +7,21 @@ import { replayCard, worstByDay } from '../study/scheduling.ts';
 const TOLERANCE_MS = 60_000;
 const FURTHEST_ZONE_MINUTES = 14 * 60;
 
-/** Brings a record dated in the future back to the present. Any other record is returned as it is. */
-export type Clamp = (record: StudyRecord) => StudyRecord;
-
-export function clampTo(now: number): Clamp {
+/** Brings a record dated in the future back to `now`. Any other record is returned as it is. */
+export function clampTo(now: number): (record: StudyRecord) => StudyRecord {
   const latestDay = localDay(now, FURTHEST_ZONE_MINUTES);
+  let corrections = 0;
+  function corrected<Value>(value: Value): Value {
+    corrections += 1;
+    return value;
+  }
+  const clampTime = (time: number) => (time <= now + TOLERANCE_MS ? time : corrected(now));
+  const clampDay = (day: Day) => (day <= latestDay ? day : corrected(utcDay(now)));
 
   return (record) => {
-    let isFuture = false;
-    const limit = <Value extends Day | number>(value: Value, latest: Value, present: () => Value): Value => {
-      if (value <= latest) return value;
-      isFuture = true;
-      return present();
-    };
-    const value = mapDates(
-      record,
-      (time) => limit(time, now + TOLERANCE_MS, () => now),
-      (day) => limit(day, latestDay, () => utcDay(now)),
-    );
-    return isFuture ? ({ ...record, value } as StudyRecord) : record;
+    const before = corrections;
+    const value = mapDates(record, clampTime, clampDay);
+    return corrections === before ? record : ({ ...record, value } as StudyRecord);
   };
 }
 
