@@ -1,3 +1,4 @@
+import { takeTurns } from '@cahier/core/sync/in-turn';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { watchForeground } from '../platform/foreground';
@@ -76,13 +77,16 @@ async function followOtherTab({ store, sessions }: Device, keys: string[]): Prom
 /** Starts all that runs in the background, and returns the way to stop it. */
 export function startDevice(device: Device, clock: Clock): () => void {
   const { store, queryClient, sessions, sync, downloads } = device;
+  const inTurn = takeTurns();
   const stops = [
     watchConnectivity(store),
     watchTime(store, clock),
     watchCatalogue(store, queryClient),
     sync.start(),
+    // The offset from the server's clock has to be measured again.
+    clock.subscribe?.(() => void sync.syncNow()),
     downloads.start(),
-    keyValueStore.onChangeElsewhere((keys) => void followOtherTab(device, keys)),
+    keyValueStore.onChangeElsewhere((keys) => void inTurn(() => followOtherTab(device, keys))),
     watchForeground((inFront) => {
       focusManager.setFocused(inFront);
       if (inFront) void sessions.renew();
@@ -95,6 +99,6 @@ export function startDevice(device: Device, clock: Clock): () => void {
   ];
   void sessions.renew();
   return () => {
-    for (const stop of stops) stop();
+    for (const stop of stops) stop?.();
   };
 }

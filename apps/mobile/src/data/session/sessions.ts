@@ -84,6 +84,8 @@ export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock)
 
   async function signIn(session: Session, mergeGuest: boolean): Promise<void> {
     const previous = current?.session?.user.id;
+    // Another tab's last sync may have stored a cursor just after signing out had removed its records.
+    if (previous !== session.user.id) await forgetSentWork(keyValueStore, session.user.id);
     await (mergeGuest ? planGuestMerge(session.user.id) : cancelGuestMerge());
     await writeSession(session);
     await enter(session, { pullFirst: true });

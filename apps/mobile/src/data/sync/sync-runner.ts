@@ -10,6 +10,7 @@ import { announce, type DeviceState, type DeviceStore } from '../device-state';
 /** Ratings come in bursts, and one request can carry them all. */
 const DELAY_AFTER_WRITE_MS = 1000;
 const LONGEST_RETRY_DELAY_MS = 300_000;
+const TIMEOUT_MS = 45_000;
 
 export interface SyncRunner {
   /** Resolves to whether the device is now level with the server. It never rejects. */
@@ -19,7 +20,7 @@ export interface SyncRunner {
 }
 
 export function syncOver({ replica, api }: Pick<DeviceState, 'replica' | 'api'>): Promise<void> {
-  return synchronise(replica, (body) => api.request<SyncReply>('POST', '/sync', { body }));
+  return synchronise(replica, (body) => api.request<SyncReply>('POST', '/sync', { body, timeoutMs: TIMEOUT_MS }));
 }
 
 const isSignedIn = ({ user, expired }: DeviceState) => user !== null && !expired;
