@@ -7,13 +7,13 @@ import { factorise, regroup } from '../symbolic/factoring.ts';
 import { coefficientsOf, realRoots } from '../symbolic/polynomials.ts';
 import { toTree } from '../symbolic/to-tree.ts';
 import { asExpression, asTree, list, maths, sorted, type Value, withoutRepeats } from '../values.ts';
-import type { Arguments, Evaluate, FunctionTable } from './arguments.ts';
+import { type Arguments, type Evaluate, functionTable } from './arguments.ts';
 import { unary } from './numbers.ts';
 
 /** What a search for factors counts for, in steps of evaluation. */
 const FACTORING_STEPS = 200;
 
-export const ALGEBRA_FUNCTIONS: FunctionTable = {
+export const ALGEBRA_FUNCTIONS = functionTable({
   developper: unary(expand),
   regrouper: unary(regroup),
   factoriser: [1, 1, factors],
@@ -23,7 +23,7 @@ export const ALGEBRA_FUNCTIONS: FunctionTable = {
   racines: [1, 1, roots],
   derivee: [1, 2, derivative],
   remplacer: [3, 3, replace],
-};
+});
 
 /** Term by term, as a teacher does: the derivative of x + 1/x is not put over one denominator. */
 export function derivativeOf(expression: Expression, letter: string, context: Context, evaluate: Evaluate): Expression {

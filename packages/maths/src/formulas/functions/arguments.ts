@@ -6,11 +6,12 @@ import { asExpression, asInteger, asItems, type Value } from '../values.ts';
 
 export type Evaluate = (tree: Tree, context: Context) => Value;
 
-/** By French name, without accents. */
-export type FunctionTable = Record<
-  string,
-  [leastArguments: number, mostArguments: number, apply: (given: Arguments) => Value]
->;
+export type FormulaFunction = [leastArguments: number, mostArguments: number, apply: (given: Arguments) => Value];
+
+/** By French name, without accents. A map, so that `constructor` is no function of ours. */
+export function functionTable(functions: Record<string, FormulaFunction>): Map<string, FormulaFunction> {
+  return new Map(Object.entries(functions));
+}
 
 /** An argument is evaluated when it is asked for, so `si` can skip one and `suite` can repeat one. */
 export class Arguments {

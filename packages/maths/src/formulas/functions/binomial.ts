@@ -1,14 +1,14 @@
 import { UndefinedValue } from '../errors.ts';
 import { quotient, writingOf } from '../symbolic/expression.ts';
 import { asExpression, asRational, integer, maths, type Value } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, functionTable } from './arguments.ts';
 
 const MAX_TRIALS = 1000;
 
-export const BINOMIAL_FUNCTIONS: FunctionTable = {
+export const BINOMIAL_FUNCTIONS = functionTable({
   binome: [2, 2, (given) => integer(pascalRow(given)[successes(given, 1)] ?? 0n)],
   binomiale: [3, 4, probability],
-};
+});
 
 /** A count outside 0..n is allowed, and has probability 0. */
 function successes(given: Arguments, index: number): number {

@@ -10,19 +10,17 @@ import { SEQUENCE_FUNCTIONS } from './sequences.ts';
 import { STATISTICS_FUNCTIONS } from './statistics.ts';
 import { VECTOR_FUNCTIONS } from './vectors.ts';
 
-const FUNCTIONS = new Map(
-  Object.entries({
-    ...USUAL_FUNCTIONS,
-    ...NUMBER_FUNCTIONS,
-    ...ALGEBRA_FUNCTIONS,
-    ...LIST_FUNCTIONS,
-    ...SEQUENCE_FUNCTIONS,
-    ...STATISTICS_FUNCTIONS,
-    ...BINOMIAL_FUNCTIONS,
-    ...VECTOR_FUNCTIONS,
-    ...DISPLAY_FUNCTIONS,
-  }),
-);
+const FUNCTIONS = new Map([
+  ...USUAL_FUNCTIONS,
+  ...NUMBER_FUNCTIONS,
+  ...ALGEBRA_FUNCTIONS,
+  ...LIST_FUNCTIONS,
+  ...SEQUENCE_FUNCTIONS,
+  ...STATISTICS_FUNCTIONS,
+  ...BINOMIAL_FUNCTIONS,
+  ...VECTOR_FUNCTIONS,
+  ...DISPLAY_FUNCTIONS,
+]);
 
 export function callFunction(name: string, given: Arguments): Value {
   const entry = FUNCTIONS.get(name.replaceAll('é', 'e').replaceAll('ô', 'o'));

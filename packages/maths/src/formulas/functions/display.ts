@@ -2,12 +2,12 @@ import { Level, levelOf } from '../../print/precedence.ts';
 import { compare } from '../symbolic/order.ts';
 import { isNumeric } from '../symbolic/expression.ts';
 import { asExpression, asTree, collection, maths, mismatch, sorted, type Value } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, functionTable } from './arguments.ts';
 import { uniqueArguments } from './lists.ts';
 import { rounded } from './numbers.ts';
 import { writeOut } from './write-out.ts';
 
-export const DISPLAY_FUNCTIONS: FunctionTable = {
+export const DISPLAY_FUNCTIONS = functionTable({
   brut: [1, 1, writeOut],
   val: [1, 1, (given) => given.value(0)],
   par: [1, 1, bracketed],
@@ -17,7 +17,7 @@ export const DISPLAY_FUNCTIONS: FunctionTable = {
   joindre: [2, 2, joined],
   // A year takes no space between its digits.
   annee: [1, 1, (given) => ({ kind: 'text', text: String(given.integer(0, 0, 9999)) })],
-};
+});
 
 function bracketed(given: Arguments): Value {
   const tree = asTree(given.value(0));

@@ -17,11 +17,11 @@ import {
   type Value,
   withoutRepeats,
 } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, functionTable } from './arguments.ts';
 
 const LARGEST_BOUND = 1_000_000;
 
-export const LIST_FUNCTIONS: FunctionTable = {
+export const LIST_FUNCTIONS = functionTable({
   liste: [1, Infinity, (given) => list(given.spread())],
   suite: [3, 4, (given) => list(sourceOf(given).map((item) => given.value(0, { [given.name(1)]: item })))],
   filtrer: [
@@ -39,7 +39,7 @@ export const LIST_FUNCTIONS: FunctionTable = {
   somme: [1, Infinity, (given) => maths(add(...given.spread().map(asExpression)))],
   produit: [1, Infinity, (given) => maths(given.spread().map(asExpression).reduce(multiply, ONE))],
   cumuls: [1, 1, runningTotals],
-};
+});
 
 export function uniqueArguments(given: Arguments): Value[] {
   const items = given.spread();

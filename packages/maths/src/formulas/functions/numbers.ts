@@ -9,18 +9,18 @@ import { divisorsOf, LARGEST_FACTORED } from '../symbolic/polynomials.ts';
 import { decimalDigits } from '../symbolic/to-tree.ts';
 import { circular, inverseCircular, principalAngle } from '../symbolic/trigonometry.ts';
 import { asBoolean, asRational, integer, list, maths, sorted, truth, type Value } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, type FormulaFunction, functionTable } from './arguments.ts';
 
 const MAX_DECIMALS = 10;
 
-export const unary = (apply: (x: Expression) => Expression): FunctionTable[string] => [
+export const unary = (apply: (x: Expression) => Expression): FormulaFunction => [
   1,
   1,
   (given) => maths(apply(given.expression(0))),
 ];
 
 /** The functions that students write too. */
-export const USUAL_FUNCTIONS: FunctionTable = {
+export const USUAL_FUNCTIONS = functionTable({
   sqrt: unary(squareRoot),
   abs: unary(absolute),
   exp: unary(exp),
@@ -28,9 +28,9 @@ export const USUAL_FUNCTIONS: FunctionTable = {
   sin: unary((x) => circular('sin', x)),
   cos: unary((x) => circular('cos', x)),
   tan: unary((x) => circular('tan', x)),
-};
+});
 
-export const NUMBER_FUNCTIONS: FunctionTable = {
+export const NUMBER_FUNCTIONS = functionTable({
   asin: unary((x) => inverseCircular('asin', x)),
   acos: unary((x) => inverseCircular('acos', x)),
   atan: unary((x) => inverseCircular('atan', x)),
@@ -57,7 +57,7 @@ export const NUMBER_FUNCTIONS: FunctionTable = {
   est_entier: rationalTest((x) => x.d === 1n),
   est_decimal: rationalTest((x) => decimalDigits(x) !== undefined),
   est_rationnel: rationalTest(() => true),
-};
+});
 
 export function rounded(given: Arguments, round = roundTo): Value {
   const decimals = given.has(1) ? given.integer(1, -MAX_DECIMALS, MAX_DECIMALS) : 0;
@@ -102,7 +102,7 @@ function rewritten(x: Expression, writing: number): Expression {
   return isApproximate(x) ? x : x.map((term) => ({ ...term, writing }));
 }
 
-function rationalTest(test: (x: Fraction) => boolean): FunctionTable[string] {
+function rationalTest(test: (x: Fraction) => boolean): FormulaFunction {
   const apply = (given: Arguments): Value => {
     const x = given.expression(0);
     const value = toRational(x);

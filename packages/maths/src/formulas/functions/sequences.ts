@@ -1,15 +1,15 @@
 import { UndefinedValue } from '../errors.ts';
 import { asBoolean, integer, list, MAX_ITEMS, type Value } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, functionTable } from './arguments.ts';
 
 const LAST_RANK = 2000;
 
-export const SEQUENCE_FUNCTIONS: FunctionTable = {
+export const SEQUENCE_FUNCTIONS = functionTable({
   terme: [3, 3, (given) => termsUpTo(given, given.integer(2, 0, LAST_RANK)).last],
   termes: [3, 3, (given) => list(termsUpTo(given, given.integer(2, 0, MAX_ITEMS - 1)).all)],
   rang: [3, 3, firstRank],
   seuil: [2, 3, threshold],
-};
+});
 
 function termsUpTo(given: Arguments, rank: number): { all: Value[]; last: Value } {
   let last = given.value(1);

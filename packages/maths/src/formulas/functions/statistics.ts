@@ -5,14 +5,14 @@ import { squareRoot } from '../symbolic/elementary.ts';
 import { type Expression, ONE, rational, Writing } from '../symbolic/expression.ts';
 import { compare } from '../symbolic/order.ts';
 import { asInteger, maths, zip } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, type FormulaFunction, functionTable } from './arguments.ts';
 
 type Series = [value: Expression, weight: Expression][];
 
 const STEPS_PER_VALUE = 8;
 const LARGEST_COUNT = 1_000_000_000;
 
-export const STATISTICS_FUNCTIONS: FunctionTable = {
+export const STATISTICS_FUNCTIONS = functionTable({
   moyenne: indicator(mean),
   variance: indicator(variance),
   ecart_type: indicator((series) => squareRoot(variance(series))),
@@ -20,9 +20,9 @@ export const STATISTICS_FUNCTIONS: FunctionTable = {
   // French quartiles are values of the series: there is no interpolation.
   quartile1: indicator((series) => valueAt(series, (size) => Math.ceil(size / 4))),
   quartile3: indicator((series) => valueAt(series, (size) => Math.ceil((3 * size) / 4))),
-};
+});
 
-function indicator(compute: (series: Series) => Expression): FunctionTable[string] {
+function indicator(compute: (series: Series) => Expression): FormulaFunction {
   return [1, 2, (given) => maths(compute(seriesOf(given)))];
 }
 

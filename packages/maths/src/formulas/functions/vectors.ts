@@ -4,18 +4,18 @@ import { squareRoot } from '../symbolic/elementary.ts';
 import { type Expression, ONE, ZERO } from '../symbolic/expression.ts';
 import { signOf } from '../symbolic/order.ts';
 import { collection, maths, truth, type Value, zip } from '../values.ts';
-import type { Arguments, FunctionTable } from './arguments.ts';
+import { type Arguments, functionTable } from './arguments.ts';
 
 type Vector = Expression[];
 
-export const VECTOR_FUNCTIONS: FunctionTable = {
+export const VECTOR_FUNCTIONS = functionTable({
   point: [1, Infinity, (given) => collection('tuple', given.spread())],
   scalaire: [2, 2, (given) => maths(dot(given.expressions(0), given.expressions(1)))],
   norme: [1, 1, (given) => maths(squareRoot(dot(given.expressions(0), given.expressions(0))))],
   det: [2, 3, determinant],
   vectoriel: [2, 2, (given) => collection('tuple', cross(given).map(maths))],
   colineaires: [2, 2, (given) => truth(cross(given).every((coordinate) => signOf(coordinate) === 0))],
-};
+});
 
 function dot(u: Vector, v: Vector): Expression {
   return add(...zip(u, v).map(([a, b]) => multiply(a, b)));
