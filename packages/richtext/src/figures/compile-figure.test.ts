@@ -53,6 +53,8 @@ test("the author's description replaces the automatic one", () => {
 
 test.each([
   ['courbe', '', 1, 'vide'],
+  ['courbe', 'x de 0 à 4\npoint A(5 ; 1)', 2, 'sort de la fenêtre'],
+  ['courbe', 'x de -4 à -1\nf(x) = ln(x)', 2, 'pas dans la fenêtre'],
   ['courbe', 'f(x) = x\n\ntangeante f en 1', 3, 'Ligne inconnue'],
   ['courbe', 'x de 0 à 1\nf(x) = x, roug', 2, '« roug »'],
   ['courbe', 'x de 0 à 1\nf(x) = 2x +', 2, 'illisible'],

@@ -9,6 +9,9 @@ import { BlankDrawing } from './blank-drawing';
 
 const COLORS: Record<Colour, ColorName> = { ...TINT_COLORS, text: 'text', grid: 'line', paper: 'card' };
 
+/** An orange dark enough for text looks brown in a stroke or a fill. */
+const PAINTS: Record<Colour, ColorName> = { ...COLORS, orange: 'orange' };
+
 /** Memoised, so that moving a slider redraws only the shapes that it changes. */
 export const ShapeView = memo(function ShapeView({ shape, look }: { shape: Shape; look: Look }): ReactNode {
   switch (shape.type) {
@@ -38,9 +41,9 @@ function drawPath({ d, fill, opacity, stroke, width, dashed }: PathShape, { colo
   return (
     <Path
       d={d}
-      fill={fill ? colors[COLORS[fill]] : 'none'}
+      fill={fill ? colors[PAINTS[fill]] : 'none'}
       fillOpacity={opacity}
-      stroke={stroke && colors[COLORS[stroke]]}
+      stroke={stroke && colors[PAINTS[stroke]]}
       strokeWidth={width}
       strokeDasharray={dashed && [4.5, 3.5]}
       strokeLinecap={dashed ? 'butt' : 'round'}

@@ -56,7 +56,7 @@ export function ticksOf(axis: Axis, length: number, extent: 'width' | 'height', 
     const multiple = inPi && formatPi(value);
     return { value, label: multiple ? labels.value(multiple, SMALL) : labels.text(formatNumber(value), SMALL) };
   });
-  const needed = Math.max(...ticks.map(({ label }) => label[extent])) + (extent === 'width' ? 7 : 6);
+  const needed = Math.max(...ticks.map(({ label }) => label[extent])) + (extent === 'width' ? 8 : 7);
   const gap = (length * axis.step) / span(axis);
   const fitting = [1, 2, 4, 5, 10, 20, 25, 50].filter((every) => every * gap >= needed);
   const isRound = (every: number) => every === 1 || inPi || isWhole(roundStep(every * axis.step) / (every * axis.step));

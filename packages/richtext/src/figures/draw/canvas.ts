@@ -120,7 +120,7 @@ export class Canvas {
     for (const { centre, penalty } of spots) {
       if (best && penalty >= best.cost) continue;
       const box = grown(labelBox(label, centre), 1);
-      if (optional && this.written.some((other) => intersects(grown(box, 1), other))) continue;
+      if (optional && this.written.some((other) => intersects(grown(box, 3), other))) continue;
       const cost = penalty + (this.crowding?.cost(box) ?? 0);
       if (!best || cost < best.cost) best = { centre, cost };
     }

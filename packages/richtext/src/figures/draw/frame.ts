@@ -3,7 +3,7 @@ import { type Axis, scaleOf, type Tick, ticksOf } from './axis.ts';
 import { Canvas, type Pen, RULE } from './canvas.ts';
 import type { Labels } from './labels.ts';
 import { beside, inOrder } from './spots.ts';
-import { add, type Box, DOWN, LEFT, RIGHT, scaled, UP, type Vec, vec } from './vectors.ts';
+import { add, type Box, contains, DOWN, LEFT, RIGHT, scaled, UP, type Vec, vec } from './vectors.ts';
 
 export const GRID: Pen = { colour: 'grid', width: 1, layer: 'grid' };
 export const AXIS: Pen = { ...RULE, width: 1.2 };
@@ -42,7 +42,7 @@ export class Frame {
     this.crossing = this.project(vec(zeroOf(x), zeroOf(y)));
     const ticksWidth = FIGURE_WIDTH - OVERSHOOT - widthBeside(y, height, labels);
     this.canvas = new Canvas({
-      left: Math.min(-4, this.crossing.x - ticksWidth),
+      left: Math.min(-10, this.crossing.x - ticksWidth - 4),
       top: -OVERSHOOT,
       right: width + OVERSHOOT + 2,
       bottom: Math.max(height + 6, this.crossing.y + 22),
@@ -95,7 +95,8 @@ export class Frame {
         nudges.map((nudge) => add(usual, lengthwise, nudge)),
         2,
       );
-      spots.push({ centre: beside(label, at, scaled(outwards, -1), 6), penalty: 13 });
+      // On the edge of the window, the other side of the axis belongs to the drawing.
+      if (contains(this.box, usual)) spots.push({ centre: beside(label, at, scaled(outwards, -1), 6), penalty: 20 });
       this.canvas.float(label, holdStill ? spots.slice(0, 1) : spots, 'grey', { optional: true });
     }
   }

@@ -14,8 +14,10 @@ export function drawInterval(
   { colour, label }: Style,
 ): void {
   const [lengthwise, across] = from.y === to.y ? [RIGHT, UP] : [UP, RIGHT];
+  // Upright brackets are shorter, to stay clear of the numbers beside the axis.
+  const reach = from.y === to.y ? 6.5 : 4.5;
   const bracket = (at: Vec, facing: number) => {
-    const [top, bottom] = [add(at, across, 7), add(at, across, -7)];
+    const [top, bottom] = [add(at, across, reach), add(at, across, -reach)];
     const tipOf = (corner: Vec) => add(corner, lengthwise, 4.5 * facing);
     canvas.stroke(polyline(tipOf(top), top, bottom, tipOf(bottom)), { colour, width: 2 });
   };

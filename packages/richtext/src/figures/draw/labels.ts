@@ -8,6 +8,7 @@ import { sum } from './numbers.ts';
 import { rounded } from './paths.ts';
 import type { Box, Vec } from './vectors.ts';
 
+const MAX_FORMULAS = 200;
 const FORMULA_SIZE = 15;
 const TEXT_SIZE = 13;
 export const SMALL = 0.9;
@@ -76,6 +77,7 @@ export class Labels {
   private formulaRun(tex: string, scale: number): Run {
     let formula = this.formulas.get(tex);
     if (!formula) {
+      if (this.formulas.size === MAX_FORMULAS) refuse(`Une figure compte au plus ${MAX_FORMULAS} formules.`);
       const result = this.typeset(tex, { display: true });
       formula = result.ok ? result.formula : refuse(result.error);
       this.formulas.set(tex, formula);

@@ -48,5 +48,5 @@ export function spotsWithin(label: Label, centre: Vec): Spot[] {
 
 /** Outside a circle, by the point of it that lies in this direction. */
 export function spotsOutside(label: Label, point: Vec, direction: Vec): Spot[] {
-  return spotsAround(label, point, direction).filter(({ centre }) => dot(heading(point, centre), direction) > 0.5);
+  return spotsAround(label, point, direction).filter(({ centre }) => dot(heading(point, centre), direction) > 0.7);
 }

@@ -15,6 +15,7 @@ import {
   unit,
   type Vec,
 } from '../draw/vectors.ts';
+import type { Colour } from '../figure.ts';
 import { refuse } from '../read/fault.ts';
 import type { Line } from '../read/line.ts';
 import { nameTex } from '../read/notation.ts';
@@ -44,11 +45,11 @@ export function drawLine(view: View, [a, b]: [Vec, Vec], style: Style, reach = W
   labelStroke(view, ends, style, NEAR_THE_ENDS);
 }
 
-export function readLine(line: Line, scene: Scene): void {
+export function readLine(line: Line, scene: Scene, colour: Colour = 'blue'): void {
   const isEquation = scene.dimensions === 2 && line.content.includes('=');
   const isRay = line.keyword === 'demi-droite';
   const through = isEquation ? lineOfEquation(line.content, scene.scope) : distinct(scene.two(line.content));
-  const style = readStyle(line, scene.labels, 'blue');
+  const style = readStyle(line, scene.labels, colour);
   if (isEquation) scene.landmarks.push(through[0]);
   scene.add(line, isEquation ? [] : through, (view) => {
     drawLine(view, through, style, isRay ? RAY : WHOLE_LINE);

@@ -61,6 +61,7 @@ function addCurve(line: Line, scene: PlaneScene, name: string, f: RealFunction, 
   scene.add(line, [], (view) => {
     const { canvas, frame } = view;
     const stretches = sampleCurve(f, domain, frame);
+    if (stretches.length === 0 && !view.hasSlider) refuse('Cette courbe ne passe pas dans la fenêtre.');
     for (const stretch of stretches) canvas.stroke(smoothOutline(stretch), { ...style, width: 2.2, layer: 'curve' });
     for (const x of [min, max]) {
       const end = frame.project(vec(x, f(x)));

@@ -4,7 +4,7 @@ import type { Sketch } from '../draw/canvas.ts';
 import { clipPolyline } from '../draw/clip.ts';
 import { Frame } from '../draw/frame.ts';
 import { SMALL } from '../draw/labels.ts';
-import { roughly } from '../draw/numbers.ts';
+import { formatPoint, roughly } from '../draw/numbers.ts';
 import { polyline } from '../draw/paths.ts';
 import { beside, inOrder } from '../draw/spots.ts';
 import {
@@ -22,7 +22,7 @@ import {
 } from '../draw/vectors.ts';
 import { drawGuides, readGuides, readPoints } from '../geometry/points.ts';
 import { GEOMETRY_READERS } from '../geometry/readers.ts';
-import { drawVector } from '../geometry/strokes.ts';
+import { drawVector, readLine } from '../geometry/strokes.ts';
 import type { Context } from '../read/context.ts';
 import { atLine, refuse } from '../read/fault.ts';
 import { dispatch, type Line, type Readers } from '../read/line.ts';
@@ -62,6 +62,7 @@ const READERS: Readers<PlaneScene> = {
   ...GEOMETRY_READERS,
   point: readGuidedPoints,
   points: readGuidedPoints,
+  droite: (line, scene) => readLine(line, scene, scene.curves.length > 0 ? 'purple' : 'blue'),
   cercle: readCircle,
   tangente: readTangent,
   sécante: readSecant,
@@ -76,9 +77,13 @@ const READERS: Readers<PlaneScene> = {
 function readGuidedPoints(line: Line, scene: PlaneScene): void {
   const points = readPoints(line, scene, scene.kind === 'scatter' ? 'blue' : 'text');
   const guides = readGuides(line, scene.labels);
-  if (!guides) return;
-  scene.add(line, [], ({ canvas, frame, project, box }) => {
-    for (const at of points.map(project)) if (contains(box, at)) drawGuides(canvas, at, frame.crossing, guides);
+  if (line.has('cache')) return;
+  scene.add(line, [], ({ canvas, frame, project, box, hasSlider }) => {
+    for (const point of points) {
+      const isInSight = contains(box, project(point));
+      if (!isInSight && !hasSlider) refuse(`Le point ${formatPoint(point)} sort de la fenêtre.`);
+      if (isInSight && guides) drawGuides(canvas, project(point), frame.crossing, guides);
+    }
   });
 }
 
@@ -100,7 +105,7 @@ function readScene(scene: PlaneScene, lines: Line[]): PlaneScene {
   return scene;
 }
 
-function viewOf(scene: PlaneScene, frame: Frame): PlaneView {
+function viewOf(scene: PlaneScene, frame: Frame, hasSlider: boolean): PlaneView {
   const { canvas, box } = frame;
   const project = (point: Vec) => frame.project(point);
   const isFlat = scene.extent.every(({ y }) => y === scene.extent[0]?.y);
@@ -108,6 +113,7 @@ function viewOf(scene: PlaneScene, frame: Frame): PlaneView {
   const middle = add(project(centroid(scene.extent)), DOWN, isFlat ? 10 * box.right : 0);
   return {
     frame,
+    hasSlider,
     canvas,
     box,
     project,
@@ -124,7 +130,7 @@ function viewOf(scene: PlaneScene, frame: Frame): PlaneView {
 
 function drawScene(scene: PlaneScene, frame: Frame, hasSlider: boolean): Sketch {
   const { axes, grid, ticks, basis } = scene.shows;
-  const view = viewOf(scene, frame);
+  const view = viewOf(scene, frame, hasSlider);
   const told = ({ min, max, title }: Axis) =>
     `${title ? `(${title.speech}) ` : ''}de ${roughly(min)} à ${roughly(max)}`;
   if (axes) frame.canvas.say(`Repère, abscisses ${told(frame.x)}, ordonnées ${told(frame.y)}`);

@@ -6,7 +6,8 @@ import type { RealFunction } from '../read/calculus.ts';
 import type { Context } from '../read/context.ts';
 import type { Range } from '../read/ranges.ts';
 
-export type PlaneView = View & { frame: Frame };
+/** Only a slider may take a point or a curve out of sight. Otherwise the window is a mistake. */
+export type PlaneView = View & { frame: Frame; hasSlider: boolean };
 
 export type PlaneKind = 'graph' | 'geometry' | 'scatter';
 
