@@ -53,8 +53,10 @@ export function bestQuizAttempt(chapterId: string, records: Pick<Records, 'quizA
 /** The course chapters in which the student has worked, or that they ticked as seen in class. */
 export function startedChapters(chapters: readonly CatalogueChapter[], records: Records): CatalogueChapter[] {
   const quizzed = new Set(Object.values(records.quizAttempts).map((attempt) => attempt.chapterId));
-  const isTouched = ({ id }: ItemSummary) =>
-    id in records.cards || (records.progress[id]?.state ?? 'notStarted') !== 'notStarted';
+  const touched = new Set(Object.keys(records.cards));
+  for (const { itemId, state } of Object.values(records.progress)) if (state !== 'notStarted') touched.add(itemId);
+  for (const { attempts } of Object.values(records.evidence)) for (const { itemId } of attempts) touched.add(itemId);
+  const isTouched = ({ id }: ItemSummary) => touched.has(id);
   return chapters.filter(
     ({ id, role, items }) =>
       role === 'course' && (quizzed.has(id) || records.tickedChapters[id]?.ticked || items.some(isTouched)),

@@ -4,7 +4,7 @@ import { afterRating, chapterQueue, reviewQueue } from './review-queue.ts';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
-const vectors = chapterOf('vectors', [...itemsOf('lesson', 1), ...itemsOf('card', 30)]);
+const vectors = chapterOf('vectors', [...itemsOf('lesson', 1), ...itemsOf('drill', 1), ...itemsOf('card', 30)]);
 const limits = chapterOf('limits', itemsOf('card', 1, 'locked', true), { grade: 'finalSpec' });
 
 const queued = (records: Records, day: string, tier: 'free' | 'premium' = 'free') =>
@@ -16,6 +16,13 @@ test('offers ten new cards a day, from started chapters only', () => {
   expect(queued(studied(MONDAY, [{ type: 'tickChapter', chapterId: 'vectors', ticked: true }]), MONDAY)).toHaveLength(
     10,
   );
+});
+
+test('practising a drill starts its chapter', () => {
+  const drilled = studied(MONDAY, [
+    { type: 'recordAttempt', itemId: 'drill-1', skills: ['sum'], verdict: 'wrong', aided: false },
+  ]);
+  expect(queued(drilled, MONDAY)).toHaveLength(10);
 });
 
 test("cards first seen today use up today's ten, and come first when they fall due", () => {

@@ -55,15 +55,14 @@ export function reviewQueue(
   tier: Tier,
   day: Day,
 ): QueuedCard[] {
+  const due = dueAmong(accessibleCards(chapters, tier), records, day);
+  const allowance = NEW_CARDS_A_DAY - countIntroducedOn(day, records);
+  if (allowance <= 0) return due;
   const grade = settingOf(records, 'grade');
   const ownGradeFirst = startedChapters(chapters, records).sort(
     (a, b) => Number(b.grade === grade) - Number(a.grade === grade),
   );
-  const allowance = Math.max(0, NEW_CARDS_A_DAY - countIntroducedOn(day, records));
-  return [
-    ...dueAmong(accessibleCards(chapters, tier), records, day),
-    ...unseenAmong(accessibleCards(ownGradeFirst, tier), records).slice(0, allowance),
-  ];
+  return [...due, ...unseenAmong(accessibleCards(ownGradeFirst, tier), records).slice(0, allowance)];
 }
 
 /** A chapter's own tab is not rationed: it offers its due cards, then all its unseen ones. */
