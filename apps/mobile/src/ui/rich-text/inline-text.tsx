@@ -7,6 +7,7 @@ import { FormulaDrawing, needsScrolling } from './formula-drawing';
 import { codeLookOf, FLEX_ALIGN, type Look, pixelsPerUnit, textStyleOf } from './look';
 import { SideScroll } from './side-scroll';
 import { spokenAs } from './spoken-as';
+import { inheritedStyle, WordGroup, WordText } from './word-elements';
 import { type Part, spokenText, type Word, wordsOf } from './words';
 
 /** The width of a space in Figtree. */
@@ -54,7 +55,7 @@ export function InlineText({ content, look, headingLevel, marker }: Props): Reac
     <View
       {...spokenAs(spokenText(content, look.blanks))}
       {...heading}
-      style={[styles.lines, look.align && { justifyContent: FLEX_ALIGN[look.align] }]}
+      style={[styles.lines, inheritedStyle(style), look.align && { justifyContent: FLEX_ALIGN[look.align] }]}
     >
       {marker}
       {wordsOf(content).map((word, index) => renderWord(word, index, style, look))}
@@ -75,35 +76,35 @@ function emphasisOf({ bold, italic, code }: StyledText, look: Look): TextStyle |
   return italic && styles.italic;
 }
 
-// Words are functions, not components: a lesson has thousands of them.
 function renderWord({ parts, spaced }: Word, key: number, style: TextStyle, look: Look): ReactNode {
   const [only] = parts;
   if (only && parts.length === 1) return renderPart(only, spaced, key, style, look);
   return (
-    <View key={key} style={styles.word}>
+    <WordGroup key={key}>
       {parts.map((part, index) => renderPart(part, spaced && index === parts.length - 1, index, style, look))}
-    </View>
+    </WordGroup>
   );
 }
 
 function renderPart(part: Part, spaced: boolean, key: number, style: TextStyle, look: Look): ReactNode {
   const marginRight = spaced ? look.fontSize * SPACE_EM : 0;
   switch (part.type) {
-    case 'text':
+    case 'text': {
+      const text = spaced && !part.code ? `${part.text}\u00A0` : part.text;
+      const emphasis = emphasisOf(part, look);
+      if (!emphasis)
+        return (
+          <WordText key={key} style={style}>
+            {text}
+          </WordText>
+        );
+      const codeBox = part.code && { marginRight, lineHeight: look.fontSize * 1.2 };
       return (
-        <Text
-          key={key}
-          allowFontScaling={false}
-          style={[
-            styles.text,
-            style,
-            emphasisOf(part, look),
-            part.code && { marginRight, lineHeight: look.fontSize * 1.2 },
-          ]}
-        >
-          {spaced && !part.code ? `${part.text}\u00A0` : part.text}
+        <Text key={key} allowFontScaling={false} style={[styles.text, style, emphasis, codeBox]}>
+          {text}
         </Text>
       );
+    }
     case 'piece': {
       const gap = marginRight + (part.piece.gap ?? 0) * pixelsPerUnit(look);
       const drawing = <FormulaDrawing key={key} pieces={[part.piece]} look={look} gapAfter={gap} />;
@@ -122,7 +123,6 @@ function renderPart(part: Part, spaced: boolean, key: number, style: TextStyle, 
 
 const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   text: { flexShrink: 1, maxWidth: '100%' },
   marked: { flexDirection: 'row' },
   lineBreak: { width: '100%' },
