@@ -20,7 +20,7 @@ export interface Term {
 /** Like terms are collected, and none is zero. */
 export type Sum = Term[];
 
-const MAX_PRODUCTS = 1500;
+const MAX_PRODUCTS = 400;
 const UNIT = new Fraction(1);
 const NOTHING = new Fraction(0);
 

@@ -41,7 +41,11 @@ function asReals(tree: Tree): Tree | undefined {
 }
 
 function asFiniteSet(tree: Tree): Tree | undefined {
-  const parts = splitOn(tree, 'set', 'list', 'or', 'and').map((part) => asTuple(part) ?? asNamedValue(part)?.value);
+  const members = (tree.type === 'set' ? tree.items : [tree]).flatMap((item) => splitOn(item, 'list', 'or', 'and'));
+  // `x = 1 et y = 2` is one solution of a system, while `x1 = 1 et x2 = 2` are two of an equation.
+  const letters = new Set(members.flatMap((member) => asNamedValue(member)?.name?.match(/^[xyz]/)?.[0] ?? []));
+  const parts =
+    letters.size > 1 ? [asTuple(tree)] : members.map((member) => asTuple(member) ?? asNamedValue(member)?.value);
   return parts.every((part) => part !== undefined) ? { type: 'set', items: parts } : undefined;
 }
 

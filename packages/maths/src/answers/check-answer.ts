@@ -1,5 +1,6 @@
 import { comparePython } from '../python/compare-python.ts';
 import { readPython } from '../python/read-python.ts';
+import { isDefined } from '../solve/conditions.ts';
 import type { Tree } from '../tree/tree.ts';
 import { isConstant, variablesOf } from '../tree/walk.ts';
 import { BY_EQUALITY, unreadable } from './judgements.ts';
@@ -32,6 +33,8 @@ const CHECKS: Record<AnswerKind, (expected: Tree, given: Tree, rules: Rules) => 
 export function checkAnswer(spec: AnswerSpec, given: string): Judgement {
   const expected = read(spec, spec.expected);
   if (!expected.ok) return faultyQuestion({ field: 'expected', cause: expected.error });
+  if (isUndefinedNumber(spec.kind, expected.tree))
+    return faultyQuestion({ field: 'expected', cause: { code: 'undefinedValue' } });
   const options = readRules(spec);
   if ('faultyField' in options) return faultyQuestion({ field: options.faultyField });
 
@@ -45,9 +48,13 @@ export function checkAnswer(spec: AnswerSpec, given: string): Judgement {
   return slip ? unreadable(slip) : judgement;
 }
 
-function read({ kind, unit }: AnswerSpec, text: string, expected?: Tree): AnswerReading {
+function read({ kind, unit, round }: AnswerSpec, text: string, expected?: Tree): AnswerReading {
   if (kind === 'python') return readPython(text, expected);
-  return readAnswer(text, { kind, unit, sequences: expected && sequencesOf(expected) });
+  return readAnswer(text, { kind, unit, round, sequences: expected && sequencesOf(expected) });
+}
+
+function isUndefinedNumber(kind: AnswerKind, tree: Tree): boolean {
+  return kind !== 'python' && isConstant(tree) && isDefined(tree) === false;
 }
 
 function faultyQuestion(details: Omit<UndecidedReason, 'code'>): Judgement {

@@ -5,22 +5,23 @@ import { MAX_LENGTH, type Reading, readMaths } from '../read/read-maths.ts';
 import { hasReversedBounds } from '../solve/real-sets.ts';
 import { exponentOfE } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { isConstant, someNode, variablesOf } from '../tree/walk.ts';
+import { childrenOf, isConstant, someNode, variablesOf } from '../tree/walk.ts';
 import { shapeAnswer } from './answer-shape.ts';
+import { isTrueChain, resultOfChain } from './chains.ts';
 import type { UnreadableReason } from './reasons.ts';
-import type { AnswerKind } from './spec.ts';
+import type { AnswerKind, AnswerSpec } from './spec.ts';
 import { withoutUnit } from './units.ts';
 
 export type AnswerReading = { ok: true; tree: Tree } | { ok: false; error: UnreadableReason };
 
-interface Context {
-  kind: AnswerKind;
-  unit?: string;
+interface Context extends Pick<AnswerSpec, 'kind' | 'unit' | 'round'> {
   sequences?: string[];
 }
 
 const LARGEST_EXPONENT = 10_000;
 const LARGEST_FACTORIAL = 500;
+/** Each derivation multiplies the size of a tree. */
+const HIGHEST_DERIVATIVE = 2;
 /** The `(d) :` before an equation. Elsewhere a colon divides. */
 const NAME_OF_CURVE = /^\s*\(?[A-WΔdp][\w']{0,3}\)?\s*:/;
 const RANGE_OF_PARAMETER = /[,;\s]*(avec|où|pour|et)?\s*\(?[a-zα-ω]'?\s*(∈\s*(ℝ|I?R)|réel)\)?\s*$/;
@@ -32,10 +33,15 @@ export function readAnswer(text: string, context: Context): AnswerReading {
   if (!reading.ok) return reading;
   const error = flawOf(reading.tree);
   if (error) return { ok: false, error };
-  const tree = shapeAnswer(context.kind, reading.tree);
+  const isUnderived = someNode(reading.tree, ({ type }) => type === 'derivative');
+  const tree = isUnderived ? undefined : shapeAnswer(context.kind, reading.tree);
   if (tree) return { ok: true, tree };
-  const isChain = reading.tree.type === 'compare' && isConstant(reading.tree);
-  return { ok: false, error: isChain ? { code: 'severalValues' } : { code: 'wrongKind', kind: context.kind } };
+  const chain = reading.tree;
+  if (chain.type !== 'compare' || !isConstant(chain))
+    return { ok: false, error: { code: 'wrongKind', kind: context.kind } };
+  const result = isTrueChain(chain) && resultOfChain(chain, context.round !== undefined);
+  const value = result && shapeAnswer(context.kind, result);
+  return value ? { ok: true, tree: value } : { ok: false, error: { code: 'severalValues' } };
 }
 
 /** Reads an answer without the words, name and unit around it. */
@@ -77,10 +83,15 @@ export function flawOf(tree: Tree): UnreadableReason | undefined {
 }
 
 function isTooLarge(node: Tree): boolean {
+  if (node.type === 'derivative') return orderOf(node) > HIGHEST_DERIVATIVE;
   if (node.type === 'factorial') return evaluateFloat(node.operand) > LARGEST_FACTORIAL;
   if (node.type === 'power' && Math.abs(evaluateFloat(node.left)) === Infinity) return true;
   const exponent = node.type === 'power' ? node.right : exponentOfE(node);
   return !!exponent && Math.abs(evaluateFloat(exponent)) > LARGEST_EXPONENT;
+}
+
+function orderOf(tree: Tree): number {
+  return Number(tree.type === 'derivative') + Math.max(0, ...childrenOf(tree).map(orderOf));
 }
 
 /** The letters that the tree uses as sequences: the u of `u_n`. */

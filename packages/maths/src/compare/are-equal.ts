@@ -13,6 +13,8 @@ export type Equality = 'equal' | 'different' | 'undecided';
 const LEAST_AGREEMENTS = 6;
 /** Agreement counts only where rounding has left this much precision. */
 const LOOSEST_ERROR = 1e-9;
+/** Two values that both underflow to zero do not agree. */
+const UNDERFLOW = 1e-280;
 
 /**
  * Whether two expressions have the same value wherever both are defined. `domain` is a set of reals, and `n` is a
@@ -31,8 +33,8 @@ export function areEqual(a: Tree, b: Tree, domain?: Tree): Equality {
   }
 
   const [scope] = agreements;
-  if (!scope) return neverMeet(a, b, samples) ? 'different' : 'undecided';
-  if (agreements.length < LEAST_AGREEMENTS) return 'undecided';
+  if (!scope && neverMeet(a, b, samples)) return 'different';
+  if (!scope || agreements.length < LEAST_AGREEMENTS) return areEqualBeyondDoubles(a, b, samples);
   return someNode(a, isDelicate) || someNode(b, isDelicate) ? areEqualConstants(fix(a, scope), fix(b, scope)) : 'equal';
 }
 
@@ -52,6 +54,7 @@ export function compareAt(a: Tree, b: Tree, scope: EstimateScope): Equality {
   const error = first.error + second.error;
   const gap = Math.abs(first.value - second.value);
   if (gap > error) return 'different';
+  if (error > 0 && error < UNDERFLOW) return 'undecided';
   return gap <= error && error < LOOSEST_ERROR * Math.max(1, Math.abs(first.value)) ? 'equal' : 'undecided';
 }
 
@@ -67,6 +70,17 @@ function areEqualConstants(a: Tree, b: Tree): Equality {
   const sign = compareConstants(a, b);
   if (sign !== undefined) return sign === 0 ? 'equal' : 'different';
   return neverMeet(a, b, [{}]) ? 'different' : 'undecided';
+}
+
+/** For expressions such as (x − 1)⁶⁰⁰⁰, which doubles cannot hold. */
+function areEqualBeyondDoubles(a: Tree, b: Tree, samples: EstimateScope[]): Equality {
+  let agreements = 0;
+  for (const scope of samples.filter((_, index) => index % 2 === 0).slice(0, 2 * LEAST_AGREEMENTS)) {
+    const sign = compareConstants(fix(a, scope), fix(b, scope));
+    if (sign) return 'different';
+    if (sign === 0) agreements++;
+  }
+  return agreements >= LEAST_AGREEMENTS ? 'equal' : 'undecided';
 }
 
 /** Such as ln(x) and ln(−x). */

@@ -1,4 +1,5 @@
 import { SIGNS_ALLOWED, signTestsOf } from '../solve/conditions.ts';
+import { multiply } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { ungroup } from '../tree/walk.ts';
 import { signOfRatio } from './are-equal.ts';
@@ -36,9 +37,23 @@ export function haveSameLogic(a: Tree, b: Tree, domain?: Tree): boolean {
   };
 
   const [first, second] = [formulaOf(a), formulaOf(b)];
-  const agree = (signs: number[]): boolean =>
-    signs.length === quantities.length
-      ? first(signs) === second(signs)
-      : [-1, 0, 1].every((sign) => agree([...signs, sign]));
-  return quantities.length <= MAX_QUANTITIES && agree([]);
+  if (quantities.length > MAX_QUANTITIES) return false;
+  const disagreements = quantities
+    .reduce<number[][]>((rows) => rows.flatMap((row) => [-1, 0, 1].map((sign) => [...row, sign])), [[]])
+    .filter((signs) => first(signs) !== second(signs));
+  if (disagreements.length === 0) return true;
+  const laws = productLaws(quantities, domain);
+  return !disagreements.some((signs) => laws.every((isObeyed) => isObeyed(signs)));
+}
+
+/** A quantity that is the product of two others takes its sign from theirs: a² = b² is a = b or a = −b. */
+function productLaws(quantities: Tree[], domain?: Tree): Formula[] {
+  return quantities.flatMap((product, k) =>
+    quantities.flatMap((left, i) =>
+      quantities.slice(0, i + 1).flatMap((right, j): Formula[] => {
+        const sign = k === i || k === j ? undefined : signOfRatio(multiply(left, right), product, domain);
+        return sign ? [(signs) => signs[k] === sign * (signs[i] ?? 0) * (signs[j] ?? 0)] : [];
+      }),
+    ),
+  );
 }

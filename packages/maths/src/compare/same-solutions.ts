@@ -1,13 +1,15 @@
 import { all, holds, isDefined, type Truth } from '../solve/conditions.ts';
 import { type Place, pointOf } from '../solve/point.ts';
-import { INTEGER_LETTER, probesFor } from '../solve/probes.ts';
+import { probesFor } from '../solve/probes.ts';
 import { domainOf, membership } from '../solve/real-sets.ts';
-import { fromFloat, ZERO } from '../tree/build.ts';
+import { ZERO } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { substitute, variablesOf } from '../tree/walk.ts';
 import type { Equality } from './are-equal.ts';
 import { spanningSolutions } from './linear-systems.ts';
 import { haveSameLogic } from './same-logic.ts';
+import { haveSameNumerator } from './same-numerators.ts';
+import { type Slice, slicesFor } from './slices.ts';
 
 /** Where two conditions are compared. */
 export interface Setting {
@@ -30,16 +32,6 @@ export interface SolutionComparison {
   trials: Trial[];
 }
 
-/** Values for the other letters, while one is left free. */
-const SLICES = [
-  [0, 0, 0],
-  [1, 2, 3],
-  [3, 1, -2],
-  [-2, 5, 7],
-  [0.5, -0.3, 0.2],
-];
-const MAX_FREE_LETTERS = 4;
-
 export function isCounterexample({ first, second }: Trial): boolean {
   return first !== undefined && second !== undefined && first !== second;
 }
@@ -50,8 +42,12 @@ export function compareSolutions(a: Tree, b: Tree, setting: Setting = {}): Solut
   const { trials, isComplete } =
     letters.length > 1 ? trySeveralLetters(a, b, letters, setting) : tryOneLetter(a, b, letters[0] ?? 'x', setting);
   if (trials.some(isCounterexample)) return { equality: 'different', trials };
-  const isSettled = isComplete && trials.every(({ first, second }) => first !== undefined && second !== undefined);
-  return { equality: isSettled || haveSameLogic(a, b, setting.domain) ? 'equal' : 'undecided', trials };
+  const isSettled = trials.every(({ first, second }) => first !== undefined && second !== undefined);
+  const isProved =
+    (isSettled && isComplete) ||
+    haveSameLogic(a, b, setting.domain) ||
+    (isSettled && haveSameNumerator(a, b, setting.domain));
+  return { equality: isProved ? 'equal' : 'undecided', trials };
 }
 
 interface Trials {
@@ -78,33 +74,24 @@ function trySeveralLetters(a: Tree, b: Tree, letters: string[], setting: Setting
     .map((place) => ({ place, isBound: true, first: holds(a, place), second: holds(b, place) }));
   if (first && second) return { trials, isComplete: true };
 
-  for (const values of SLICES) {
-    for (const free of letters.slice(-MAX_FREE_LETTERS)) {
-      if (trials.some(isCounterexample)) break;
-      const fixed = letters
-        .filter((letter) => letter !== free)
-        .map((letter, index) => [letter, valueFor(letter, values[index % values.length] ?? 1)] as const);
-      trials.push(...trySlice(a, b, free, Object.fromEntries(fixed), setting));
-    }
+  for (const slice of slicesFor([a, b], letters)) {
+    if (trials.some(isCounterexample)) break;
+    trials.push(...trySlice(a, b, slice, setting));
   }
   return { trials, isComplete: false };
 }
 
-function valueFor(letter: string, value: number): Tree {
-  return fromFloat(letter === INTEGER_LETTER ? Math.ceil(Math.abs(value)) + 1 : value);
-}
-
-/** With several letters, as in `xy = 1` and `y = 1/x`, only places where both conditions are defined count. */
-function trySlice(
-  a: Tree,
-  b: Tree,
-  free: string,
-  values: Record<string, Tree>,
-  { domain, start = ZERO }: Setting,
-): Trial[] {
+/**
+ * With several letters, a place where one condition is undefined is no counterexample: `I = U/R` is not wrong for want
+ * of `R ≠ 0`. In a piece of working it leaves the line unproved.
+ */
+function trySlice(a: Tree, b: Tree, { free, values }: Slice, { domain, start }: Setting): Trial[] {
   const fixed = Object.fromEntries(Object.entries(values).map(([letter, value]) => [letter, pointOf(value)]));
   if (domain && !Object.keys(fixed).every((letter) => holds(membership(domain, letter), fixed))) return [];
-  return tryOneLetter(substitute(a, values), substitute(b, values), free, { domain, start: substitute(start, values) })
-    .trials.map((trial) => ({ ...trial, place: { ...fixed, ...trial.place } }))
-    .filter(({ place }) => isDefined(a, place) && isDefined(b, place));
+  const setting = { domain, start: start && substitute(start, values) };
+  return tryOneLetter(substitute(a, values), substitute(b, values), free, setting).trials.flatMap((trial) => {
+    const place = { ...fixed, ...trial.place };
+    if (!isCounterexample(trial) || (isDefined(a, place) && isDefined(b, place))) return [{ ...trial, place }];
+    return start ? [{ ...trial, place, second: undefined }] : [];
+  });
 }

@@ -71,6 +71,11 @@ function settle(value: number, error: number): Estimate {
   return isExact ? { value, error } : rounded(value, error);
 }
 
+/** Whether a product or a quotient that comes out as zero could be a tiny number instead. */
+function mayUnderflow(a: Estimate, b: Estimate): boolean {
+  return a.error + b.error > 0 && (a.value !== 0 || a.error > 0) && (b.value !== 0 || b.error > 0);
+}
+
 /** NaN unless the estimate pins down an integer. */
 function integerIn({ value, error }: Estimate): number {
   const nearest = Math.round(value);
@@ -85,13 +90,13 @@ function operate(type: Arithmetic['type'], a: Estimate, b: Estimate): Estimate {
       return settle(a.value - b.value, a.error + b.error);
     case 'multiply': {
       const error = Math.abs(a.value) * b.error + Math.abs(b.value) * a.error + a.error * b.error;
-      return (a.error || b.error ? rounded : settle)(a.value * b.value, error);
+      return (mayUnderflow(a, b) ? rounded : settle)(a.value * b.value, error);
     }
     case 'divide': {
       if (!isClearOfZero(b)) return UNDEFINED;
       const value = a.value / b.value;
       const error = (a.error + Math.abs(value) * b.error) / (Math.abs(b.value) - b.error);
-      return (a.error || b.error ? rounded : settle)(value, error);
+      return (mayUnderflow(a, b) ? rounded : settle)(value, error);
     }
     case 'power':
       return raise(a, b);

@@ -7,7 +7,7 @@ const NOISY_DIGITS = 7;
 /** Keeps `9^9^9` and `sin(10^300)` from running for ever. */
 const LARGEST_ARGUMENT = 1e6;
 
-const PRECISIONS = [40, 200].map((precision) => Decimal.clone({ precision }));
+const PRECISIONS = [40, 70, 200].map((precision) => Decimal.clone({ precision }));
 
 /** The sign of a constant that doubles cannot tell from zero. Undefined when 200 digits cannot either. */
 export function preciseSign(tree: Tree): number | undefined {
@@ -22,6 +22,8 @@ export function preciseSign(tree: Tree): number | undefined {
 class Evaluation {
   /** False once a quantity is so small beside another that its loss would pass for rounding, as in 1 + e⁻⁹⁰. */
   isTrusted = true;
+  /** Digits that near cancellations have cost so far. */
+  private lostDigits = 0;
   private readonly Real: Decimal.Constructor;
 
   constructor(Real: Decimal.Constructor) {
@@ -73,13 +75,16 @@ class Evaluation {
 
   /** What is left when quantities of the given order of magnitude cancel out is zero. */
   private denoise(value: Decimal, order: number): Decimal {
-    return value.e < order - this.Real.precision + NOISY_DIGITS ? new this.Real(0) : value;
+    return value.e < order - this.Real.precision + NOISY_DIGITS + this.lostDigits ? new this.Real(0) : value;
   }
 
   private sum(a: Decimal, b: Decimal): Decimal {
     if (a.isZero() || b.isZero()) return a.add(b);
     this.require(Math.abs(a.e - b.e));
-    return this.denoise(a.add(b), a.e);
+    const total = this.denoise(a.add(b), a.e);
+    if (!total.isZero()) this.lostDigits += Math.max(0, a.e - total.e);
+    this.require(this.lostDigits);
+    return total;
   }
 
   private factorial(n: number): Decimal | undefined {

@@ -5,7 +5,7 @@ import { FUNCTIONS } from '../read/vocabulary.ts';
 import { EULER, variable } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { childrenOf, mapChildren, someNode, substitute } from '../tree/walk.ts';
-import { asTest, isTest, normalise } from './normalise.ts';
+import { asTest, isTest, normalise, separateDraws } from './normalise.ts';
 
 /**
  * Whether two pieces of Python always have the same value. A call or an indexing that maths does not know is an
@@ -16,7 +16,7 @@ export function comparePython(expected: Tree, given: Tree): Equality {
   const usesExp = [expected, given].some((tree) =>
     someNode(tree, (node) => node.type === 'call' && node.name === 'exp'),
   );
-  const prepare = (tree: Tree): Tree => substitute(normalise(tree), usesExp ? { $e: EULER } : {});
+  const prepare = (tree: Tree): Tree => substitute(separateDraws(normalise(tree)), usesExp ? { $e: EULER } : {});
   return compareValues(prepare(expected), prepare(given));
 }
 

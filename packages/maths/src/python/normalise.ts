@@ -13,6 +13,7 @@ const OPPOSITES: Record<Comparator, Comparator> = {
   '>': '≤',
   '≤': '>',
 };
+const RANDOM_FUNCTIONS = ['random', 'randint', 'uniform', 'choice'];
 
 export function isTest(tree: Tree): boolean {
   return tree.type === 'compare' || tree.type === 'and' || tree.type === 'or';
@@ -27,6 +28,15 @@ export function normalise(tree: Tree): Tree {
   if (node.type === 'and' || node.type === 'or') return mapChildren(node, asTest);
   if (node.type === 'compare') return normaliseComparison(node);
   return node.type === 'call' ? (normaliseCall(node.name, node.items) ?? node) : node;
+}
+
+/** Numbers each random draw, since two dice are not twice one die. */
+export function separateDraws(tree: Tree, counts = new Map<string, number>()): Tree {
+  const node = mapChildren(tree, (child) => separateDraws(child, counts));
+  if (node.type !== 'call' || !RANDOM_FUNCTIONS.includes(node.name)) return node;
+  const count = (counts.get(node.name) ?? 0) + 1;
+  counts.set(node.name, count);
+  return { ...node, name: `${node.name} ${count}` };
 }
 
 function normaliseCall(name: string, items: Tree[]): Tree | undefined {

@@ -1,6 +1,7 @@
 import { FUNCTIONS } from './vocabulary.ts';
 
-const NAME = /^[|‖]*[a-zA-ZÀ-ÖĀ-žα-ωΑ-Ωℓ][\wÀ-Öà-öĀ-žα-ωΑ-Ω\u0300-\u036f\u20d7₀-ₜ'’′″.·|‖\s]*$/;
+const NAME = /^[|‖]*[a-zA-ZÀ-ÖĀ-žα-ωΑ-Ωℓ][\wÀ-Öà-öĀ-žα-ωΑ-Ω\u0300-\u036f\u20d7₀-ₜ'’′″".·⋅|‖\s]*$/;
+const RATIO_OF_ANGLE = /^(cos|sin|tan)[\s(]*[A-ZÀ-Öα-ορ-ω]+\)?$/;
 
 /**
  * Splits off the name that students put before a value: `x =`, `f'(x) =`, `P(A∩B) ≈`, `AB² =`, or a bare `=`.
@@ -27,5 +28,6 @@ function isLabel(label: string, outsideBrackets: string): boolean {
   const head = /^[a-zA-Z]*/.exec(label)?.[0] ?? '';
   // x(x − 3) = 0 and ln(x) = 2 are equations.
   const isProduct = head.length === 1 && /[+-]/.test(label) && label.includes(head, 1);
-  return NAME.test(outsideBrackets) && !isProduct && ![...FUNCTIONS.keys()].some((name) => head.startsWith(name));
+  const isFunction = [...FUNCTIONS.keys()].some((name) => head.startsWith(name));
+  return NAME.test(outsideBrackets) && !isProduct && (!isFunction || RATIO_OF_ANGLE.test(label));
 }

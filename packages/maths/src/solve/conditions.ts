@@ -1,8 +1,8 @@
 import { signOfConstant } from '../compare/constants.ts';
 import { approximate, isClearOfZero } from '../evaluate/approximate.ts';
 import { evaluateFloat } from '../evaluate/float.ts';
-import { call, subtract } from '../tree/build.ts';
-import { isExpression, splitOn } from '../tree/shapes.ts';
+import { call, subtract, ZERO } from '../tree/build.ts';
+import { isEuler, isExpression, splitOn } from '../tree/shapes.ts';
 import type { Comparator, Tree } from '../tree/tree.ts';
 import { isConstant, nodesOf, substitute, ungroup, variablesOf } from '../tree/walk.ts';
 import type { Place } from './point.ts';
@@ -52,8 +52,12 @@ export function requirementsOf(tree: Tree): SignTest[] {
 
 function requirementOf(node: Tree): SignTest | undefined {
   if (node.type === 'divide') return { expression: node.right, comparator: '≠' };
+  // A factorial of anything but a natural number is never defined.
+  if (node.type === 'factorial' && isConstant(node) && Number.isNaN(approximate(node).value))
+    return { expression: ZERO, comparator: '≠' };
   if (node.type === 'power') {
     const expression = node.left;
+    if (isEuler(expression)) return undefined;
     if (!isConstant(node.right))
       return variablesOf(node.right).join() === 'n' ? undefined : { expression, comparator: '>' };
     const exponent = evaluateFloat(node.right);

@@ -2,7 +2,7 @@ import { compareConstants } from '../compare/constants.ts';
 import { readMaths } from '../read/read-maths.ts';
 import { compare, ONE, variable, ZERO } from '../tree/build.ts';
 import { infinitySign, isExpression, splitOn } from '../tree/shapes.ts';
-import type { Interval, Tree } from '../tree/tree.ts';
+import type { Comparison, Interval, Tree } from '../tree/tree.ts';
 import { isConstant, someNode, ungroup } from '../tree/walk.ts';
 import { requirementsOf } from './conditions.ts';
 
@@ -86,8 +86,21 @@ export function spellOutMembership(tree: Tree): Tree {
   if (node.type === 'and' || node.type === 'or') {
     return { ...node, left: spellOutMembership(node.left), right: spellOutMembership(node.right) };
   }
+  if (node.type === 'compare') return withoutInfiniteEnds(node);
   const isMembership = node.type === 'member' && isRealSet(node.right);
   return isMembership && node.left.type === 'variable' ? membership(node.right, node.left.name) : node;
+}
+
+/** `−∞ < x < 3` is `x < 3`. */
+function withoutInfiniteEnds(chain: Comparison): Comparison {
+  const { items, comparators } = chain;
+  const [low, , high] = items;
+  if (!low || !high || items.length > 3) return chain;
+  if (infinitySign(low) < 0 && comparators[0] === '<')
+    return { ...chain, items: items.slice(1), comparators: comparators.slice(1) };
+  return infinitySign(high) > 0 && comparators[1] === '<'
+    ? { ...chain, items: items.slice(0, 2), comparators: comparators.slice(0, 1) }
+    : chain;
 }
 
 /** Whether each comparison sets a lone letter against numbers, as in `x = 1 ou 2 < x ≤ 3`. */

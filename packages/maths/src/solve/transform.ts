@@ -18,12 +18,14 @@ import { mentions } from '../tree/walk.ts';
 import type { Goal } from './isolate.ts';
 import { bySubstitution, type Monomial } from './substitution.ts';
 
+const MAX_TERMS = 25;
+
 export const equalToZero = (...sides: Tree[]): Goal[] => sides.map((side) => ({ side, target: ZERO }));
 
 /** Replaces `expression = 0` by simpler equations that keep all its isolated solutions. Undefined when no method fits. */
 export function transform(expression: Tree, unknown: string): Goal[] | undefined {
   const sum = expand(expression)?.above;
-  if (!sum) return undefined;
+  if (!sum || sum.length > MAX_TERMS) return undefined;
 
   const monomials: Monomial[] = [];
   for (const { powers, cofactor } of groupBy(sum, ({ atom }) => mentions(atom, unknown))) {

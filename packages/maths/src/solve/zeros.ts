@@ -16,8 +16,8 @@ export interface Zeros {
   isComplete: boolean;
 }
 
-const MAX_GOALS = 1500;
-const MAX_TRANSFORMS = 60;
+const MAX_GOALS = 600;
+const MAX_TRANSFORMS = 40;
 
 /** Candidates for the zeros of the expressions. Some are spurious: the caller tests them. */
 export function findZeros(expressions: Tree[], unknown: string, span: Span = [-Infinity, Infinity]): Zeros {

@@ -25,7 +25,7 @@ function checkLines({ lines: [first = '', ...lines], domain: domainText, final }
     { status: 'unreadable', reason },
     ...lines.map(() => UNDECIDED),
   ];
-  const start = readStart(first);
+  const start = readStart(first, lines);
   if (!start.ok) return withoutStart(start.error);
   const domain = domainText ? readRealSet(domainText) : undefined;
   if (domainText && !domain) return withoutStart({ code: 'wrongKind', kind: 'interval' });

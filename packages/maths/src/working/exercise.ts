@@ -2,7 +2,9 @@ import { resolveDerivatives } from '../algebra/derivative.ts';
 import { areEqual, type Equality } from '../compare/are-equal.ts';
 import { requirementsOf } from '../solve/conditions.ts';
 import { add, multiply, ZERO } from '../tree/build.ts';
+import { isExpression } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
+import { isConstant } from '../tree/walk.ts';
 import type { LineResult } from './results.ts';
 
 /** What every line of a piece of working is judged within. */
@@ -24,7 +26,8 @@ export const UNDECIDED: LineResult = { status: 'undecided' };
 
 /** An expression with its derivatives worked out, and no value where the start has none. */
 export function valueIn(tree: Tree, { start, letter }: Exercise): Tree {
-  const restricted = requirementsOf(start).length > 0 ? add(tree, multiply(ZERO, start)) : tree;
+  const hasGaps = isExpression(start) && requirementsOf(start).some(({ expression }) => !isConstant(expression));
+  const restricted = hasGaps ? add(tree, multiply(ZERO, start)) : tree;
   return resolveDerivatives(restricted, letter);
 }
 

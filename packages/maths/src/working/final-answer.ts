@@ -1,10 +1,13 @@
+import { resultOfChain } from '../answers/chains.ts';
 import type { AnswerKind } from '../answers/spec.ts';
 import { toText } from '../print/to-text.ts';
 import { splitLabel } from '../read/label.ts';
 import { withoutPhrases } from '../read/phrases.ts';
+import { INTEGER_LETTER } from '../solve/probes.ts';
 import type { Comparison, Tree } from '../tree/tree.ts';
 import { isConstant, mapChildren, someNode, variablesOf } from '../tree/walk.ts';
 import { linksOf } from './calculation.ts';
+import { relationOf } from './mistakes/faulty-step.ts';
 import { EQUIVALENCE, readLine } from './read-line.ts';
 
 const SINGLE_VALUES: AnswerKind[] = ['number', 'expression', 'limit', 'antiderivative'];
@@ -23,18 +26,24 @@ export function finalAnswerOf(kind: AnswerKind, lastLine: string, wantsRounded =
 
   const { label, rest } = splitLabel(text);
   const reading = readLine(rest, {});
-  if (!reading.ok || reading.tree.type !== 'compare' || !linksOf(reading.tree)) return rest.trim();
-  const [first] = reading.tree.items;
-  const result = resultOf(reading.tree, wantsRounded);
-  // A lone letter is an unknown, while `f(2) − f(1)` and `u_(n+1) − u_n` name what is worked out.
-  const isUnsolved =
-    label === undefined && kind !== 'expression' && first && /^[^fgh]$/.test(variablesOf(first).join(''));
-  return result && !isUnsolved ? toText(result) : text;
+  if (!reading.ok || reading.tree.type !== 'compare') return rest.trim();
+  const result =
+    label === undefined
+      ? resultWithoutLabel(reading.tree, kind, wantsRounded)
+      : linksOf(reading.tree) && resultOfChain(reading.tree, wantsRounded);
+  return result ? toText(result) : text;
 }
 
-function resultOf({ items, comparators }: Comparison, wantsRounded: boolean): Tree | undefined {
-  const exact = items[comparators.indexOf('≈')];
-  return exact && isConstant(exact) && !wantsRounded ? exact : items.at(-1);
+function resultWithoutLabel(line: Comparison, kind: AnswerKind, wantsRounded: boolean): Tree | undefined {
+  const { left, comparator, right } = relationOf(line) ?? {};
+  // `2 = x`, and the threshold `n ≥ 18`.
+  const isSolved =
+    left?.type === 'variable' && (comparator === '=' || (comparator === '≥' && left.name === INTEGER_LETTER));
+  if (isSolved) return right;
+  // `f(2) − f(1)` and `u_(n+1) − u_n` name what is worked out, while `2x − 4` holds an unknown.
+  const holdsUnknown =
+    kind !== 'expression' && variablesOf(...line.items.slice(0, 1)).some((name) => /^[^fgh]$/.test(name));
+  return linksOf(line) && !holdsUnknown ? resultOfChain(line, wantsRounded) : undefined;
 }
 
 /** `x = 6/3 = 2` or `x > ln 5 ≈ 1,61`. */
@@ -46,7 +55,7 @@ function isWorkedOut(tree: Tree): boolean {
 
 function shortened(tree: Tree, wantsRounded: boolean): Tree {
   if (tree.type !== 'compare') return mapChildren(tree, (part) => shortened(part, wantsRounded));
-  const [[subject], [sign], result] = [tree.items, tree.comparators, resultOf(tree, wantsRounded)];
+  const [[subject], [sign], result] = [tree.items, tree.comparators, resultOfChain(tree, wantsRounded)];
   if (!isWorkedOut(tree) || !subject || !sign || !result) return tree;
   return { ...tree, items: [subject, result], comparators: [sign === '≈' ? '=' : sign] };
 }

@@ -8,9 +8,10 @@ import { isExpression, sidesOfEquation } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
 import { isConstant, nodesOf, substitute, variablesOf } from '../tree/walk.ts';
 import { checkCalculation } from './calculation.ts';
+import { checkDomainLine, checkInsideDomain } from './domain-lines.ts';
 import { combine, compareValues, type Exercise, OK } from './exercise.ts';
 import { EQUIVALENCE, readLine } from './read-line.ts';
-import { asCondition, checkConclusion, checkResolution, givesSolutions, withExactValues } from './resolution.ts';
+import { asCondition, checkResolution, givesSolutions, withExactValues } from './resolution.ts';
 import type { LineResult } from './results.ts';
 import { checkRemarks, type Definitions, remarksOf } from './side-lines.ts';
 
@@ -72,7 +73,9 @@ export class Follower {
     const { start, letter } = this.exercise;
     const reading = readLine(text, { sets: !this.letters.includes('R'), sequences: sequencesOf(start) });
     if (!reading.ok) return unreadable(reading.error);
-    const aside = this.stepAside(reading.tree, (name) => !(name in this.definitions));
+    const aside =
+      this.stepAside(reading.tree, (name) => !(name in this.definitions)) ??
+      (isHandedIn ? undefined : checkDomainLine(reading.tree, this.exercise));
     if (aside) return aside;
 
     const isBareSolution = sidesOfEquation(start) && isExpression(reading.tree) && isConstant(reading.tree);
@@ -87,7 +90,8 @@ export class Follower {
     if (refusal) return refusal;
     this.reached = exact;
     const result = checkResolution(before, after, this.exercise);
-    return isHandedIn && givesSolutions(typed) ? combine([result, checkConclusion(after, this.exercise)]) : result;
+    const concludes = isHandedIn && this.letters.length === 1 && givesSolutions(typed);
+    return concludes ? combine([result, checkInsideDomain(after, this.exercise)]) : result;
   }
 
   private stepAside(line: Tree, canDefine: (name: string) => boolean): LineResult | undefined {

@@ -18,9 +18,11 @@ export function readLine(text: string, vocabulary: Vocabulary): AnswerReading {
 }
 
 /** Gives an expression for a calculation, and a condition for an equation, an inequality or a system. */
-export function readStart(text: string): AnswerReading {
+export function readStart(text: string, laterLines: string[]): AnswerReading {
   const { label, rest } = splitLabel(text);
-  if (label !== undefined && (label === '' || NAME_OF_CALCULATION.test(label))) {
+  // `U = RI` is an equation once a later line works on its U.
+  const isWorkedOn = label?.length === 1 && laterLines.some((line) => splitLabel(line).rest.includes(label));
+  if (label !== undefined && !isWorkedOn && (label === '' || NAME_OF_CALCULATION.test(label))) {
     const named = readLine(rest, {});
     if (named.ok && isExpression(named.tree) && !mentions(named.tree, label.charAt(0))) return named;
   }

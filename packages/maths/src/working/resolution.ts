@@ -1,14 +1,13 @@
 import { unnamed } from '../answers/answer-shape.ts';
 import { approximates } from '../answers/kinds/rounding.ts';
-import { compareSolutions, isCounterexample } from '../compare/same-solutions.ts';
+import { compareSolutions } from '../compare/same-solutions.ts';
 import { isCondition } from '../solve/conditions.ts';
 import { probesFor } from '../solve/probes.ts';
-import { domainOf, isRealSet, isSolved, joinConditions, membership, spellOutMembership } from '../solve/real-sets.ts';
+import { isRealSet, isSolved, joinConditions, membership, spellOutMembership } from '../solve/real-sets.ts';
 import { compare, fromFloat, variable } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { childrenOf, isConstant, mapChildren, someNode, variablesOf } from '../tree/walk.ts';
 import { type Exercise, OK, UNDECIDED } from './exercise.ts';
-import { valuesTex } from './mistakes/faulty-step.ts';
 import { mistakeInResolution } from './mistakes/in-resolution.ts';
 import type { LineResult } from './results.ts';
 
@@ -47,16 +46,6 @@ export function checkResolution(before: Tree, after: Tree, { start, domain }: Ex
   const { equality, trials } = compareSolutions(before, after, { start, domain });
   if (equality === 'different')
     return { status: 'wrong', mistake: mistakeInResolution(before, after, trials, { start, domain }) };
-  return equality === 'equal' ? OK : UNDECIDED;
-}
-
-/** The line that gives the solutions may no longer hold values outside the domain. */
-export function checkConclusion(conclusion: Tree, { start, domain, letter }: Exercise): LineResult {
-  if (variablesOf(start).length > 1) return OK;
-  const allowed = joinConditions('and', [conclusion, domainOf(start), ...(domain ? [membership(domain, letter)] : [])]);
-  const { equality, trials } = compareSolutions(conclusion, allowed);
-  const fault = trials.find(isCounterexample);
-  if (fault) return { status: 'wrong', mistake: { code: 'forbiddenValue', value: valuesTex(fault.place) } };
   return equality === 'equal' ? OK : UNDECIDED;
 }
 

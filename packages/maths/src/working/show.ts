@@ -13,7 +13,9 @@ export function valueTex({ value, error, tree }: Point, digits = 4): string {
   const tidied = tree && tidy(tree);
   const exact = tidied && evaluateExact(tidied);
   if (exact && exact.n < 1e12 && exact.d <= 1e6)
-    return toTex(10n ** 6n % exact.d === 0n ? fromFloat(exact.valueOf()) : fromRational(exact));
+    return toTex(
+      10n ** 6n % exact.d === 0n ? fromFloat(Number(exact.s * exact.n) / Number(exact.d)) : fromRational(exact),
+    );
   if (Math.abs(value - Math.round(value)) <= error && error < 1e-9) return toTex(fromFloat(Math.round(value)));
   if (tidied && (!Number.isFinite(value) || (!exact && nodesOf(tidied).length <= LARGEST_SHOWN_TREE)))
     return toTex(exact ? tree : tidied);

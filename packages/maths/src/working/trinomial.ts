@@ -3,11 +3,11 @@ import { toPolynomial } from '../algebra/polynomial.ts';
 import { SUM_ONE } from '../algebra/sums.ts';
 import { signOfConstant } from '../compare/constants.ts';
 import { toTex } from '../print/to-tex.ts';
-import { signTestsOf } from '../solve/conditions.ts';
+import { holds, signTestsOf } from '../solve/conditions.ts';
 import { discriminantOf } from '../solve/substitution.ts';
-import { divide, fromRational, multiply, negate, TWO, ZERO } from '../tree/build.ts';
+import { compare, divide, fromRational, multiply, negate, TWO, ZERO } from '../tree/build.ts';
 import { isSum } from '../tree/shapes.ts';
-import type { Tree } from '../tree/tree.ts';
+import type { Comparator, Tree } from '../tree/tree.ts';
 import { childrenOf, isConstant, substitute, variablesOf } from '../tree/walk.ts';
 import { checkLinks, type Link } from './calculation.ts';
 import { type Exercise, UNDECIDED } from './exercise.ts';
@@ -33,14 +33,19 @@ export function isAboutTrinomial(name: string): boolean {
 }
 
 /** Checks `Δ = …`, `a = …`, `α = …` or `x1 = …` against a trinomial of the line before. */
-export function checkAboutTrinomial(name: string, links: Link[], before: Tree): LineResult {
+export function checkAboutTrinomial(
+  name: string,
+  links: Link[],
+  before: Tree,
+  comparedWithZero?: Comparator,
+): LineResult {
   const expressions = [...signTestsOf(before).map(({ expression }) => expression), ...outerSums(before)];
   const trinomials = expressions.flatMap((one) => trinomialOf(one) ?? []).slice(0, MAX_TRINOMIALS);
   const quantity = QUANTITIES.get(name);
   const using = (values: Record<string, Tree>): Link[] =>
     links.map((link) => ({ ...link, value: substitute(link.value, values) }));
   const results = quantity
-    ? trinomials.map((trinomial) => checkQuantity(quantity, using(trinomial), trinomial))
+    ? trinomials.map((trinomial) => checkQuantity(quantity, using(trinomial), trinomial, comparedWithZero))
     : [...trinomials, {}].map((trinomial) => checkRoot(using(trinomial), expressions));
   return results.find(({ status }) => status === 'ok') ?? results[0] ?? UNDECIDED;
 }
@@ -60,12 +65,18 @@ function trinomialOf(expression: Tree): Trinomial | undefined {
   return { a, b, c, Δ: discriminantOf(a, b, c), α, β: substitute(expression, { [letter]: α }) };
 }
 
-function checkQuantity(quantity: keyof Trinomial, links: Link[], trinomial: Trinomial): LineResult {
+function checkQuantity(
+  quantity: keyof Trinomial,
+  links: Link[],
+  trinomial: Trinomial,
+  comparedWithZero?: Comparator,
+): LineResult {
   // β = f(α) names a function that the line does not define.
   const figures = links.filter(({ value }) => isConstant(value));
-  if (figures.length === 0) return UNDECIDED;
+  if (figures.length === 0 && !comparedWithZero) return UNDECIDED;
   const { result } = checkLinks(trinomial[quantity], figures, NUMBERS_ONLY);
-  if (result.status !== 'wrong' || quantity !== 'Δ') return result;
+  const hasWrongSign = comparedWithZero && !holds(compare(trinomial[quantity], comparedWithZero, ZERO), {});
+  if ((result.status !== 'wrong' && !hasWrongSign) || quantity !== 'Δ') return result;
   return {
     status: 'wrong',
     mistake: { code: 'wrongDiscriminant', a: toTex(trinomial.a), b: toTex(trinomial.b), c: toTex(trinomial.c) },

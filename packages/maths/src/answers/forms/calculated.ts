@@ -74,11 +74,13 @@ function hasStackedFraction(tree: Tree): boolean {
   );
 }
 
-/** Factors that share it can be merged: x × x², √2 × √3, eˣ/e. */
+/** Factors that share it can be merged: x × x², √2 × √3, √2(1 + √3), eˣ/e. */
 function baseOf(factor: Tree): string {
   if (exponentOfE(factor)) return 'e';
-  const radicand = argumentOf(factor, 'sqrt');
-  if (radicand && evaluateExact(radicand)) return '√';
+  const radicands = termsOf(factor).flatMap(({ tree }) =>
+    factorsOf(tree).above.flatMap((one) => argumentOf(one, 'sqrt') ?? []),
+  );
+  if (isConstant(factor) && radicands.some((radicand) => evaluateExact(radicand))) return '√';
   return toText(factor.type === 'power' ? ungroup(factor.left) : factor);
 }
 

@@ -1,3 +1,4 @@
+import { resolveDerivatives } from '../../algebra/derivative.ts';
 import { compareAt, fix } from '../../compare/are-equal.ts';
 import { samplesFor } from '../../compare/samples.ts';
 import { approximate, type EstimateScope, estimateOf } from '../../evaluate/approximate.ts';
@@ -28,7 +29,7 @@ export function mistakeInCalculation(before: Tree, after: Tree, exercise: Exerci
     const isPlausible = compareAt(valueIn(result, exercise), second, scope) !== 'different';
     if (isPlausible && compareValues(result, after, exercise) === 'equal') return { code, part: toTex(part) };
   }
-  return counterexample(first, second, scope);
+  return counterexample(resolveDerivatives(before, exercise.letter), resolveDerivatives(after, exercise.letter), scope);
 }
 
 function findWitness(a: Tree, b: Tree, domain?: Tree): EstimateScope | undefined {

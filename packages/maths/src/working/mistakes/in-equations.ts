@@ -6,13 +6,13 @@ import { joinConditions } from '../../solve/real-sets.ts';
 import { add, compare, divide, multiply, negate, ONE, power, subtract, TWO, variable } from '../../tree/build.ts';
 import { argumentOf, exponentOfE, factorsOf, type SignedTerm, termsOf } from '../../tree/shapes.ts';
 import type { Tree } from '../../tree/tree.ts';
-import { isConstant, nodesOf, variablesOf } from '../../tree/walk.ts';
+import { isConstant, nodesOf, ungroup, variablesOf } from '../../tree/walk.ts';
 import { type Diagnosis, leadsTo, relationOf, splitConstantFactor, valuesTex } from './faulty-step.ts';
 
 const MAX_TERMS = 8;
 
 const underSquare = (tree: Tree): Tree | undefined =>
-  tree.type === 'power' && evaluateFloat(tree.right) % 2 === 0 ? tree.left : undefined;
+  tree.type === 'power' && evaluateFloat(tree.right) % 2 === 0 ? ungroup(tree.left) : undefined;
 
 /** Some solutions are gone, and none has appeared. */
 export const lostSolution: Diagnosis = ({ before, after, trials, lost: [fault], added }) => {
@@ -25,7 +25,7 @@ export const lostSolution: Diagnosis = ({ before, after, trials, lost: [fault], 
   const sides = [relation.right, relation.left];
   const factors = sides.flatMap((side) => factorsOf(side).above).filter((factor) => !isConstant(factor));
   if (relation.comparator === '=' && sides.every((side) => signAt(side, place) === 0)) {
-    const divisor = [...variablesOf(before).map(variable), ...factors].find(
+    const divisor = [...variablesOf(before).map(variable), ...factors.map((one) => underSquare(one) ?? one)].find(
       (factor) => signAt(factor, place) === 0 && (factor !== relation.left || !isConstant(relation.right)),
     );
     if (divisor && !isConstant(after)) return { code: 'rootLostByDividing', divisor: toTex(divisor), value };
