@@ -22,8 +22,11 @@ const onPhone = (platform) => ({
       },
     ],
   },
-  // The icons' build for phones is made of ES modules.
-  moduleNameMapper: { '^lucide-react-native/(.*)': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/$1.js' },
+  // The builds that these offer to phones are ES modules, which Jest cannot load.
+  moduleNameMapper: {
+    '^lucide-react-native/(.*)': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/$1.js',
+    '^yaml$': '<rootDir>/../../node_modules/yaml/dist/index.js',
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/test/setup.js'],
 });

@@ -19,9 +19,9 @@ export function useStrings<Strings>(strings: Record<Language, Strings>): Strings
 
 /** "0 carte", "1 carte", "2 cartes": French keeps the singular below two. */
 export function countFr(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count < 2 ? one : many}`;
+  return `${count}\u00A0${count < 2 ? one : many}`;
 }
 
 export function countEn(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
+  return `${count}\u00A0${count === 1 ? one : many}`;
 }

@@ -47,6 +47,8 @@ interface RowProps {
   /** A small line above the title. */
   overline?: string;
   subtitle?: string;
+  /** Cuts a long subtitle short. */
+  subtitleLines?: number;
   icon?: IconShape;
   iconColor?: ColorName;
   titleColor?: ColorName;
@@ -71,7 +73,7 @@ export function Row(props: RowProps): ReactNode {
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
-        <Caption text={subtitle} />
+        <Caption text={subtitle} lines={props.subtitleLines} />
       </View>
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} color="soft" /> : trailing}
     </>
@@ -90,9 +92,9 @@ export function Row(props: RowProps): ReactNode {
   );
 }
 
-function Caption({ text }: { text?: string }): ReactNode {
+function Caption({ text, lines }: { text?: string; lines?: number }): ReactNode {
   return text ? (
-    <Text variant="caption" color="soft">
+    <Text variant="caption" color="soft" numberOfLines={lines}>
       {text}
     </Text>
   ) : null;

@@ -54,7 +54,8 @@ function Panel({ title, onClose, footer, children }: Props): ReactNode {
       style={[
         styles.panel,
         wide && styles.floating,
-        { backgroundColor: colors.page, paddingBottom: Math.max(insets.bottom, space.lg), transform: [{ translateY }] },
+        { backgroundColor: colors.page, boxShadow: `0 0 0 1px ${colors.line}` },
+        { paddingBottom: Math.max(insets.bottom, space.lg), transform: [{ translateY }] },
       ]}
     >
       <View style={styles.top}>

@@ -1,16 +1,25 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './segmented-control';
 import { Text } from './text';
 import { sizes, space, useTheme } from './theme';
 import { Touchable } from './touchable';
 
+const ROOM_BEFORE_SELECTED = 120;
+
 /** Tabs inside a screen. They share the width, and scroll when it is too little. */
 export function TabStrip<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const scroll = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const start = starts[value] ?? 0;
+  useEffect(() => {
+    scroll.current?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED) });
+  }, [start]);
+
   return (
     <View role="tablist" aria-label={label} style={[styles.strip, { borderColor: colors.line }]}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+      <ScrollView ref={scroll} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
         {options.map((option) => {
           const selected = option.value === value;
           return (
@@ -18,6 +27,7 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
               key={option.value}
               role="tab"
               aria-selected={selected}
+              onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [option.value]: layout.x }))}
               onPress={() => onChange(option.value)}
               style={[styles.tab, selected && { borderColor: colors.ink }]}
             >
@@ -33,8 +43,9 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
 }
 
 const styles = StyleSheet.create({
-  strip: { borderBottomWidth: 1 },
-  tabs: { flexGrow: 1 },
+  // It takes the screen's margins too, so that six short names fit the smallest phone.
+  strip: { marginHorizontal: -space.lg, borderBottomWidth: 1 },
+  tabs: { flexGrow: 1, paddingHorizontal: 6 },
   tab: {
     flexGrow: 1,
     minHeight: sizes.target,

@@ -1,6 +1,6 @@
 import { previewIntervals, type Rating, RATINGS } from '@cahier/core/study/scheduling';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRecords } from '../../data/records/use-records';
 import { useToday } from '../../data/use-today';
 import { useStrings } from '../../i18n/strings';
@@ -26,6 +26,8 @@ interface Props {
 export function CardActions({ cardId, flipped, onFlip, onRate }: Props): ReactNode {
   const t = useStrings(cardStrings);
   const { colors } = useTheme();
+  // With large text the four no longer fit in a row, and make two.
+  const flexBasis = useWindowDimensions().fontScale > 1.2 ? '40%' : '20%';
   const state = useRecords((records) => records.cards[cardId]);
   const intervals = previewIntervals(state, useToday());
   const rate = (rating: Rating) => () => {
@@ -47,7 +49,7 @@ export function CardActions({ cardId, flipped, onFlip, onRate }: Props): ReactNo
             key={rating}
             aria-label={`${t.ratings[rating]}, ${interval}`}
             onPress={rate(rating)}
-            style={[styles.rating, styles.tall, { backgroundColor: colors[ground] }]}
+            style={[styles.rating, styles.tall, { backgroundColor: colors[ground], flexBasis }]}
           >
             <Text variant="strong" color={text} style={styles.name}>
               {t.ratings[rating]}
@@ -67,7 +69,6 @@ const styles = StyleSheet.create({
   ratings: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   rating: {
     flexGrow: 1,
-    minWidth: 66,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.xs,

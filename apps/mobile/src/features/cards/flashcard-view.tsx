@@ -9,6 +9,8 @@ import { radius, space, useTheme } from '../../ui/theme';
 import { useEasedValue } from '../../ui/use-eased-value';
 import { cardStrings } from './strings';
 
+const TEXT_SIZE = 20;
+
 interface Props {
   card: Flashcard;
   /** Written above the red line, as on an index card. */
@@ -31,14 +33,14 @@ export function FlashcardView({ card, heading, flipped, onFlip }: Props): ReactN
             </Text>
           </View>
           <View style={styles.side}>
-            <RichText document={card.front} />
+            <RichText document={card.front} size={flipped ? undefined : TEXT_SIZE} align="center" />
           </View>
           {flipped ? (
             <View aria-live="polite" style={[styles.side, styles.back, { backgroundColor: colors.inkTint }]}>
-              <Text variant="label" color="ink">
+              <Text variant="label" color="ink" align="center">
                 {t.answer}
               </Text>
-              <RichText document={card.back} />
+              <RichText document={card.back} size={TEXT_SIZE} align="center" />
             </View>
           ) : (
             <Text variant="caption" color="soft" align="center" style={styles.hint}>
@@ -62,8 +64,8 @@ function Turning({ turns, children }: { turns: boolean; children: ReactNode }): 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { flexGrow: 1, gap: 0, padding: 0, borderRadius: radius.xl, overflow: 'hidden' },
-  heading: { paddingHorizontal: space.xl, paddingVertical: space.md, borderBottomWidth: 1.5 },
-  side: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.xl },
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.md, borderBottomWidth: 1.5 },
+  side: { flexGrow: 1, justifyContent: 'center', gap: space.sm, padding: space.lg },
   back: { flexGrow: 3 },
   hint: { padding: space.lg },
 });

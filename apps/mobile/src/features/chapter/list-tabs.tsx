@@ -1,9 +1,12 @@
 import type { CatalogueChapter } from '@cahier/core/content/catalogue';
 import type { ItemType } from '@cahier/core/content/source';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
-import { Cell, List } from '../../ui/list';
+import { Card } from '../../ui/card';
+import { List, Section } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { itemsOfType } from '../content/course-order';
 import { ItemRow } from '../content/item-row';
 import { chapterStrings } from './strings';
@@ -32,14 +35,24 @@ export function SheetTab({ chapter }: { chapter: CatalogueChapter }): ReactNode 
     <>
       <Items chapter={chapter} type="sheet" />
       {chapter.skills.length > 0 && (
-        <List title={t.skills}>
-          {chapter.skills.map((skill) => (
-            <Cell key={skill.id}>
-              <Text>{skill.title}</Text>
-            </Cell>
-          ))}
-        </List>
+        <Section title={t.skills}>
+          <Card>
+            {chapter.skills.map((skill) => (
+              <View key={skill.id} style={styles.skill}>
+                <Text aria-hidden color="ink">
+                  •
+                </Text>
+                <Text style={styles.skillTitle}>{skill.title}</Text>
+              </View>
+            ))}
+          </Card>
+        </Section>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skill: { flexDirection: 'row', gap: space.sm },
+  skillTitle: { flex: 1 },
+});

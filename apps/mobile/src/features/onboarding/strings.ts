@@ -9,7 +9,7 @@ const grades = {
 
 export const onboardingStrings = defineStrings({
   fr: {
-    headline: 'Les maths du lycée, ligne après ligne.',
+    headline: 'Les maths du lycée,\nligne après ligne.',
     pitch: 'Tout le cours de la Seconde au bac, et des exercices qui vérifient ton calcul. Même sans réseau.',
     sample: 'Une page de cahier : une équation résolue, dont chaque ligne est cochée.',
     startAsGuest: 'Commencer sans compte',
@@ -20,11 +20,11 @@ export const onboardingStrings = defineStrings({
     gradeTopics: {
       first: 'Fonctions, vecteurs, statistiques',
       secondSpec: 'Suites, dérivation, épreuve anticipée',
-      finalSpec: 'Limites, intégrales, préparation du bac',
+      finalSpec: 'Limites, intégrales, sujets de bac',
     },
   },
   en: {
-    headline: 'Lycée maths, one line at a time.',
+    headline: 'Lycée maths,\none line at a time.',
     pitch: 'The whole course from Seconde to the bac, with exercises that check your working. Even offline.',
     sample: 'A page of an exercise book: a solved equation, with each line ticked.',
     startAsGuest: 'Continue as a guest',

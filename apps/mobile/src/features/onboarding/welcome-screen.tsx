@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSetting } from '../../data/records/use-records';
 import { useStrings } from '../../i18n/strings';
 import { Brand } from '../../ui/brand';
@@ -12,15 +12,18 @@ import { sizes, space } from '../../ui/theme';
 import { SamplePage } from './sample-page';
 import { onboardingStrings } from './strings';
 
+const ROOM_FOR_PICTURE = 660;
+
 export function WelcomeScreen(): ReactNode {
   const t = useStrings(onboardingStrings);
+  const { height } = useWindowDimensions();
   if (useSetting('grade')) return <Redirect href="/" />;
   return (
     <Screen maxWidth={sizes.form} footer={<Entries />}>
       <PageTitle />
       <Brand />
       <View style={styles.pitch}>
-        <SamplePage />
+        {height >= ROOM_FOR_PICTURE && <SamplePage />}
         <Text variant="title" style={styles.headline}>
           {t.headline}
         </Text>

@@ -13,8 +13,8 @@ export const progressStrings = defineStrings({
     lessons: ({ done, total }: Tally) => `Cours\u00A0${done}/${total}`,
     exercises: ({ done, total }: Tally) => `Exercices\u00A0${done}/${total}`,
     quiz: (score: number, total: number) => `Quiz\u00A0${score}/${total}`,
-    quizToDo: 'Quiz à faire',
-    cards: (count: number) => countFr(count, 'carte sue', 'cartes sues'),
+    quizToDo: 'Quiz\u00A0à\u00A0faire',
+    cards: (count: number) => countFr(count, 'carte\u00A0sue', 'cartes\u00A0sues'),
   },
   en: {
     title: 'Progress',

@@ -46,7 +46,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={QUERY_MAX_LENGTH}
-        placeholder={t.prompt}
+        placeholder={t.placeholder}
         placeholderTextColor={colors.soft}
         value={value}
         onChangeText={onChange}

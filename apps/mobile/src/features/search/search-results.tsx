@@ -74,6 +74,7 @@ function HitRow({ hit, chapter }: { hit: SearchHit; chapter: CatalogueChapter })
       overline={joinFacts(item.title && types[item.type], chapter.title)}
       title={item.title || types[item.type]}
       subtitle={locked ? premium : hit.excerpt}
+      subtitleLines={2}
       onPress={() => openItem(item, chapter.id)}
     />
   );

@@ -4,6 +4,7 @@ export const searchStrings = defineStrings({
   fr: {
     title: 'Recherche',
     prompt: 'Chercher une notion, une formule',
+    placeholder: 'Une notion, une formule',
     clear: 'Effacer',
     suggestions: 'Par exemple',
     chapter: 'Chapitre',
@@ -14,6 +15,7 @@ export const searchStrings = defineStrings({
   en: {
     title: 'Search',
     prompt: 'Search for a topic or a formula',
+    placeholder: 'A topic or a formula',
     clear: 'Clear',
     suggestions: 'For example',
     chapter: 'Chapter',

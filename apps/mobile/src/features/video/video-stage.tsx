@@ -56,7 +56,7 @@ export function VideoStage({ video: { videoId, title } }: { video: Video }): Rea
           onPress={() => void Linking.openURL(`https://www.youtube.com/watch?v=${videoId}`)}
         />
       ) : (
-        <Notice icon={Info} tone="neutral" title={t.privacy} message={t.privacyBody} />
+        <Notice icon={Info} tone="plain" title={t.privacy} message={t.privacyBody} />
       )}
     </>
   );
