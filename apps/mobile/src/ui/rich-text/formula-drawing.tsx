@@ -1,10 +1,11 @@
 import type { BlankBox, Piece } from '@cahier/richtext/document';
 import { formulaPath } from '@cahier/richtext/formula-path';
 import type { ReactNode } from 'react';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import { Rect, Text } from 'react-native-svg';
 import { fonts } from '../theme';
 import { BLANK_COLORS } from './blanks';
 import { type Look, pixelsPerUnit } from './look';
+import { Path, Svg } from './svg-elements';
 import { TINT_COLORS } from './tints';
 
 /** From the middle of a line of Figtree down to its baseline, in em: half of its ascent less its descent. */
