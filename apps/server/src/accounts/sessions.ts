@@ -1,6 +1,8 @@
 import { createHash, randomBytes, subtle } from 'node:crypto';
 import type { Session } from '@cahier/core/api/accounts';
 import { jwtVerify, SignJWT } from 'jose';
+import { CompiledQuery } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { DAY_MS, later } from '../clock.ts';
 import type { Services } from '../services.ts';
 import { refusal } from './refusals.ts';
@@ -8,6 +10,14 @@ import { toAccount, type User } from './users.ts';
 
 /** Counted from the last use, and longer than the summer holidays. */
 const LIFETIME_MS = 180 * DAY_MS;
+const VERIFIED_TOKENS = 20_000;
+
+/** Nearly every request runs it, so it is written out rather than built each time. */
+const FIND_SESSION = `
+  select id, email, is_author, created_at, expires_at
+  from sessions left join users on id = user_id
+  where id_hash = $1`;
+type SessionRow = (User | { id: null }) & { expiresAt: Date };
 
 export interface ActiveSession {
   id: string;
@@ -48,20 +58,24 @@ export function createSessions({ db, clock, secret }: Pick<Services, 'db' | 'clo
     return sign({ id, user });
   }
 
-  async function read(token: string): Promise<ActiveSession> {
+  // A signature that was good stays good, and checking it costs as much as the rest of a request.
+  const verified = new LRUCache<string, { id: string; idHash: string }>({ max: VERIFIED_TOKENS });
+
+  async function verify(token: string): Promise<{ id: string; idHash: string }> {
     const { payload } = await jwtVerify<{ sid: string }>(token, await key, { algorithms: ['HS256'] }).catch(() => {
       throw refusal('unauthenticated');
     });
-    const idHash = hashOf(payload.sid);
-    const live = db.selectFrom('sessions').where('idHash', '=', idHash).where('expiresAt', '>', clock.now());
-    const found = await live
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['id', 'email', 'isAuthor', 'createdAt', 'expiresAt'])
-      .executeTakeFirst();
-    if (!found) {
-      const orphan = await live.select('idHash').executeTakeFirst();
-      throw refusal(orphan ? 'account_deleted' : 'unauthenticated');
-    }
+    const session = { id: payload.sid, idHash: hashOf(payload.sid) };
+    verified.set(token, session);
+    return session;
+  }
+
+  async function read(token: string): Promise<ActiveSession> {
+    const { id, idHash } = verified.get(token) ?? (await verify(token));
+    const { rows } = await db.executeQuery<SessionRow>(CompiledQuery.raw(FIND_SESSION, [idHash]));
+    const [found] = rows;
+    if (!found || found.expiresAt <= clock.now()) throw refusal('unauthenticated');
+    if (found.id === null) throw refusal('account_deleted');
 
     const { expiresAt, ...user } = found;
     const renewed = later(clock.now(), LIFETIME_MS);
@@ -69,7 +83,7 @@ export function createSessions({ db, clock, secret }: Pick<Services, 'db' | 'clo
     if (renewed > later(expiresAt, DAY_MS)) {
       await db.updateTable('sessions').set({ expiresAt: renewed }).where('idHash', '=', idHash).execute();
     }
-    return { id: payload.sid, user };
+    return { id, user };
   }
 
   async function close({ id }: ActiveSession): Promise<void> {

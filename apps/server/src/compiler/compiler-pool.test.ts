@@ -8,3 +8,11 @@ test('a task that never ends is stopped, and the one that waited behind it still
   expect(endless).toEqual({ status: 'rejected', reason: expect.any(DeadlineError) });
   expect(next).toEqual({ status: 'fulfilled', value: 'quick' });
 });
+
+test('a worker that cannot load fails the task with the cause', async () => {
+  const pool = createCompilerPool(new URL('./missing-worker.js', import.meta.url));
+  await expect(pool.run('check', 'quick')).rejects.toMatchObject({
+    message: expect.stringContaining('missing-worker'),
+  });
+  await pool.close();
+});

@@ -25,7 +25,7 @@ export interface PoolOptions {
 /** Compiles off the main thread, so that no text can hold up other requests. */
 export function createCompilerPool(workerFile: URL, options: PoolOptions = {}): CompilerPool {
   const { threads = Math.min(availableParallelism(), MAX_THREADS), deadlineMs = DEADLINE_MS } = options;
-  const pool = new Piscina({ filename: workerFile.href, minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
+  const pool = new Piscina({ minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
   // A thread that dies fails its own task and is replaced. Unheard, this event would end the process too.
   pool.on('error', () => {});
   // Tasks queue here, not in the pool, so that waiting for a thread does not count against the deadline.
@@ -35,7 +35,8 @@ export function createCompilerPool(workerFile: URL, options: PoolOptions = {}): 
     run: (name, task) =>
       inTurn(() => {
         const signal = AbortSignal.timeout(deadlineMs);
-        return pool.run({ name, task }, { signal }).catch((error: unknown) => {
+        // With the file named here, a worker that cannot load fails the task at once, and says why.
+        return pool.run({ name, task }, { filename: workerFile.href, signal }).catch((error: unknown) => {
           throw signal.aborted ? new DeadlineError(`${name} took more than ${deadlineMs} ms.`) : error;
         });
       }),

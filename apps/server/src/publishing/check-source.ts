@@ -36,6 +36,6 @@ export async function checkSource(
     return { problems, columns: { compiled, compiledFormat: COMPILED_FORMAT, compiledMacros } };
   } catch (error) {
     if (error instanceof DeadlineError) return failed('La vérification prend trop de temps : raccourcir ce contenu.');
-    return failed(`La vérification a échoué (${String(error)}).`);
+    return failed(`La vérification a échoué (${(error as Error).message}).`);
   }
 }
