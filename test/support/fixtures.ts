@@ -10,6 +10,7 @@ interface ConsoleErrors {
   /** Lets through what this journey causes on purpose, such as `/status of 400/` for a wrong password. */
   allow(pattern: RegExp): void;
   watch(context: BrowserContext): void;
+  unexpected(): string[];
 }
 
 interface Fixtures {
@@ -33,9 +34,9 @@ export const test = base.extend<Fixtures>({
         });
       };
       watch(context);
-      await use({ watch, allow: (pattern) => allowed.push(pattern) });
-      const unexpected = errors.filter((error) => !allowed.some((pattern) => pattern.test(error)));
-      expect(unexpected, 'errors in the console').toEqual([]);
+      const unexpected = () => errors.filter((error) => !allowed.some((pattern) => pattern.test(error)));
+      await use({ watch, unexpected, allow: (pattern) => allowed.push(pattern) });
+      expect(unexpected(), 'errors in the console').toEqual([]);
     },
     { auto: true },
   ],
