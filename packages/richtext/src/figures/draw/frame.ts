@@ -96,7 +96,7 @@ export class Frame {
         2,
       );
       // On the edge of the window, the other side of the axis belongs to the drawing.
-      if (contains(this.box, usual)) spots.push({ centre: beside(label, at, scaled(outwards, -1), 6), penalty: 20 });
+      if (contains(this.box, usual)) spots.push({ centre: beside(label, at, scaled(outwards, -1), 6), penalty: 12 });
       this.canvas.float(label, holdStill ? spots.slice(0, 1) : spots, 'grey', { optional: true });
     }
   }

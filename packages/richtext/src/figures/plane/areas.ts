@@ -14,6 +14,7 @@ import type { PlaneScene } from './plane-scene.ts';
 import { smoothOutline } from './sampling.ts';
 
 const MAX_RECTANGLES = 100;
+const AREA_COST = 20_000;
 
 export function readArea(line: Line, scene: PlaneScene): void {
   const form = /^(?:entre |sous )?(\S+)(?: et (\S+))? sur (.+)$/i;
@@ -21,6 +22,7 @@ export function readArea(line: Line, scene: PlaneScene): void {
   const f = scene.scope.named(upper);
   const g = lower ? scene.scope.named(lower) : () => 0;
   const interval = readInterval(bounds, scene.scope);
+  scene.scope.spend(AREA_COST);
   const style = readStyle(line, scene.labels, scene.colourOf(upper) ?? 'blue');
   const corners = [interval.min, interval.max].flatMap((x) => [vec(x, f(x)), vec(x, g(x))]);
 

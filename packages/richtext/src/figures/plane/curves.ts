@@ -1,6 +1,6 @@
-import { formatPoint, roughly } from '../draw/numbers.ts';
+import { formatPoint, roughly, sum } from '../draw/numbers.ts';
 import { spotsAlong } from '../draw/spots.ts';
-import { contains, pairs, type Vec, vec } from '../draw/vectors.ts';
+import { contains, distance, pairs, type Vec, vec } from '../draw/vectors.ts';
 import { lineOfEquation } from '../geometry/constructions.ts';
 import { drawLine } from '../geometry/strokes.ts';
 import { type RealFunction, strictDerivative } from '../read/calculus.ts';
@@ -18,6 +18,7 @@ import { sampleCurve, smoothOutline } from './sampling.ts';
 export const BY_FORMULA = /^([a-zA-Z]\d?'{0,2}) ?\(([a-z])\) ?=(.*)$/;
 export const BY_POINTS = /^([a-z]\d?'{0,2}) passe par (.*)$/i;
 
+const INK_COST = 20;
 const REALS: Interval = { min: -Infinity, max: Infinity, includesMin: false, includesMax: false };
 
 export function readFormulaCurve(line: Line, scene: PlaneScene): void {
@@ -61,6 +62,8 @@ function addCurve(line: Line, scene: PlaneScene, name: string, f: RealFunction, 
   scene.add(line, [], (view) => {
     const { canvas, frame } = view;
     const stretches = sampleCurve(f, domain, frame);
+    // A curve that scribbles all over the window costs far more to draw than to compute.
+    scene.scope.spend(INK_COST * sum(stretches.flatMap(pairs).map((step) => distance(...step))));
     if (stretches.length === 0 && !view.hasSlider) refuse('Cette courbe ne passe pas dans la fenêtre.');
     for (const stretch of stretches) canvas.stroke(smoothOutline(stretch), { ...style, width: 2.2, layer: 'curve' });
     for (const x of [min, max]) {

@@ -13,6 +13,7 @@ import { pointOn } from './curves.ts';
 import type { PlaneScene } from './plane-scene.ts';
 
 const MAX_STEPS = 30;
+const DOT_COST = 1500;
 
 function firstTerm(line: Line, scene: PlaneScene): number {
   return scene.scope.number(line.value('depart') ?? refuse('Donne le premier terme, par exemple « , départ 2 ».'));
@@ -25,6 +26,7 @@ export function readSequence(line: Line, scene: PlaneScene): void {
   if (!Number.isInteger(first) || last < first || last - first >= MAX_LIST_LENGTH) {
     refuse(`Les rangs sont des entiers croissants, ${MAX_LIST_LENGTH} au plus.`);
   }
+  scene.scope.spend(DOT_COST * (last - first));
   const previous = `${name}_n`;
   const term = scene.scope.expression(formula, isRecursive ? ['n', previous] : ['n'], [name]);
   let value = isRecursive ? firstTerm(line, scene) : term({ n: first });
