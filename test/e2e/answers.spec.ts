@@ -7,7 +7,7 @@ test.describe('with no connection', { tag: '@answers' }, () => {
   test.beforeEach(async ({ page, context }) => {
     await startAsGuest(page, 'Première');
     await openChapter(page, 'Toutes les réponses', 'Exercices');
-    await button(page, /Télécharger/).click();
+    await page.getByRole('switch', { name: 'Télécharger' }).click();
     await expect(shown(page, /Hors ligne ·/)).toBeVisible();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);

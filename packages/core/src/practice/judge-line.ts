@@ -25,7 +25,7 @@ export function judgeLine(field: Field<unknown>, earlier: string[], line: string
   const { spec, start } = field;
   if (start === undefined) return judgeAnswer(field, line);
 
-  const asAnswer = judgeAnswer(field, finalAnswerOf(spec.kind, line));
+  const asAnswer = judgeAnswer(field, finalAnswerOf(spec.kind, line, spec.round !== undefined));
   if (asAnswer.status === 'right') return asAnswer;
 
   const judgeStep = (final: boolean): LineResult | undefined =>

@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useShortcuts } from '../../ui/use-shortcuts';
 import { Option } from './option';
+import { useRevealedOnChange } from './reveal';
 import { answerStrings } from './strings';
 
 interface Props {
@@ -27,6 +28,7 @@ export function Choices({ response, reply, seed, showsSolution, onChange }: Prop
   // The justifications would give the verdict away.
   const isOffered = !isTrueFalse || reply.truth !== undefined || showsSolution;
   const choices = isOffered ? shuffle([...response.choices.entries()], createRandom(seed)) : [];
+  const list = useRevealedOnChange(choices.length);
   const pick = onChange && ((index: number) => onChange(choose(response, reply, index)));
   useShortcuts(Object.fromEntries(choices.map(([index], place) => [place + 1, () => pick?.(index)])), Boolean(pick));
 
@@ -37,7 +39,7 @@ export function Choices({ response, reply, seed, showsSolution, onChange }: Prop
   };
 
   return (
-    <View style={styles.list}>
+    <View ref={list} collapsable={false} style={styles.list}>
       {isTrueFalse && (
         <View role="radiogroup" style={styles.pair}>
           {[true, false].map((truth) => (

@@ -85,7 +85,9 @@ export function EntryLine({ field, entry, onChange }: Props): ReactNode {
 /** How the checker reads the line. A plain number needs no such proof. */
 function Reading({ field, text }: { field: Field; text: string }): ReactNode {
   const t = useStrings(answerStrings);
-  const tex = /^-?[\d,]*$/.test(text) ? undefined : answerToTex(field.start ? 'working' : field.spec.kind, text);
+  const tex = /^-?[\d,]*$/.test(text)
+    ? undefined
+    : answerToTex(field.start ? 'working' : field.spec.kind, text, field.spec.unit);
   if (!tex) return null;
   return (
     <View style={[styles.row, styles.reading]}>
