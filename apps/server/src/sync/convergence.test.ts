@@ -105,3 +105,18 @@ test('three devices with wrong clocks, lost replies, crashes and restored backup
   });
   await fc.assert(property, { seed: 2027, numRuns: 40 });
 }, 180_000);
+
+// Too narrow a coincidence for the random scenarios to be sure of meeting it.
+test.each([0, 1, 2, 3, 4])('a crash at write %i of storing a reply, then a restore, loses nothing', async (writes) => {
+  const { session, send, stored } = syncClient(server, await server.signIn());
+  const phone = createMemoryDevice(() => server.clock.now().getTime());
+  const replica = await phone.launch();
+  const restore = await backUp(session.user.id);
+  await replica.save([{ type: 'markItem', itemId: 'a', state: 'solved' }]);
+  phone.crashAfter(writes);
+  await synchronise(replica, send).catch(unlessCrash);
+
+  await restore();
+  await synchronise(await phone.launch(), send);
+  expect((await stored()).progress.a?.state).toBe('solved');
+});
