@@ -8,7 +8,7 @@ test.describe('with no connection', { tag: '@answers' }, () => {
     await startAsGuest(page, 'Première');
     await openChapter(page, 'Toutes les réponses', 'Exercices');
     await page.getByRole('switch', { name: 'Télécharger' }).click();
-    await expect(shown(page, /Hors ligne ·/)).toBeVisible();
+    await expect(page.getByRole('switch')).toBeChecked();
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
     await page.reload();
@@ -77,7 +77,7 @@ test.describe('with no connection', { tag: '@answers' }, () => {
     await button(page, 'Fermer').click();
     await expectCompletion(page, 0);
     await page.goto('/progress');
-    await expect(shown(page, /^1 jour/)).toBeVisible();
+    await expect(shown(page, '1 jour de suite')).toBeVisible();
   });
 
   test('a quiz takes a negative fraction and several choices on the smallest phone', async ({ page }) => {
