@@ -5,7 +5,7 @@ import { checkWorking } from '@cahier/maths/working/check-working';
 import type { WorkingResult } from '@cahier/maths/working/results';
 import { z } from 'zod';
 
-export const answerRequest = z.object({
+const answerRequest = z.object({
   kind: z.enum(ANSWER_KINDS),
   expected: z.string(),
   given: z.string(),

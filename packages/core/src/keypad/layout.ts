@@ -32,6 +32,7 @@ const KEYS_BY_KIND: Record<AnswerKind, string[]> = {
   equation: ['x', 'y', '='],
   line: ['x', 'y', 'z', 't', '=', ';'],
   limit: ['∞'],
+  sign: [],
   python: ['<', '>', '<=', '>=', '==', '[', ']'],
 };
 

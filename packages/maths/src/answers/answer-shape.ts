@@ -1,8 +1,8 @@
 import { isCondition } from '../solve/conditions.ts';
-import { isRealSet, spellOutMembership } from '../solve/real-sets.ts';
 import { factorsOf, infinitySign, isExpression, sidesOfEquation, splitOn } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { isConstant, mentions, ungroup, variablesOf } from '../tree/walk.ts';
+import { isConstant, mentions, ungroup } from '../tree/walk.ts';
+import { describesReals } from './named-bounds.ts';
 import type { AnswerKind } from './spec.ts';
 
 /** Letters whose order is conventional, so that `y = 2 ; x = 1` is the point (1 ; 2). */
@@ -36,8 +36,7 @@ export function unnamed(tree: Tree): Tree {
 }
 
 function asReals(tree: Tree): Tree | undefined {
-  if (isRealSet(tree)) return tree;
-  return isCondition(spellOutMembership(tree)) && variablesOf(tree).length === 1 ? tree : undefined;
+  return describesReals(tree) ? tree : undefined;
 }
 
 function asFiniteSet(tree: Tree): Tree | undefined {
@@ -60,7 +59,10 @@ function asTuple(tree: Tree): Tree | undefined {
   if (parts.length < 2 || !parts.every((part) => part !== undefined)) return undefined;
   const names = parts.flatMap(({ name }) => name ?? []);
   if (new Set(names).size < names.length) return undefined;
-  if (names.length === parts.length && ORDERED_LETTERS.some((letters) => letters.test(names.join('')))) {
+  if (
+    names.length === parts.length &&
+    ORDERED_LETTERS.some((letters) => letters.test(names.map((name) => name.charAt(0)).join('')))
+  ) {
     parts.sort((a, b) => ((a.name ?? '') < (b.name ?? '') ? -1 : 1));
   }
   return { type: 'tuple', items: parts.map(({ value }) => value) };

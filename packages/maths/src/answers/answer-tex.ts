@@ -1,10 +1,15 @@
 import { toTex } from '../print/to-tex.ts';
 import { readAsTyped } from './read-answer.ts';
+import { readSign } from './read-sign.ts';
 import type { AnswerKind } from './spec.ts';
 
 /** What the checker understands of an answer or a line of working. Undefined for Python and for unreadable text. */
 export function answerToTex(kind: AnswerKind | 'working', text: string, unit?: string): string | undefined {
   if (kind === 'python') return undefined;
+  if (kind === 'sign') {
+    const sign = readSign(text);
+    return sign.ok ? (sign.tree.type === 'negate' ? '-' : '+') : undefined;
+  }
   if (kind === 'working') {
     const [opening = '', sign] = /^\s*([=≈])/.exec(text) ?? [];
     const tex = answerToTex('set', text.slice(opening.length));

@@ -13,6 +13,7 @@ const EXPECTED: Record<AnswerKind, string> = {
   tuple: '(1;2)',
   equation: 'y=2x',
   limit: '+inf',
+  sign: '+',
   antiderivative: 'x^2',
   vector: '(1;2)',
   line: 'x=t;y=2t',
@@ -83,5 +84,6 @@ it.each([
   ['interval', ']-∞;α]', '\\left]-\\infty\\,;\\alpha\\right]'],
   ['working', '= sqrt(2)3', '= \\sqrt{2} \\times 3'],
   ['working', 'x≤1 ou x=2', 'x \\leqslant 1 \\text{ ou } x = 2'],
+  ['sign', '−', '-'],
   ['number', '3+', undefined],
 ] as const)('previews the %s %s', (kind, text, tex) => expect(answerToTex(kind, text)).toBe(tex));

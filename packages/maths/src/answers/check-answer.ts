@@ -11,6 +11,7 @@ import { checkInterval } from './kinds/interval.ts';
 import { checkSet } from './kinds/set.ts';
 import { checkValue } from './kinds/value.ts';
 import { type AnswerReading, mistypedLetter, readAnswer, sequencesOf } from './read-answer.ts';
+import { readSign } from './read-sign.ts';
 import type { Judgement, UndecidedReason, UnreadableReason } from './reasons.ts';
 import { type Rules, readRules } from './rules.ts';
 import type { AnswerKind, AnswerSpec } from './spec.ts';
@@ -18,6 +19,7 @@ import type { AnswerKind, AnswerSpec } from './spec.ts';
 const CHECKS: Record<AnswerKind, (expected: Tree, given: Tree, rules: Rules) => Judgement> = {
   number: checkValue,
   limit: checkValue,
+  sign: checkValue,
   expression: checkExpression,
   antiderivative: checkAntiderivative,
   interval: checkInterval,
@@ -50,6 +52,7 @@ export function checkAnswer(spec: AnswerSpec, given: string): Judgement {
 
 function read({ kind, unit, round }: AnswerSpec, text: string, expected?: Tree): AnswerReading {
   if (kind === 'python') return readPython(text, expected);
+  if (kind === 'sign') return readSign(text);
   return readAnswer(text, { kind, unit, round, sequences: expected && sequencesOf(expected) });
 }
 

@@ -5,7 +5,7 @@ import { MAX_LENGTH, type Reading, readMaths } from '../read/read-maths.ts';
 import { hasReversedBounds } from '../solve/real-sets.ts';
 import { exponentOfE } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { childrenOf, isConstant, someNode, variablesOf } from '../tree/walk.ts';
+import { childrenOf, isConstant, mentions, someNode, variablesOf } from '../tree/walk.ts';
 import { shapeAnswer } from './answer-shape.ts';
 import { isTrueChain, resultOfChain } from './chains.ts';
 import type { UnreadableReason } from './reasons.ts';
@@ -25,6 +25,7 @@ const HIGHEST_DERIVATIVE = 2;
 /** The `(d) :` before an equation. Elsewhere a colon divides. */
 const NAME_OF_CURVE = /^\s*\(?[A-WΔdp][\w']{0,3}\)?\s*:/;
 const RANGE_OF_PARAMETER = /[,;\s]*(avec|où|pour|et)?\s*\(?[a-zα-ω]'?\s*(∈\s*(ℝ|I?R)|réel)\)?\s*$/;
+const MAPS_TO = /^\s*([a-zA-Z]'*\s*:\s*)?[a-z]\s*(↦|⟼|→|\|?->)/;
 const SIDE_OF_ZERO = /^\s*0\s*(\^?\(?[+-]\)?|[⁺⁻])\s*$/;
 
 /** Reads an answer and brings it to the shape of its kind. */
@@ -33,15 +34,19 @@ export function readAnswer(text: string, context: Context): AnswerReading {
   if (!reading.ok) return reading;
   const error = flawOf(reading.tree);
   if (error) return { ok: false, error };
-  const isUnderived = someNode(reading.tree, ({ type }) => type === 'derivative');
-  const tree = isUnderived ? undefined : shapeAnswer(context.kind, reading.tree);
+  const wrongKind: AnswerReading = { ok: false, error: { code: 'wrongKind', kind: context.kind } };
+  if (someNode(reading.tree, ({ type }) => type === 'derivative')) return wrongKind;
+  const tree = shapeAnswer(context.kind, reading.tree) ?? endOfChain(reading.tree, context);
   if (tree) return { ok: true, tree };
-  const chain = reading.tree;
-  if (chain.type !== 'compare' || !isConstant(chain))
-    return { ok: false, error: { code: 'wrongKind', kind: context.kind } };
-  const result = isTrueChain(chain) && resultOfChain(chain, context.round !== undefined);
-  const value = result && shapeAnswer(context.kind, result);
-  return value ? { ok: true, tree: value } : { ok: false, error: { code: 'severalValues' } };
+  return reading.tree.type === 'compare' && isConstant(reading.tree)
+    ? { ok: false, error: { code: 'severalValues' } }
+    : wrongKind;
+}
+
+/** `6/16 = 3/8 ≈ 0,38` stands for its result, if every link holds. */
+function endOfChain(chain: Tree, { kind, round }: Context): Tree | undefined {
+  const result = chain.type === 'compare' && isTrueChain(chain) ? resultOfChain(chain, round !== undefined) : undefined;
+  return result && shapeAnswer(kind, result);
 }
 
 /** Reads an answer without the words, name and unit around it. */
@@ -61,7 +66,7 @@ function trim(text: string, kind: AnswerKind): string {
       return withBothSigns(text);
     case 'tuple':
     case 'vector':
-      return text;
+      return overwrite(text, /→/);
     case 'equation':
       return overwrite(text, NAME_OF_CURVE);
     case 'line':
@@ -71,8 +76,12 @@ function trim(text: string, kind: AnswerKind): string {
       );
     case 'limit':
       return overwrite(splitLabel(text).rest, SIDE_OF_ZERO, '0');
-    default:
-      return splitLabel(text).rest;
+    default: {
+      const { label, rest } = splitLabel(overwrite(text, MAPS_TO));
+      // `x = 2x + 1` is an equation.
+      const reading = label?.length === 1 ? readMaths(rest) : undefined;
+      return label && reading?.ok && mentions(reading.tree, label) ? text : rest;
+    }
   }
 }
 

@@ -6,6 +6,8 @@ export const ANSWER_KINDS = [
   'tuple',
   'equation',
   'limit',
+  /** A lone `+` or `-`, as in a table of signs. */
+  'sign',
   /** Up to an added constant. */
   'antiderivative',
   /** A direction or normal vector: up to a non-zero factor. */

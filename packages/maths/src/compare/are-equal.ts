@@ -76,6 +76,7 @@ function areEqualConstants(a: Tree, b: Tree): Equality {
 function areEqualBeyondDoubles(a: Tree, b: Tree, samples: EstimateScope[]): Equality {
   let agreements = 0;
   for (const scope of samples.filter((_, index) => index % 2 === 0).slice(0, 2 * LEAST_AGREEMENTS)) {
+    if (!isDefined(a, scope) || !isDefined(b, scope)) continue;
     const sign = compareConstants(fix(a, scope), fix(b, scope));
     if (sign) return 'different';
     if (sign === 0) agreements++;

@@ -1,7 +1,9 @@
+import { evaluateFloat } from '../evaluate/float.ts';
 import { SIGNS_ALLOWED, signTestsOf } from '../solve/conditions.ts';
-import { multiply } from '../tree/build.ts';
+import { multiply, power, subtract, TWO } from '../tree/build.ts';
+import { argumentOf, exponentOfE } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { ungroup } from '../tree/walk.ts';
+import { isConstant, ungroup } from '../tree/walk.ts';
 import { signOfRatio } from './are-equal.ts';
 
 type Formula = (signs: number[]) => boolean;
@@ -13,6 +15,12 @@ const MAX_QUANTITIES = 6;
  * It needs no root, so it proves that `eˣ = x + 2` is `2eˣ − 2x = 4`. False proves nothing.
  */
 export function haveSameLogic(a: Tree, b: Tree, domain?: Tree): boolean {
+  if (agreeOnSigns(a, b, (quantity) => quantity, domain)) return true;
+  const canSimplify = [a, b].flatMap(signTestsOf).some(({ expression }) => withSameSign(expression) !== expression);
+  return canSimplify && agreeOnSigns(a, b, withSameSign, domain);
+}
+
+function agreeOnSigns(a: Tree, b: Tree, prepare: (quantity: Tree) => Tree, domain?: Tree): boolean {
   if (signTestsOf(a).length + signTestsOf(b).length > 3 * MAX_QUANTITIES) return false;
   const quantities: Tree[] = [];
 
@@ -31,7 +39,7 @@ export function haveSameLogic(a: Tree, b: Tree, domain?: Tree): boolean {
       return node.type === 'and' ? (signs) => left(signs) && right(signs) : (signs) => left(signs) || right(signs);
     }
     const tests = signTestsOf(node).map(
-      ({ expression, comparator }) => [SIGNS_ALLOWED[comparator], ...locate(expression)] as const,
+      ({ expression, comparator }) => [SIGNS_ALLOWED[comparator], ...locate(prepare(expression))] as const,
     );
     return (signs) => tests.every(([allowed, index, sign]) => allowed.includes(sign * (signs[index] ?? 0)));
   };
@@ -45,6 +53,22 @@ export function haveSameLogic(a: Tree, b: Tree, domain?: Tree): boolean {
   const laws = productLaws(quantities, domain);
   return !disagreements.some((signs) => laws.every((isObeyed) => isObeyed(signs)));
 }
+
+/** eᵃ − eᵇ and a³ − b³ have the sign of a − b, and |a| − |b| that of a² − b². */
+function withSameSign(difference: Tree): Tree {
+  if (difference.type !== 'subtract') return difference;
+  for (const simplify of ORDER_KEEPING) {
+    const [left, right] = [simplify(ungroup(difference.left)), simplify(ungroup(difference.right))];
+    if (left && right && !isConstant(left) && !isConstant(right)) return subtract(left, right);
+  }
+  return difference;
+}
+
+const ORDER_KEEPING: ((side: Tree) => Tree | undefined)[] = [
+  (side) => (side.type === 'power' && evaluateFloat(side.right) === 3 ? side.left : undefined),
+  (side) => argumentOf(side, 'abs') && power(side, TWO),
+  exponentOfE,
+];
 
 /** A quantity that is the product of two others takes its sign from theirs: a² = b² is a = b or a = −b. */
 function productLaws(quantities: Tree[], domain?: Tree): Formula[] {

@@ -6,6 +6,7 @@ import { ZERO } from '../tree/build.ts';
 import type { Tree } from '../tree/tree.ts';
 import { substitute, variablesOf } from '../tree/walk.ts';
 import type { Equality } from './are-equal.ts';
+import { sharedSubstitution } from './elimination.ts';
 import { spanningSolutions } from './linear-systems.ts';
 import { haveSameLogic } from './same-logic.ts';
 import { haveSameNumerator } from './same-numerators.ts';
@@ -45,9 +46,14 @@ export function compareSolutions(a: Tree, b: Tree, setting: Setting = {}): Solut
   const isSettled = trials.every(({ first, second }) => first !== undefined && second !== undefined);
   const isProved =
     (isSettled && isComplete) ||
-    haveSameLogic(a, b, setting.domain) ||
-    (isSettled && haveSameNumerator(a, b, setting.domain));
+    ((isSettled || letters.length < 2) && haveSameLogic(a, b, setting.domain)) ||
+    (isSettled && (haveSameNumerator(a, b, setting.domain) || agreeAfterElimination(a, b, letters)));
   return { equality: isProved ? 'equal' : 'undecided', trials };
+}
+
+function agreeAfterElimination(a: Tree, b: Tree, letters: string[]): boolean {
+  const values = letters.length > 1 && sharedSubstitution(a, b, letters);
+  return !!values && compareSolutions(substitute(a, values), substitute(b, values)).equality === 'equal';
 }
 
 interface Trials {
@@ -70,7 +76,7 @@ function tryOneLetter(a: Tree, b: Tree, letter: string, { domain, start = ZERO }
 function trySeveralLetters(a: Tree, b: Tree, letters: string[], setting: Setting): Trials {
   const [first, second] = [spanningSolutions(a, letters), spanningSolutions(b, letters)];
   const trials = [...(first ?? []), ...(second ?? [])]
-    .filter((place) => (first && second) || isDefined(setting.start ?? ZERO, place))
+    .filter((place) => (first && second) || [a, b, setting.start ?? ZERO].every((tree) => isDefined(tree, place)))
     .map((place) => ({ place, isBound: true, first: holds(a, place), second: holds(b, place) }));
   if (first && second) return { trials, isComplete: true };
 

@@ -11,17 +11,21 @@ const PRECISIONS = [40, 70, 200].map((precision) => Decimal.clone({ precision })
 
 /** The sign of a constant that doubles cannot tell from zero. Undefined when 200 digits cannot either. */
 export function preciseSign(tree: Tree): number | undefined {
+  let digitsNeeded = 0;
   for (const Real of PRECISIONS) {
+    if (Real.precision < digitsNeeded) continue;
     const evaluation = new Evaluation(Real);
     const value = evaluation.of(tree);
-    if (evaluation.isTrusted && value.isFinite()) return value.isZero() ? 0 : value.s;
+    if (value.isNaN()) break;
+    digitsNeeded = evaluation.digitsNeeded;
+    if (Real.precision >= digitsNeeded) return value.isZero() ? 0 : value.s;
   }
   return undefined;
 }
 
 class Evaluation {
-  /** False once a quantity is so small beside another that its loss would pass for rounding, as in 1 + e⁻⁹⁰. */
-  isTrusted = true;
+  /** Grows when a quantity is so small beside another that its loss would pass for rounding, as in 1 + e⁻⁹⁰. */
+  digitsNeeded = 0;
   /** Digits that near cancellations have cost so far. */
   private lostDigits = 0;
   private readonly Real: Decimal.Constructor;
@@ -70,7 +74,7 @@ class Evaluation {
   }
 
   private require(digits: number): void {
-    if (digits > this.Real.precision / 3) this.isTrusted = false;
+    this.digitsNeeded = Math.max(this.digitsNeeded, 3 * digits);
   }
 
   /** What is left when quantities of the given order of magnitude cancel out is zero. */

@@ -43,9 +43,13 @@ export function signTestsOf(condition: Tree): SignTest[] {
 
 const requirements = new WeakMap<Tree, SignTest[]>();
 
-/** What must hold for the tree to be defined. Kept, because it is asked for at every point. */
+/** What must hold for the tree to be defined, innermost first. Kept, because it is asked for at every point. */
 export function requirementsOf(tree: Tree): SignTest[] {
-  const tests = requirements.get(tree) ?? nodesOf(tree).flatMap((node) => requirementOf(node) ?? []);
+  const tests =
+    requirements.get(tree) ??
+    nodesOf(tree)
+      .reverse()
+      .flatMap((node) => requirementOf(node) ?? []);
   requirements.set(tree, tests);
   return tests;
 }
@@ -72,7 +76,12 @@ function requirementOf(node: Tree): SignTest | undefined {
 }
 
 export function isDefined(tree: Tree, place: Place = {}): Truth {
-  return all(requirementsOf(tree).map((test) => passes(test, place)));
+  let truth: Truth = true;
+  for (const test of requirementsOf(tree)) {
+    truth = all([truth, passes(test, place)]);
+    if (truth === false) break;
+  }
+  return truth;
 }
 
 /** A comparison is false where one of its sides is undefined. */

@@ -38,6 +38,11 @@ export function isExpression(tree: Tree): boolean {
   return EXPRESSION_TYPES.has(tree.type) && childrenOf(tree).every(isExpression);
 }
 
+/** Written as a natural number: `3`, not `3,0`. */
+export function isInteger(tree: Tree): boolean {
+  return tree.type === 'number' && !tree.digits.includes('.');
+}
+
 export function isSum(tree: Tree): boolean {
   return tree.type === 'add' || tree.type === 'subtract';
 }

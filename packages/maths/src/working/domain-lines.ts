@@ -1,10 +1,10 @@
-import { compareSolutions, isCounterexample } from '../compare/same-solutions.ts';
+import { compareSolutions } from '../compare/same-solutions.ts';
 import { signTestsOf } from '../solve/conditions.ts';
 import { domainOf, isRealSet, joinConditions, membership } from '../solve/real-sets.ts';
 import { sidesOfEquation } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
 import { type Exercise, OK, UNDECIDED } from './exercise.ts';
-import { valuesTex } from './mistakes/faulty-step.ts';
+import { counterexamplesIn, valuesTex } from './mistakes/faulty-step.ts';
 import type { LineResult } from './results.ts';
 
 /** Checks a line that states the domain, `D = ]0 ; +∞[` or `x ≠ 2`, and is no step. Undefined for any other line. */
@@ -26,7 +26,7 @@ export function checkDomainLine(line: Tree, exercise: Exercise): LineResult | un
 /** The line that gives the solutions may no longer hold values outside the domain. */
 export function checkInsideDomain(condition: Tree, exercise: Exercise): LineResult {
   const { equality, trials } = compareSolutions(condition, joinConditions('and', [condition, allowedValues(exercise)]));
-  const fault = trials.find(isCounterexample);
+  const [fault] = counterexamplesIn(trials);
   if (fault) return { status: 'wrong', mistake: { code: 'forbiddenValue', value: valuesTex(fault.place) } };
   return equality === 'equal' ? OK : UNDECIDED;
 }

@@ -1,10 +1,11 @@
 import { unnamed } from '../answers/answer-shape.ts';
 import { approximates } from '../answers/kinds/rounding.ts';
 import { compareSolutions } from '../compare/same-solutions.ts';
-import { isCondition } from '../solve/conditions.ts';
+import { isCondition, isDefined } from '../solve/conditions.ts';
 import { probesFor } from '../solve/probes.ts';
 import { isRealSet, isSolved, joinConditions, membership, spellOutMembership } from '../solve/real-sets.ts';
 import { compare, fromFloat, variable } from '../tree/build.ts';
+import { isExpression } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
 import { childrenOf, isConstant, mapChildren, someNode, variablesOf } from '../tree/walk.ts';
 import { type Exercise, OK, UNDECIDED } from './exercise.ts';
@@ -43,6 +44,9 @@ function isEquality(tree: Tree): boolean {
 /** A line of a resolution must keep the solutions of the one before, inside the domain of the start. */
 export function checkResolution(before: Tree, after: Tree, { start, domain }: Exercise): LineResult {
   if (someNode(after, (node) => node.type === 'compare' && node.comparators.includes('≈'))) return UNDECIDED;
+  // `x = √(−4)` has no solution, like `x² = −4`, but it is not a thing to write.
+  const isMeaningless = someNode(after, (node) => isExpression(node) && isConstant(node) && isDefined(node) === false);
+  if (isMeaningless) return { status: 'wrong', mistake: { code: 'undefinedValue' } };
   const { equality, trials } = compareSolutions(before, after, { start, domain });
   if (equality === 'different')
     return { status: 'wrong', mistake: mistakeInResolution(before, after, trials, { start, domain }) };

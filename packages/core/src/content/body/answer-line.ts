@@ -9,6 +9,7 @@ export const KIND_KEYWORDS: Record<AnswerKind, string> = {
   tuple: 'coordonnées',
   equation: 'équation',
   limit: 'limite',
+  sign: 'signe',
   antiderivative: 'primitive',
   vector: 'vecteur',
   line: 'droite',

@@ -1,11 +1,14 @@
 import { expand } from '../../algebra/expand.ts';
 import { keyOf, SUM_ONE } from '../../algebra/sums.ts';
+import { compareConstants } from '../../compare/constants.ts';
 import { evaluateExact } from '../../evaluate/exact.ts';
 import { evaluateFloat } from '../../evaluate/float.ts';
 import { toText } from '../../print/to-text.ts';
+import { divide, fromFloat, multiply } from '../../tree/build.ts';
 import { argumentOf, exponentOfE, factorsOf, isEuler, isSum, termsOf, unsigned } from '../../tree/shapes.ts';
 import type { Arithmetic, Tree } from '../../tree/tree.ts';
 import { isConstant, ungroup } from '../../tree/walk.ts';
+import { isScientific } from './scientific.ts';
 
 /** A power or a factorial whose value is longer than this may be left as it is, like 2⁶⁴ or 0,7¹². */
 const LONGEST_RESULT = 7;
@@ -13,14 +16,13 @@ const LONGEST_RESULT = 7;
 /** Nothing is left to work out: `3/4`, `2√3`, `e² + 1` and `(2x + 1)eˣ`, but not `2 × (9 − 6)` or `x + x`. */
 export function isCalculated(tree: Tree): boolean {
   const node = ungroup(tree);
-  if (!isSum(node)) return isCalculatedProduct(node);
+  if (!isSum(node)) return isScientific(node) || isCalculatedProduct(node);
   const terms = termsOf(node).map((term) => term.tree);
   const likenesses = terms.map(likenessOf);
-  const values = terms.map((term) => evaluateFloat(term));
   return (
-    terms.every((term, index) => !isSum(term) && values[index] !== 0 && isCalculatedProduct(term)) &&
+    terms.every((term) => !isSum(term) && evaluateFloat(term) !== 0 && isCalculatedProduct(term)) &&
     new Set(likenesses).size === terms.length &&
-    !values.some((a, index) => !isSimpleRatio(a) && values.slice(0, index).some((b) => isSimpleRatio(a / b)))
+    !terms.some((a, index) => !isSimpleRatio(a) && terms.slice(0, index).some((b) => isSimpleRatio(divide(a, b))))
   );
 }
 
@@ -28,7 +30,7 @@ export function isCalculated(tree: Tree): boolean {
 function likenessOf(term: Tree): string {
   const { above, below } = factorsOf(term);
   const hasLongPower = [...above, ...below].some(
-    (factor) => factor.type !== 'number' && factor.type !== 'percent' && evaluateExact(factor),
+    (factor) => factor.type !== 'number' && evaluateExact(factor) && !hasShortValue(factor),
   );
   const expanded = hasLongPower ? undefined : expand(term);
   if (expanded?.below === SUM_ONE && expanded.above.length === 1) return keyOf(expanded.above[0]?.powers ?? []);
@@ -41,11 +43,14 @@ function likenessOf(term: Tree): string {
   return `${named(above)} / ${named(below)}`;
 }
 
-/** Whether a double is, to rounding, a fraction with a small denominator. */
-function isSimpleRatio(value: number): boolean {
-  for (let denominator = 1; denominator <= 100; denominator++) {
-    const numerator = Math.abs(value * denominator);
-    if (numerator > 0.5 && numerator < 1e5 && Math.abs(numerator - Math.round(numerator)) < 1e-10) return true;
+/** Whether a constant is a fraction with a small denominator, however it is written. Zero is not. */
+function isSimpleRatio(tree: Tree): boolean {
+  const value = evaluateFloat(tree);
+  for (let denominator = 1; denominator <= 100 && Math.abs(value) < 1e4; denominator++) {
+    const numerator = Math.round(value * denominator);
+    if (numerator !== 0 && Math.abs(value * denominator - numerator) < 1e-9) {
+      return compareConstants(tree, divide(fromFloat(numerator), fromFloat(denominator))) === 0;
+    }
   }
   return false;
 }
@@ -62,7 +67,7 @@ function isCalculatedProduct(tree: Tree): boolean {
     factors.every(isCalculatedFactor) &&
     (factors.length === 1 || !factors.some(({ type }) => type === 'percent')) &&
     // Such as ln(8)/ln(2).
-    (!isSimpleRatio(evaluateFloat(tree)) || factors.every((factor) => evaluateExact(factor)))
+    (!isSimpleRatio(tree) || factors.every((factor) => evaluateExact(factor)))
   );
 }
 
@@ -124,7 +129,7 @@ function isCalculatedPower(node: Arithmetic): boolean {
   const [base, exponent] = [ungroup(node.left), node.right];
   const degree = evaluateFloat(exponent);
   if (!isCalculated(base) || !isCalculated(exponent)) return false;
-  if (base.type === 'number' && base.value === 10) return true;
+  if (base.type === 'number' && base.value === 10 && (degree < 0 || degree > 2)) return true;
   if (isEuler(base)) return !hasKnownValue('exp', exponent, node);
   if (degree === 0 || degree === 1 || hasShortValue(node)) return false;
   if (!isConstant(exponent)) return true;
@@ -140,14 +145,14 @@ function hasKnownValue(name: string, argument: Tree, whole: Tree): boolean {
     case 'abs':
       return isConstant(argument);
     case 'sqrt':
-      return !!evaluateExact(whole) || isSimpleRatio(value);
+      return !!evaluateExact(whole) || isSimpleRatio(whole);
     case 'exp':
-      return isSimpleRatio(value) || !!argumentOf(argument, 'ln');
+      return isSimpleRatio(whole) || !!argumentOf(argument, 'ln');
     case 'ln':
     case 'log':
-      return value === 0 || isSimpleRatio(value) || (name === 'ln' && !!exponentOfE(argument));
+      return value === 0 || isSimpleRatio(whole) || (name === 'ln' && !!exponentOfE(argument));
     default:
       // The sine, cosine and tangent of the well-known angles have a rational square.
-      return Math.abs(value) < 1e-12 || isSimpleRatio(value ** 2);
+      return Math.abs(value) < 1e-12 || isSimpleRatio(multiply(whole, whole));
   }
 }

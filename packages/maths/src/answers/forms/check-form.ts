@@ -5,7 +5,8 @@ import type { AnswerForm } from '../spec.ts';
 import { isCalculated } from './calculated.ts';
 import { flawInExpanded, isCanonical } from './expanded.ts';
 import { flawInFactored } from './factored.ts';
-import { isDecimal, isIrreducible, isRadical, isScientific } from './numbers.ts';
+import { isDecimal, isIrreducible, isRadical } from './numbers.ts';
+import { isScientific } from './scientific.ts';
 import { flawInPower, isSingleExp, isSingleFraction, isSingleLn } from './single.ts';
 
 const TESTS = {

@@ -15,7 +15,8 @@ const NOT_FACTORED: WrongFormReason = { code: 'notInForm', form: 'factored' };
 
 /** Factored as far as rational numbers allow, and at least as far as `expected`. A constant factor may sit anywhere. */
 export function flawInFactored(given: Tree, expected: Tree): WrongFormReason | undefined {
-  const [typed, wanted] = [bracketsOf(given), bracketsOf(expected)];
+  const typed = bracketsOf(given);
+  const wanted = bracketsOf(expected).filter((bracket) => expand(bracket)?.above.length !== 1);
   const [first] = typed;
   if (first && isLoneSum(given)) {
     if (!isLoneSum(expected) || splitsFurther(first) || hasCommonInteger(first)) return NOT_FACTORED;

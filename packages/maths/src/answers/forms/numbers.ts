@@ -3,26 +3,13 @@ import { factorise } from '../../algebra/integers.ts';
 import { commonDivisor, contentOf, isTractable, toPolynomial } from '../../algebra/polynomial.ts';
 import { evaluateExact } from '../../evaluate/exact.ts';
 import { multiply, ONE } from '../../tree/build.ts';
-import { argumentOf, factorsOf, termsOf, unsigned } from '../../tree/shapes.ts';
+import { argumentOf, factorsOf, isInteger, termsOf, unsigned } from '../../tree/shapes.ts';
 import type { Tree } from '../../tree/tree.ts';
-import { isConstant, nodesOf, someNode, ungroup, variablesOf } from '../../tree/walk.ts';
+import { isConstant, nodesOf, someNode, variablesOf } from '../../tree/walk.ts';
 import { isCalculated } from './calculated.ts';
-
-const isInteger = (tree: Tree): boolean => tree.type === 'number' && !tree.digits.includes('.');
 
 export function isDecimal(given: Tree): boolean {
   return unsigned(given).tree.type === 'number' && factorsOf(given).minusSigns <= 1;
-}
-
-/** a × 10ⁿ with 1 ≤ |a| < 10. The factor 10⁰ may be left out. */
-export function isScientific(given: Tree): boolean {
-  const { above, below, minusSigns } = factorsOf(given);
-  const [mantissa, scale, extra] = above;
-  if (extra || below.length > 0 || minusSigns > 1) return false;
-  if (mantissa?.type !== 'number' || !/^[1-9](\.|$)/.test(mantissa.digits)) return false;
-  if (!scale) return true;
-  const [base, exponent] = scale.type === 'power' ? [ungroup(scale.left), scale.right] : [scale, ONE];
-  return base.type === 'number' && base.value === 10 && isInteger(unsigned(exponent).tree);
 }
 
 /** No decimal number, and no fraction whose two parts share a factor. */

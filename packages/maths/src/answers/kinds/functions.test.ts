@@ -18,9 +18,9 @@ describe('expressions', () => {
     unreadable: ['(1-X)e^(-X)', '(1-x)e^()', '(1-x)e^(-x)=0'],
   });
   judges(expression('x^2'), {
-    correct: ['xx', '|x|²', 'e^(2ln x)', 'x^3/x'],
+    correct: ['xx', 'f : x ↦ x²', 'f(x)=x×x=x²', '|x|²', 'e^(2ln x)', 'x^3/x'],
     incorrect: ['x|x|', 'x^2+10^-20', 'x^2(1+10^-18)', 'x^2,0000000001'],
-    unreadable: ['x2'],
+    unreadable: ['x2', 'x=x²', "(x³/3)'"],
   });
   judges(expression('(1-ln(x))/x^2'), {
     correct: ['1/x²-ln x/x²', '(1-lnx)/x²', 'ln(e/x)x^-2'],

@@ -6,13 +6,19 @@ import { infinitySign, isExpression, splitOn } from '../../tree/shapes.ts';
 import type { Tree } from '../../tree/tree.ts';
 import { childrenOf, isConstant, mapChildren, someNode, substitute, variablesOf } from '../../tree/walk.ts';
 import { checkForm } from '../forms/check-form.ts';
-import { BY_EQUALITY, CORRECT, incorrect, worstOf, wrongForm } from '../judgements.ts';
+import { BY_EQUALITY, CORRECT, incorrect, UNDECIDED, worstOf, wrongForm } from '../judgements.ts';
+import { withNumericBounds } from '../named-bounds.ts';
 import type { Judgement } from '../reasons.ts';
 import type { Rules } from '../rules.ts';
 import { checkValue } from './value.ts';
 
 /** Either side is a set of reals, or a condition on one letter that describes it. */
 export function checkInterval(expected: Tree, given: Tree, rules: Rules): Judgement {
+  const judgements = withNumericBounds(expected, given).map((sides) => checkReals(...sides, rules));
+  return judgements.length ? worstOf(judgements) : UNDECIDED;
+}
+
+function checkReals(expected: Tree, given: Tree, rules: Rules): Judgement {
   if (numbersIn(given).some((number) => isDefined(number) === false)) return incorrect({ code: 'undefinedValue' });
   const isFinished = isRealSet(given) || isSolved(given);
   const { tree, judgements } = isFinished ? matchBounds(expected, given, rules) : { tree: given, judgements: [] };

@@ -26,6 +26,8 @@ describe('intervals', () => {
     incorrect: ['R+', 'R-*', 'R*'],
   });
   judges(interval('∅'), { correct: ['{}', 'Ø', 'pas de solution', 'S=∅', 'Ensemble vide'], incorrect: ['{0}', 'R'] });
+  judges(interval(']0;α]'), { correct: [']0;alpha]', '0<x≤α'], incorrect: [']0;α[', '[α;+∞[', ']0;0,37]'] });
+  judges(interval(']1,4;1,5['), { correct: ['1,4<α<1,5'] });
   judges(interval('{2}'), { correct: ['[2;2]', 'x=2'], incorrect: [']2;2['] });
   judges(interval('[1;2] U {5}'), { correct: ['{5}∪[1;2]', '1≤x≤2 ou x=5'], incorrect: ['[1;2]', '[1;5]'] });
   judges(interval('[-√2;√2]'), {

@@ -85,6 +85,13 @@ describe('rounding, tolerance and units', () => {
   judges(number('60', { unit: '°' }), { correct: ['60°', '60 degrés'] });
 });
 
+describe('signs', () => {
+  judges(
+    { kind: 'sign', expected: '-' },
+    { correct: ['-', ' − ', 'moins'], incorrect: ['+'], unreadable: ['', '-1', '0', '+-'] },
+  );
+});
+
 describe('limits', () => {
   judges(limit('-inf'), {
     correct: ['−∞', "moins l'infini", '-Infini', 'lim f(x) = -∞'],

@@ -1,5 +1,5 @@
 import { haveSameLogic } from '../../compare/same-logic.ts';
-import { compareSolutions, type Setting, type Trial } from '../../compare/same-solutions.ts';
+import { compareSolutions, isCounterexample, type Setting, type Trial } from '../../compare/same-solutions.ts';
 import { holds } from '../../solve/conditions.ts';
 import type { Place } from '../../solve/point.ts';
 import { divide, multiply, negate, ONE } from '../../tree/build.ts';
@@ -67,6 +67,19 @@ export function splitConstantFactor(side: Tree): { constant: Tree; rest: Tree } 
     constant: minusSigns % 2 ? negate(part(isConstant)) : part(isConstant),
     rest: part((factor) => !isConstant(factor)),
   };
+}
+
+/** Simplest first. */
+export function counterexamplesIn(trials: Trial[]): Trial[] {
+  return trials.filter(isCounterexample).sort((a, b) => awkwardness(a) - awkwardness(b));
+}
+
+/** Small integers make the best counterexamples. */
+function awkwardness({ place }: Trial): number {
+  return Object.values(place).reduce(
+    (total, { value }) => total + Math.abs(value) + (Number.isInteger(value) ? 0 : 1000),
+    0,
+  );
 }
 
 /** The value of the unknown, or the values of all the letters. */

@@ -1,11 +1,11 @@
 import { areEqual } from '../../compare/are-equal.ts';
-import { compareSolutions, isCounterexample, type Setting, type Trial } from '../../compare/same-solutions.ts';
+import { compareSolutions, type Setting, type Trial } from '../../compare/same-solutions.ts';
 import { toTex } from '../../print/to-tex.ts';
 import type { Tree } from '../../tree/tree.ts';
 import type { FalseRule, Mistake } from '../results.ts';
 import { placeTex } from '../show.ts';
 import { type Slip, slipsOf } from './false-rules.ts';
-import { type Diagnosis, type FaultyStep, leadsTo, relationOf } from './faulty-step.ts';
+import { counterexamplesIn, type Diagnosis, type FaultyStep, leadsTo, relationOf } from './faulty-step.ts';
 import {
   addedBySquaring,
   coefficientNotDivided,
@@ -58,7 +58,7 @@ const DIAGNOSES: Diagnosis[] = [
 
 /** Why `after` does not have the solutions of `before`. The trials must hold a counterexample. */
 export function mistakeInResolution(before: Tree, after: Tree, trials: Trial[], setting: Setting): Mistake {
-  const faults = trials.filter(isCounterexample).sort((a, b) => awkwardness(a) - awkwardness(b));
+  const faults = counterexamplesIn(trials);
   const step = {
     before,
     after,
@@ -74,12 +74,4 @@ export function mistakeInResolution(before: Tree, after: Tree, trials: Trial[], 
   // A false solution is shown first: a lost one would give the answer away.
   const fault = step.added[0] ?? step.lost[0];
   return { code: step.added.length ? 'solutionAdded' : 'solutionLost', at: placeTex(fault?.place ?? {}) };
-}
-
-/** Small integers make the best counterexamples. */
-function awkwardness({ place }: Trial): number {
-  return Object.values(place).reduce(
-    (total, { value }) => total + Math.abs(value) + (Number.isInteger(value) ? 0 : 1000),
-    0,
-  );
 }

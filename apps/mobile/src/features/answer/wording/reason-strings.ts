@@ -15,6 +15,7 @@ const kinds = defineStrings<Record<AnswerKind, string>>({
     antiderivative: 'l’expression d’une primitive',
     vector: 'les coordonnées d’un vecteur, entre parenthèses',
     line: 'un système, comme $x = 1 + t ; y = 2t ; z = 3$',
+    sign: 'un signe, $+$ ou $-$',
     python: 'une expression Python',
   },
   en: {
@@ -28,6 +29,7 @@ const kinds = defineStrings<Record<AnswerKind, string>>({
     antiderivative: 'the expression of an antiderivative',
     vector: 'the coordinates of a vector, in brackets',
     line: 'a system, such as $x = 1 + t ; y = 2t ; z = 3$',
+    sign: 'a sign, $+$ or $-$',
     python: 'a Python expression',
   },
 });
