@@ -12,6 +12,7 @@ const PUBLIC = [
   'GET /api/catalogue',
   'GET /api/chapters/:id/pack',
   'GET /api/search',
+  'POST /api/reports',
   'POST /api/auth/codes',
   'POST /api/auth/sign-up',
   'POST /api/auth/sign-in',

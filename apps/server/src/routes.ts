@@ -4,6 +4,7 @@ import { catalogueRoutes } from './catalogue/routes.ts';
 import type { Api } from './http/api.ts';
 import { openApiRoutes } from './http/openapi.ts';
 import { healthRoutes } from './operations/health-routes.ts';
+import { reportRoutes } from './reports/routes.ts';
 import type { Services } from './services.ts';
 import { syncRoutes } from './sync/routes.ts';
 
@@ -15,4 +16,5 @@ export const ROUTES: ((api: Api, services: Services) => void)[] = [
   accountRoutes,
   catalogueRoutes,
   syncRoutes,
+  reportRoutes,
 ];
