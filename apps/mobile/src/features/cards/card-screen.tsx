@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useWide } from '../../ui/use-wide';
+import { ItemFooter } from '../report/item-footer';
 import { CardActions } from './card-actions';
 import { FlashcardView } from './flashcard-view';
 import { cardStrings } from './strings';
@@ -58,6 +59,7 @@ export function CardScreen({ sitting: { remaining, ratedCount, rate }, card, tit
         </Text>
       </View>
       <FlashcardView key={turn} {...side} card={card} heading={heading} />
+      <ItemFooter item={card} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { useCompiler } from '../../ui/rich-text/use-compiler';
 import { Screen } from '../../ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
 import { ExercisePlayer } from '../exercise/exercise-player';
+import { ItemFooter } from '../report/item-footer';
 import { drillStrings } from './strings';
 
 interface Props {
@@ -61,7 +62,9 @@ export function DrillPlayer({ drill, pack, seed, work, onChange, header, next }:
       header={header}
       ending={{ action: next }}
       onSkipLast={next.onPress}
-    />
+    >
+      <ItemFooter item={drill} seed={seed} />
+    </ExercisePlayer>
   );
 }
 

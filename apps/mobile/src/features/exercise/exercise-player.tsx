@@ -27,10 +27,21 @@ interface Props {
   ending: Pick<Frame, 'action' | 'footer'>;
   /** Replaces going on to the ending when the last question is skipped. */
   onSkipLast?: () => void;
+  /** Closes the page, under the questions. */
+  children?: ReactNode;
 }
 
 /** A whole screen that takes a student through an exercise, or one draw of a drill. It stores nothing itself. */
-export function ExercisePlayer({ source, exercise, work, onChange, header, ending, onSkipLast }: Props): ReactNode {
+export function ExercisePlayer({
+  source,
+  exercise,
+  work,
+  onChange,
+  header,
+  ending,
+  onSkipLast,
+  children,
+}: Props): ReactNode {
   const t = useStrings(exerciseStrings);
   const { statement, questions } = exercise;
   const question = questions[work.current];
@@ -107,6 +118,7 @@ export function ExercisePlayer({ source, exercise, work, onChange, header, endin
           </QuestionBlock>
         );
       })}
+      {children}
     </AnswerScreen>
   );
 }

@@ -17,6 +17,7 @@ import { useStrings } from '../../i18n/strings';
 import { Text } from '../../ui/text';
 import { ItemGate } from '../content/gates';
 import { chapterHref } from '../content/links';
+import { ItemFooter } from '../report/item-footer';
 import { AskMarking, Marked, type Marking } from './exercise-ending';
 import { ExercisePlayer } from './exercise-player';
 import { exerciseStrings } from './strings';
@@ -91,6 +92,8 @@ function OpenExercise({ exercise, chapter }: { exercise: Exercise; chapter: Cata
       onChange={(next, evidence) => void onChange(next, evidence)}
       header={{ title: exercise.title, fallback: chapterHref(chapter.id, 'exercises'), trailing: position }}
       ending={{ footer }}
-    />
+    >
+      <ItemFooter item={exercise} />
+    </ExercisePlayer>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { AnswerScreen } from '../answer/answer-screen';
 import { feelOutcome } from '../answer/feel-outcome';
 import { chapterHref } from '../content/links';
+import { ItemFooter } from '../report/item-footer';
 import { QuestionView } from './question-view';
 import { quizStrings } from './strings';
 import type { Quiz } from './use-quiz';
@@ -62,6 +63,7 @@ export function QuizQuestionScreen({ quiz, question }: { quiz: Quiz; question: Q
         correct={answer?.correct}
         onChange={onChange}
       />
+      <ItemFooter item={question} />
     </AnswerScreen>
   );
 }

@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { ItemGate } from '../content/gates';
 import { chapterHref } from '../content/links';
 import { contentStrings } from '../content/strings';
+import { ItemFooter } from '../report/item-footer';
 import { Contents } from './contents';
 import { ReaderAction } from './reader-action';
 import { readerStrings } from './strings';
@@ -57,6 +58,7 @@ function Reader({ item, chapter }: { item: ItemOfType<'lesson' | 'sheet'>; chapt
         <Text variant="title">{item.title}</Text>
       </View>
       <LessonView ref={lesson} scrollRef={scroll} document={item.body} />
+      <ItemFooter item={item} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { itemsOfType } from '../content/course-order';
 import { ItemGate } from '../content/gates';
 import { ItemRow } from '../content/item-row';
 import { chapterHref } from '../content/links';
+import { ItemFooter } from '../report/item-footer';
 import { videoStrings } from './strings';
 import { VideoStage } from './video-stage';
 
@@ -40,6 +41,7 @@ function VideoPage({ video, chapter }: { video: Video; chapter: CatalogueChapter
     <Screen header={<Header fallback={chapterHref(chapter.id, 'videos')} />} title={video.title}>
       {video.channel ? <Text color="soft">{t.channel(video.channel)}</Text> : null}
       <VideoStage video={video} />
+      <ItemFooter item={video} />
       {others.length > 0 && (
         <List title={t.more}>
           {others.map((item) => (
