@@ -9,7 +9,7 @@ import { reachDatabase } from './database/reach-database.ts';
 import { listen } from './http/listen.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { scheduleCleanUp } from './operations/clean-up.ts';
-import { stopOnSignal } from './operations/shutdown.ts';
+import { drain, stopOnSignal } from './operations/shutdown.ts';
 import { describeImport, importCourse } from './publishing/import-course.ts';
 import type { Services } from './services.ts';
 import { readSettings, type Settings, serverSettings } from './settings.ts';
@@ -55,7 +55,7 @@ async function start(): Promise<void> {
   await importShippedCourse(services, server.log);
   scheduleCleanUp(server, services);
   stopOnSignal(async () => {
-    await server.close();
+    await drain(server);
     await Promise.all([services.compiler.close(), services.db.destroy()]);
   });
   await listen(server, settings.HOST, settings.PORT);

@@ -1,5 +1,12 @@
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { StartupError } from './startup-error.ts';
+
+const isAddressList = (list: string): boolean =>
+  list
+    .trim()
+    .split(/\s*,\s*/)
+    .every((each) => /[.:]/.test(each) && (ipaddr.isValid(each) || ipaddr.isValidCIDR(each)));
 
 // docs/deployment.md describes each of these.
 
@@ -14,7 +21,7 @@ export const serverSettings = databaseSettings
     SESSION_SECRET: z.string('32 random characters or more, such as the output of `openssl rand -hex 32`').min(32),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('a port number').int().min(0).max(65535).default(3000),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z.string().refine(isAddressList, 'the proxies’ addresses or subnets, with commas').optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'error, warn or info').default('info'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'an address such as smtps://user:password@host' }).optional(),
     MAIL_FROM: z.string().optional(),
