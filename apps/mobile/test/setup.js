@@ -4,3 +4,4 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('expo-file-system', () => require('./doubles/expo-file-system'));
 jest.mock('expo-secure-store', () => require('./doubles/expo-secure-store'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => require('node:crypto').randomFillSync(array) }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -9,7 +9,7 @@ import { radius, space, useTheme } from '../../ui/theme';
 import { useEasedValue } from '../../ui/use-eased-value';
 import { cardStrings } from './strings';
 
-const TEXT_SIZE = 20;
+const TEXT_SIZE = 19;
 
 interface Props {
   card: Flashcard;

@@ -8,6 +8,7 @@ import { useTier } from '../../data/entitlement/use-tier';
 import { usePacks } from '../../data/packs/use-pack';
 import { useRecords } from '../../data/records/use-records';
 import { useReviewQueue } from '../../data/records/use-review-queue';
+import { useSession } from '../../data/session/use-session';
 import { useOnline } from '../../data/use-online';
 import { useToday } from '../../data/use-today';
 import { useStrings } from '../../i18n/strings';
@@ -23,8 +24,10 @@ import { cardStrings } from './strings';
 import { useSitting } from './use-sitting';
 
 export function ReviewScreen(): ReactNode {
-  // Midnight starts a new sitting.
-  return <TodaysReview key={useToday()} />;
+  const today = useToday();
+  const { user } = useSession();
+  // The tab stays mounted, so midnight or another student must start a new sitting.
+  return <TodaysReview key={`${today}/${user?.id}`} />;
 }
 
 function TodaysReview(): ReactNode {

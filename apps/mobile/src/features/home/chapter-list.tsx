@@ -7,7 +7,6 @@ import { useDownloads } from '../../data/packs/use-downloads';
 import { useRecords } from '../../data/records/use-records';
 import { useReviewQueue } from '../../data/records/use-review-queue';
 import { useOnline } from '../../data/use-online';
-import { joinFacts } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { List, Row } from '../../ui/list';
 import { Ring } from '../../ui/ring';
@@ -54,7 +53,8 @@ function ChapterRow({ chapter, dueCount, reachable }: RowProps): ReactNode {
     if (!reachable) return t.needsConnection;
     if (dueCount > 0) return t.cardsDue(dueCount);
     if (completion === 100) return t.finished;
-    return started ? t.started : joinFacts(t.fresh, tier === 'free' && isWhollyFree(chapter) && t.whollyFree);
+    if (started) return t.started;
+    return tier === 'free' && isWhollyFree(chapter) ? t.whollyFree : t.fresh;
   }
 
   return (

@@ -2,6 +2,7 @@ import type { CatalogueChapter } from '@cahier/core/content/catalogue';
 import { hasStudied } from '@cahier/core/study/progress';
 import { NO_RECORDS } from '@cahier/core/study/records';
 import type { ReactNode } from 'react';
+import { useItemSummary } from '../../data/catalogue/use-catalogue';
 import { useTier } from '../../data/entitlement/use-tier';
 import { useRecords, useSetting } from '../../data/records/use-records';
 import { joinFacts } from '../../i18n/format';
@@ -16,12 +17,12 @@ export function FirstStep({ chapters }: { chapters: CatalogueChapter[] }): React
   const t = useStrings(homeStrings);
   const tier = useTier();
   const studied = useRecords(hasStudied);
-  const lastItemId = useSetting('lastItemId');
+  const lastOpened = useItemSummary(useSetting('lastItemId')).data;
   const openItem = useOpenItem();
   const freeChapter = tier === 'free' ? chapters.find(isWhollyFree) : undefined;
   const chapter = freeChapter ?? chapters[0];
   const item = chapter && nextToDo(studyPath(chapter), NO_RECORDS, tier);
-  if (studied || lastItemId || !item) return null;
+  if (studied || lastOpened || !item) return null;
   return (
     <HeroCard
       overline={joinFacts(t.toBegin, freeChapter && t.whollyFree)}
