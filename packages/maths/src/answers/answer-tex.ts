@@ -1,4 +1,5 @@
 import { toTex } from '../print/to-tex.ts';
+import { EQUIVALENCE } from '../read/phrases.ts';
 import { readAsTyped } from './read-answer.ts';
 import { readSign } from './read-sign.ts';
 import type { AnswerKind } from './spec.ts';
@@ -11,10 +12,18 @@ export function answerToTex(kind: AnswerKind | 'working', text: string, unit?: s
     return sign.ok ? (sign.tree.type === 'negate' ? '-' : '+') : undefined;
   }
   if (kind === 'working') {
-    const [opening = '', sign] = /^\s*([=≈])/.exec(text) ?? [];
-    const tex = answerToTex('set', text.slice(opening.length));
-    return tex && sign ? `${sign === '=' ? '=' : '\\approx'} ${tex}` : tex;
+    const steps = text
+      .split(EQUIVALENCE)
+      .filter((step) => step.trim() !== '')
+      .map(stepToTex);
+    return steps.length === 0 || steps.includes(undefined) ? undefined : steps.join(' \\Leftrightarrow ');
   }
   const reading = readAsTyped(text, { kind, unit });
   return reading.ok ? toTex(reading.tree) : undefined;
+}
+
+function stepToTex(text: string): string | undefined {
+  const [opening = '', sign] = /^\s*([=≈])/.exec(text) ?? [];
+  const tex = answerToTex('set', text.slice(opening.length));
+  return tex && sign ? `${sign === '=' ? '=' : '\\approx'} ${tex}` : tex;
 }

@@ -1,3 +1,4 @@
+import { holdsBar } from '../tree/shapes.ts';
 import type { Arithmetic, Tree } from '../tree/tree.ts';
 import { Level, levelOf } from './precedence.ts';
 
@@ -37,7 +38,7 @@ export function toText(tree: Tree): string {
     case 'multiply':
       return product(tree);
     case 'divide':
-      return `${atLevel(tree.left, Level.product)}/${atLevel(tree.right, Level.power)}`;
+      return `${atLevel(tree.left, holdsBar(tree.left) ? Level.power : Level.product)}/${atLevel(tree.right, Level.power)}`;
     case 'power':
       return `${atLevel(tree.left, Level.atom)}^${atLevel(tree.right, Level.atom)}`;
     case 'call':

@@ -1,5 +1,6 @@
 import { toText } from '../print/to-text.ts';
 import { call, divide, INFINITY, literal, multiply, power, variable } from '../tree/build.ts';
+import { holdsBar } from '../tree/shapes.ts';
 import type { Comparator, Connective, Tree } from '../tree/tree.ts';
 import { ungroup } from '../tree/walk.ts';
 import { Cursor } from './cursor.ts';
@@ -91,10 +92,17 @@ export class Parser extends Cursor {
     let left = this.factor();
     for (;;) {
       if (this.take('×')) left = { type: 'multiply', left, right: this.signedFactor() };
-      else if (this.take('/')) left = divide(ungroup(left), ungroup(this.signedFactor()));
+      else if (this.take('/')) left = over(left, this.signedFactor());
+      else if (this.take('÷')) left = divide(ungroup(left), this.divisor());
       else if (this.startsFactor()) left = multiply(left, this.factor());
       else return left;
     }
+  }
+
+  /** `2/3 ÷ 5/7` divides by the whole fraction. */
+  private divisor(): Tree {
+    const numerator = this.signedFactor();
+    return this.take('/') ? over(numerator, this.signedFactor()) : ungroup(numerator);
   }
 
   private startsFactor(): boolean {
@@ -208,6 +216,13 @@ export class Parser extends Cursor {
     this.closer = outer;
     return inside;
   }
+}
+
+/** `2x/3` is one fraction, but `1/2 × 3/4` is two. */
+function over(numerator: Tree, denominator: Tree): Tree {
+  if (numerator.type === 'multiply' && holdsBar(numerator.left))
+    return { ...numerator, right: over(numerator.right, denominator) };
+  return divide(ungroup(numerator), ungroup(denominator));
 }
 
 function realsOf(typed: string): Tree {

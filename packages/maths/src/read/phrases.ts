@@ -5,9 +5,12 @@ const PHRASES: [RegExp, string][] = [
   [/appartient à/i, '∈'],
   [/\bplus\b/i, '+'],
   [/\bmoins\b/i, '-'],
-  [/^\s*(<=>|⇔|⟺|donc\b|d['’]où|soit\b)/i, ''],
+  [/^\s*(<=>|⇔|⟺|donc\b|d['’]où|soit\b|on pose\b|posons\b)/i, ''],
   [/\.(?=\s*$)/, ''],
 ];
+
+/** Separates steps written on one line. */
+export const EQUIVALENCE = /<=>|⇔|⟺/;
 
 /** Replaces a match and pads it with spaces, so that positions still refer to what was typed. */
 export function overwrite(text: string, pattern: RegExp, replacement = ''): string {

@@ -24,7 +24,7 @@ type Match = [kind: Token['kind'], text: string, length: number];
 
 const NUMBER = /(?:[1-9]\d{0,2}(?:\s\d{3}(?!\d))+|\d+|(?=\.\d))(?:[.,](?:(?:\d{3}\s(?=\d))+\d{1,3}(?!\d)|\d+))?/y;
 const REALS = /(?:ℝ|I?R(?![a-z]))(?:[_^]\([*+-]{1,2}\)|[_^]?(?:[*×+⁺₊]|[-−⁻₋](?!\s*[{[\]]))){0,2}/y;
-const LETTER = /[a-zA-Zα-ωΑ-Ωℓ]/;
+const LETTER = new RegExp(`[a-zA-Zℓ${[...GREEK_LETTERS.values()].join('')}]`);
 /** With the invisible characters of pasted text, and the arrow over a vector. */
 const SPACE = /[\s\u200b\u2060-\u2063\u20d7]/;
 /** More unknown letters in a row than this make a word, not a product. */
@@ -77,7 +77,7 @@ function matchToken(text: string, position: number, vocabulary: Vocabulary): Mat
 
   const reals = character === 'ℝ' || vocabulary.sets ? matchAt(REALS, text, position) : '';
   if (reals) return ['reals', reals, reals.length];
-  if (LETTER.test(character) && !LIGATURES.has(character)) {
+  if (LETTER.test(character)) {
     return matchWord(text, position) ?? matchLetter(text, position);
   }
 

@@ -47,6 +47,11 @@ export function isSum(tree: Tree): boolean {
   return tree.type === 'add' || tree.type === 'subtract';
 }
 
+/** Whether a product has a fraction among its factors, outside any brackets. */
+export function holdsBar(tree: Tree): boolean {
+  return tree.type === 'divide' || (tree.type === 'multiply' && childrenOf(tree).some(holdsBar));
+}
+
 /** Takes off the leading signs and the outer brackets. */
 export function unsigned(tree: Tree, negative = false): SignedTerm {
   if (tree.type === 'negate') return unsigned(tree.operand, !negative);

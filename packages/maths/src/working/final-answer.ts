@@ -2,13 +2,13 @@ import { resultOfChain } from '../answers/chains.ts';
 import type { AnswerKind } from '../answers/spec.ts';
 import { toText } from '../print/to-text.ts';
 import { splitLabel } from '../read/label.ts';
-import { withoutPhrases } from '../read/phrases.ts';
+import { EQUIVALENCE, withoutPhrases } from '../read/phrases.ts';
 import { INTEGER_LETTER } from '../solve/probes.ts';
 import type { Comparison, Tree } from '../tree/tree.ts';
 import { isConstant, mapChildren, someNode, variablesOf } from '../tree/walk.ts';
 import { linksOf } from './calculation.ts';
 import { relationOf } from './mistakes/faulty-step.ts';
-import { EQUIVALENCE, readLine } from './read-line.ts';
+import { readLine } from './read-line.ts';
 
 const SINGLE_VALUES: AnswerKind[] = ['number', 'expression', 'limit', 'antiderivative'];
 

@@ -1,7 +1,7 @@
 import { mistypedLetter, sequencesOf } from '../answers/read-answer.ts';
 import type { UnreadableReason } from '../answers/reasons.ts';
 import { splitLabel } from '../read/label.ts';
-import { withoutPhrases } from '../read/phrases.ts';
+import { EQUIVALENCE, withoutPhrases } from '../read/phrases.ts';
 import { MAX_LENGTH } from '../read/read-maths.ts';
 import { compare, variable } from '../tree/build.ts';
 import { isExpression, sidesOfEquation } from '../tree/shapes.ts';
@@ -10,7 +10,7 @@ import { isConstant, nodesOf, substitute, variablesOf } from '../tree/walk.ts';
 import { checkCalculation } from './calculation.ts';
 import { checkDomainLine, checkInsideDomain } from './domain-lines.ts';
 import { combine, compareValues, type Exercise, OK } from './exercise.ts';
-import { EQUIVALENCE, readLine } from './read-line.ts';
+import { readLine } from './read-line.ts';
 import { asCondition, checkResolution, givesSolutions, withExactValues } from './resolution.ts';
 import type { LineResult } from './results.ts';
 import { checkRemarks, type Definitions, remarksOf } from './side-lines.ts';

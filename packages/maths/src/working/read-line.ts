@@ -1,18 +1,17 @@
 import { type AnswerReading, flawOf } from '../answers/read-answer.ts';
 import { splitLabel } from '../read/label.ts';
-import { overwrite, withBothSigns, withoutPhrases } from '../read/phrases.ts';
+import { withBothSigns, withoutPhrases } from '../read/phrases.ts';
 import { readMaths } from '../read/read-maths.ts';
 import type { Vocabulary } from '../read/tokens.ts';
 import { isExpression } from '../tree/shapes.ts';
 import { mentions, variablesOf } from '../tree/walk.ts';
 import { asCondition } from './resolution.ts';
 
-export const EQUIVALENCE = /<=>|⇔|⟺/;
 /** What names a calculation: `A`, `f(x)`, `f'(x)`, `u_(n+1)`. `y = 2x + 1` is an equation. */
 const NAME_OF_CALCULATION = /^([A-WΔ]|[a-w]['’′]*\(|[a-w]_)/;
 
 export function readLine(text: string, vocabulary: Vocabulary): AnswerReading {
-  const reading = readMaths(withBothSigns(withoutPhrases(overwrite(text, /^\s*(on pose|posons)/i))), vocabulary);
+  const reading = readMaths(withBothSigns(withoutPhrases(text)), vocabulary);
   const error = reading.ok ? flawOf(reading.tree) : undefined;
   return error ? { ok: false, error } : reading;
 }

@@ -7,7 +7,7 @@ import { isRealSet, isSolved, joinConditions, membership, spellOutMembership } f
 import { compare, fromFloat, variable } from '../tree/build.ts';
 import { isExpression } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { childrenOf, isConstant, mapChildren, someNode, variablesOf } from '../tree/walk.ts';
+import { childrenOf, isConstant, mapChildren, someNode } from '../tree/walk.ts';
 import { type Exercise, OK, UNDECIDED } from './exercise.ts';
 import { mistakeInResolution } from './mistakes/in-resolution.ts';
 import type { LineResult } from './results.ts';

@@ -10,7 +10,7 @@ import { CORRECT, INCORRECT, UNDECIDED, wrongForm } from '../judgements.ts';
 import type { Judgement } from '../reasons.ts';
 
 /** How many decimals a plain decimal number shows, counting two more for a percentage. Otherwise undefined. */
-export function decimalsOf(tree: Tree): number | undefined {
+function decimalsOf(tree: Tree): number | undefined {
   const { tree: size } = unsigned(tree);
   if (size.type === 'number') return size.digits.split('.')[1]?.length ?? 0;
   const shown = size.type === 'percent' ? decimalsOf(size.operand) : undefined;

@@ -2,7 +2,7 @@ import { evaluateFloat } from '../../evaluate/float.ts';
 import { toTex } from '../../print/to-tex.ts';
 import { toText } from '../../print/to-text.ts';
 import { isDefined, signAt } from '../../solve/conditions.ts';
-import { joinConditions } from '../../solve/real-sets.ts';
+import { isSolved, joinConditions } from '../../solve/real-sets.ts';
 import { add, compare, divide, multiply, negate, ONE, power, subtract, TWO, variable } from '../../tree/build.ts';
 import { argumentOf, exponentOfE, factorsOf, type SignedTerm, termsOf } from '../../tree/shapes.ts';
 import type { Tree } from '../../tree/tree.ts';
@@ -42,7 +42,8 @@ export const lostSolution: Diagnosis = ({ before, after, trials, lost: [fault], 
 export const addedBySquaring: Diagnosis = (step) => {
   const relation = relationOf(step.before);
   const [fault] = step.added;
-  if (!relation || !fault) return undefined;
+  const hasRoot = nodesOf(step.before).some((node) => argumentOf(node, 'sqrt'));
+  if (!relation || !fault || (isSolved(step.after) && !hasRoot)) return undefined;
   const squared = compare(power(relation.left, TWO), relation.comparator, power(relation.right, TWO));
   return leadsTo(squared, step) ? { code: 'solutionAddedBySquaring', value: valuesTex(fault.place) } : undefined;
 };
