@@ -28,7 +28,7 @@ export function ReaderScreen({ itemId }: { itemId: string }): ReactNode {
 }
 
 function Reader({ item, chapter }: { item: ItemOfType<'lesson' | 'sheet'>; chapter: CatalogueChapter }): ReactNode {
-  const { minutes, reviewedBy } = useStrings(contentStrings);
+  const { minutes } = useStrings(contentStrings);
   const scroll = useRef<ScrollView>(null);
   const lesson = useRef<LessonHandle>(null);
   const position = useRef<PositionHandle>(null);
@@ -58,11 +58,6 @@ function Reader({ item, chapter }: { item: ItemOfType<'lesson' | 'sheet'>; chapt
         <Text variant="title">{item.title}</Text>
       </View>
       <LessonView ref={lesson} scrollRef={scroll} document={item.body} />
-      {item.reviewer ? (
-        <Text variant="caption" color="soft">
-          {reviewedBy(item.reviewer)}
-        </Text>
-      ) : null}
       <ItemFooter item={item} />
     </Screen>
   );
