@@ -23,10 +23,11 @@ export function fillLine({ pieces, placeholders, context }: KeptLine, media: Med
   filled.forEach(({ value, medium, isSigned, bare }, index) => {
     const next = filled[index + 1];
     const piece = pieces[index + 1] ?? '';
-    const touchesNext = piece === '' && !/\\[dt]?(frac|binom)$/.test(pieces[index] ?? '');
+    const isNumerator = /\\[dt]?(frac|binom)$/.test(pieces[index] ?? '');
+    const touchesNext = piece === '' && !isNumerator;
     const isProduct = touchesNext && value.kind !== 'text' && next?.value.kind === 'maths' && !next.isSigned;
     const after = isProduct ? '(' : piece + (next?.bare ?? '');
-    text += isSigned ? bare : embed(value, bare, { medium, before: text, after });
+    text += isSigned ? bare : embed(value, bare, { medium, before: text, after: isNumerator ? '' : after });
     text += isProduct && startsLikeNumber(next.bare) ? PRODUCT_SIGNS[medium] : piece;
   });
   context.spend(text.length);
