@@ -4,8 +4,8 @@ import { build } from 'esbuild';
 import serverPackage from '../../apps/server/package.json' with { type: 'json' };
 import rootPackage from '../../package.json' with { type: 'json' };
 
-/** One is native code, and the other starts threads from its own files. All the rest is bundled, as it was locked. */
-const INSTALLED = ['@node-rs/argon2', 'piscina'] as const;
+/** Two are native code, and Piscina starts threads from its own files. All the rest is bundled, as it was locked. */
+const INSTALLED = ['@node-rs/argon2', 'piscina', 'sharp'] as const;
 
 /** Writes the server, its worker, the operator's command, and the package.json that runs them. */
 export async function bundleServer(output: string): Promise<void> {

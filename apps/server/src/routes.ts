@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts/account-routes.ts';
 import { authRoutes } from './accounts/auth-routes.ts';
+import { authoringRoutes } from './authoring/routes.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
 import type { Api } from './http/api.ts';
 import { openApiRoutes } from './http/openapi.ts';
@@ -17,4 +18,5 @@ export const ROUTES: ((api: Api, services: Services) => void)[] = [
   catalogueRoutes,
   syncRoutes,
   reportRoutes,
+  authoringRoutes,
 ];

@@ -1,20 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { findCycle } from '@cahier/core/content/prerequisite-cycle';
 import type { Skill } from '@cahier/core/content/source';
 import type { CourseChapter, FileProblem } from '@cahier/server/catalogue/read-course';
-
-/** A chain of prerequisites that leads from a skill back to it. */
-function findCycle(start: string, skills: Map<string, Skill>): string[] | undefined {
-  const seen = new Set<string>();
-  const paths = [[start]];
-  for (const path of paths) {
-    for (const next of skills.get(path.at(-1) ?? start)?.prerequisites ?? []) {
-      if (next === start) return [...path, next];
-      if (!seen.has(next)) paths.push([...path, next]);
-      seen.add(next);
-    }
-  }
-  return undefined;
-}
 
 /**
  * Checks the skills that the `chosen` chapters declare and use, against `all` of them.

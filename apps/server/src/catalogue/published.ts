@@ -6,6 +6,7 @@ import type { ChapterSource } from '@cahier/core/content/source';
 import { type NotNull, sql } from 'kysely';
 import { decodeCompiled } from '../compiler/compiled-item.ts';
 import type { Database } from '../database/database.ts';
+import { loadChapterImages } from './images.ts';
 
 // Every read made for a student starts from these two queries, which never select a draft.
 
@@ -71,7 +72,8 @@ export function loadChapter(
 
     const items = rows.map((row, index) => decodeCompiled(row.compiled, toSummary(row, index), chapterId));
     const macros = Object.fromEntries(rows.flatMap((row) => Object.entries(row.compiledMacros)));
-    const pack = buildPack({ chapterId, version: chapter.version, tier, items, macros, images: {} });
+    const images = await loadChapterImages(snapshot, chapterId);
+    const pack = buildPack({ chapterId, version: chapter.version, tier, items, macros, images });
     return { chapter: chapter.published, pack };
   });
 }

@@ -5,7 +5,10 @@ import type { Tasks } from './worker.ts';
 
 export interface CompilerPool {
   /** Rejects with a DeadlineError when the task takes too long. */
-  run<Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]): Promise<ReturnType<Tasks[Name]>>;
+  run<Name extends keyof Tasks>(
+    name: Name,
+    task: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
   close(): Promise<void>;
 }
 

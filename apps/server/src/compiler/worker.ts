@@ -3,6 +3,7 @@ import type { ItemSource, Problem } from '@cahier/core/content/source';
 import { createCompiler } from '@cahier/richtext/compile';
 import type { Compile, Macros } from '@cahier/richtext/document';
 import { LRUCache } from 'lru-cache';
+import type { BankFile } from '../authoring/imports/read-bank.ts';
 import { encodeCompiled } from './compiled-item.ts';
 
 /** A compiler is slow to make and remembers the formulas that it has typeset. */
@@ -23,8 +24,20 @@ function check({ source, macros, seeds }: CheckTask): { compiled: Uint8Array; pr
   return { compiled: encodeCompiled(source, body), problems };
 }
 
-/** What the pool can run, by name. */
-const TASKS = { check };
+interface LatexTask {
+  latex: string;
+  macros: Macros;
+}
+
+/** What the pool can run, by name. The readers of authors' files load on first use, as most threads never need them. */
+const TASKS = {
+  check,
+  convertLatex: async (task: LatexTask) => (await import('../authoring/latex/convert-latex.ts')).convertLatex(task),
+  readDefinitions: async (task: LatexTask) => (await import('../authoring/latex/definitions.ts')).readDefinitions(task),
+  readArchive: async (zip: Uint8Array) => (await import('../authoring/archive/read-archive.ts')).readArchive(zip),
+  readBank: async ({ file, macros }: { file: BankFile; macros: Macros }) =>
+    (await import('../authoring/imports/read-bank.ts')).readBank(file, compilers.memo(JSON.stringify(macros))),
+};
 export type Tasks = typeof TASKS;
 
 export default function runTask({ name, task }: { name: keyof Tasks; task: never }): unknown {

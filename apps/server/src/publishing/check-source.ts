@@ -1,4 +1,5 @@
 import type { ItemSource, Problem } from '@cahier/core/content/source';
+import { titleFault } from '@cahier/core/content/titles';
 import type { Macros } from '@cahier/richtext/document';
 import { COMPILED_FORMAT } from '../compiler/compiled-item.ts';
 import { type CompilerPool, DeadlineError } from '../compiler/compiler-pool.ts';
@@ -29,6 +30,8 @@ export async function checkSource(
 ): Promise<Checked> {
   const unstorableIndex = `${source.title}${source.body}`.split('\n').findIndex((line) => UNSTORABLE.test(line));
   if (unstorableIndex >= 0) return failed('Cette ligne contient un caractère invisible interdit.', unstorableIndex + 1);
+  const badTitle = titleFault(source);
+  if (badTitle) return failed(badTitle);
 
   try {
     const { compiled, problems } = await compiler.run('check', { source, macros, seeds });

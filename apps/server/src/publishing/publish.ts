@@ -1,5 +1,6 @@
 import type { ChapterSource, ItemSource, Problem } from '@cahier/core/content/source';
 import { sql } from 'kysely';
+import { checkImages } from '../catalogue/images.ts';
 import type { Database } from '../database/database.ts';
 import type { Services } from '../services.ts';
 import { changeChapter } from './change-chapter.ts';
@@ -25,6 +26,8 @@ export interface Publication {
   /** Publishes the chapter's own description too. */
   chapter?: Edit<ChapterSource>;
   items: Edit<ItemSource>[];
+  /** Signs the items off. Without it, an item whose text changes loses its signature. */
+  reviewer?: string;
   /** More writes for the same transaction, and so for the same version. */
   alongside?: (transaction: Database) => Promise<void>;
 }
@@ -45,17 +48,25 @@ export async function publish(
   services: Publisher,
   publication: Publication,
 ): Promise<{ chapter?: Outcome; items: Outcome[] }> {
-  const { chapterId, origin, chapter, alongside } = publication;
+  const { chapterId, origin, chapter, reviewer, alongside } = publication;
+  const signature = reviewer ? { reviewer, reviewedAt: services.clock.now() } : {};
   const options = { macros: await readMacros(services.db), seeds: SEEDS[origin] };
   const checked = await Promise.all(
-    publication.items.map(async (edit) => ({ edit, ...(await checkSource(services.compiler, edit.source, options)) })),
+    publication.items.map(async (edit) => {
+      const { problems, columns } = await checkSource(services.compiler, edit.source, options);
+      return { edit, columns, problems: [...problems, ...(await checkImages(services.db, edit.source.body))] };
+    }),
   );
 
   return changeChapter(services, chapterId, async (transaction) => {
     const items: Outcome[] = [];
     for (const { edit, problems, columns } of checked) {
       const isSound = columns && problems.length === 0;
-      items.push(isSound ? await writeItem(transaction, publication, edit, columns) : { status: 'faulty', problems });
+      items.push(
+        isSound
+          ? await writeItem(transaction, publication, edit, { ...columns, ...signature })
+          : { status: 'faulty', problems },
+      );
     }
     await recordHistory(transaction, chapterId, services.clock.now());
     const outcomes = { items, chapter: chapter && (await writeChapter(transaction, publication, chapter)) };
@@ -88,6 +99,12 @@ function writeChapter(db: Database, { chapterId, origin }: Publication, edit: Ed
     .then(outcomeOf);
 }
 
+const sameText = sql`items.published -> 'body' = excluded.published -> 'body'`;
+const SIGNATURE_IF_SAME_TEXT = {
+  reviewer: sql<string | null>`case when ${sameText} then items.reviewer end`,
+  reviewedAt: sql<Date | null>`case when ${sameText} then items.reviewed_at end`,
+};
+
 function writeItem(
   db: Database,
   { chapterId, origin }: Publication,
@@ -105,7 +122,10 @@ function writeItem(
       const update =
         origin === 'course'
           ? existing.doUpdateSet({ ...columns, reviewer: null, reviewedAt: null })
-          : existing.doUpdateSet(columns).where('items.chapterId', '=', chapterId).where('items.deletedAt', 'is', null);
+          : existing
+              .doUpdateSet({ ...SIGNATURE_IF_SAME_TEXT, ...columns })
+              .where('items.chapterId', '=', chapterId)
+              .where('items.deletedAt', 'is', null);
       return update.where('items.revision', '=', edit.revision);
     })
     .returning('revision')

@@ -38,8 +38,7 @@ const formNamed = keywordReader(FORM_KEYWORDS);
 
 /** Reads "nombre, arrondi 2, unité cm", the part of an answer's line before its colon. */
 export function readAnswerSpec(head: string, expected: string): { spec: AnswerSpec } | { error: string } {
-  // A comma between two digits is a decimal comma.
-  const [kindWord = '', ...options] = head.split(/\s*,(?!\d)\s*/);
+  const [kindWord = '', ...options] = splitOptions(head);
   const kind = kindNamed(kindWord);
   if (!kind) return { error: `« ${kindWord} » n’est pas un type de réponse. Au choix : ${list(KIND_KEYWORDS)}.` };
 
@@ -55,6 +54,11 @@ export function readAnswerSpec(head: string, expected: string): { spec: AnswerSp
   if (kind === 'expression' && !spec.form)
     return { error: `Une expression précise sa forme : ${list(FORM_KEYWORDS)}.` };
   return { spec };
+}
+
+/** A comma before a digit is a decimal comma. */
+export function splitOptions(head: string): string[] {
+  return head.split(/\s*,(?!\d)\s*/);
 }
 
 function readOption(text: string): Partial<AnswerSpec> | undefined {

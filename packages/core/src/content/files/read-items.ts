@@ -1,7 +1,8 @@
 import { keywordReader } from '../../text/fold.ts';
 import { DIRECTIVE_LINE } from '../body/directives.ts';
 import { CONTENT_LIMITS, ID_PATTERN, ID_RULE } from '../limits.ts';
-import { hasTitle, type ItemSource, type Level, type Problem } from '../source.ts';
+import type { ItemSource, Level, Problem } from '../source.ts';
+import { titleFault } from '../titles.ts';
 import { ITEM_HEADER, SETTING_KEYWORDS, TYPE_KEYWORDS } from './keywords.ts';
 
 export interface WrittenItem {
@@ -62,12 +63,8 @@ function readHeader(header: string): Pick<ItemSource, 'id' | 'type' | 'title'> |
   if (!type)
     return { error: `« ${typeWord} » n’est pas un type. Au choix : ${Object.values(TYPE_KEYWORDS).join(', ')}.` };
   if (!ID_PATTERN.test(id)) return { error: ID_RULE };
-  if (hasTitle(type) !== (title !== ''))
-    return { error: title ? 'Ce type de contenu n’a pas de titre.' : 'Il manque le titre.' };
-  if (title.length > CONTENT_LIMITS.titleCharacters)
-    return { error: `Le titre dépasse ${CONTENT_LIMITS.titleCharacters} caractères.` };
-  if (/[$\\]/.test(title)) return { error: 'Un titre est du texte simple, sans TeX : écrire x², √x, ℝ.' };
-  return { id, type, title };
+  const error = titleFault({ type, title });
+  return error ? { error } : { id, type, title };
 }
 
 function readSetting(name: keyof typeof SETTING_KEYWORDS, value: string): Partial<ItemSource> | { error: string } {

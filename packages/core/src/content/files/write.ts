@@ -38,7 +38,7 @@ function writeChapter(chapter: ChapterSource): string {
   return stringify(file, { aliasDuplicateObjects: false });
 }
 
-function writeItem(item: ItemSource): string {
+export function writeItem(item: ItemSource): string {
   const lines = [
     `=== ${TYPE_KEYWORDS[item.type]} ${item.id}${item.title && ` : ${item.title}`}`,
     item.skills.length > 0 && `@${SETTING_KEYWORDS.skills} ${item.skills.join(', ')}`,
