@@ -5,6 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ClockSection } from './clock-section';
+import { MailSection } from './mail-section';
+import { RemindersSection } from './reminders-section';
 
 /** The panel takes its room below the app rather than over it, so that it never covers a control. */
 export function DevFrame({ children }: { children: ReactNode }): ReactNode {
@@ -22,6 +24,8 @@ export function DevFrame({ children }: { children: ReactNode }): ReactNode {
           {open && (
             <ScrollView contentContainerStyle={styles.sections}>
               <ClockSection />
+              <MailSection />
+              <RemindersSection />
             </ScrollView>
           )}
         </SafeAreaView>

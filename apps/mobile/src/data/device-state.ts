@@ -8,6 +8,7 @@ import type { ApiClient } from './api/api-client';
 import type { Draft } from './drafts/drafts';
 import type { DownloadProgress } from './packs/downloads';
 import type { PackIndex } from './packs/pack-shelf';
+import type { ReminderSwitch } from './reminders/reminder-switch';
 
 /** Something to tell the student, wherever they are. */
 export type Notice =
@@ -39,6 +40,7 @@ export interface DeviceState extends OwnerState {
   syncing: boolean;
   packs: PackIndex;
   download: DownloadProgress | null;
+  reminders: ReminderSwitch;
   /** Not shown yet. */
   notices: readonly Notice[];
 }

@@ -13,6 +13,7 @@ import { createDownloads, type Downloads } from './packs/downloads';
 import { createPackLibrary, type PackLibrary } from './packs/pack-library';
 import { loadPackIndex, PACK_INDEX_KEY } from './packs/pack-shelf';
 import { watchTime } from './passing-time';
+import { loadReminderSwitch } from './reminders/reminder-switch';
 import { createSessions, type Sessions } from './session/sessions';
 import { SESSION_KEY } from './session/stored-session';
 import { prepareStorage } from './stored-values';
@@ -33,6 +34,7 @@ const AT_LAUNCH: Omit<DeviceState, keyof OwnerState> = {
   syncing: false,
   packs: {},
   download: null,
+  reminders: 'off',
   notices: [],
 };
 
@@ -59,7 +61,12 @@ export async function openDevice(apiUrl: string, clock: Clock): Promise<Device> 
   const sessions = createSessions(store, apiUrl, clock);
   const library = createPackLibrary(store, queryClient);
   await prepareStorage();
-  await Promise.all([sessions.restore(), loadPackIndex(store), restoreCatalogue(store, queryClient)]);
+  await Promise.all([
+    sessions.restore(),
+    loadPackIndex(store),
+    loadReminderSwitch(store),
+    restoreCatalogue(store, queryClient),
+  ]);
   const downloads = createDownloads(store, library);
   return { store, queryClient, sessions, library, downloads, sync: createSyncRunner(store) };
 }

@@ -18,6 +18,11 @@ export function formatDay(day: string, language: Language, options: Intl.DateTim
   return new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' }).format(new Date(day));
 }
 
+/** "7 février 2027": the day of that instant, where the device is. */
+export function formatDate(timeMs: number, language: Language): string {
+  return new Intl.DateTimeFormat(LOCALES[language], { day: 'numeric', month: 'long', year: 'numeric' }).format(timeMs);
+}
+
 /** "45 min · Premium". Facts that do not apply are left out. */
 export function joinFacts(...facts: (string | false | undefined)[]): string {
   return facts.filter(Boolean).join('\u00A0· ');

@@ -11,7 +11,7 @@ const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d-]+\.
 const CODE = new RegExp(`^\\d{${CODE_LENGTH}}$`);
 
 export type EmailProblem = 'emailMissing' | 'emailInvalid';
-export type PasswordProblem = 'passwordTooShort' | 'passwordTooLong' | 'passwordTooSimple';
+export type PasswordProblem = 'passwordMissing' | 'passwordTooShort' | 'passwordTooLong' | 'passwordTooSimple';
 export type CodeProblem = 'codeInvalid';
 
 export function normaliseEmail(typed: string): string {
@@ -35,6 +35,11 @@ export function passwordProblem(password: string): PasswordProblem | undefined {
   if (password.length > PASSWORD_MAX_LENGTH) return 'passwordTooLong';
   const isSimple = /^\d+$/.test(password) || new Set(password).size < PASSWORD_MIN_DISTINCT_CHARACTERS;
   return isSimple ? 'passwordTooSimple' : undefined;
+}
+
+export function knownPasswordProblem(password: string): PasswordProblem | undefined {
+  if (password === '') return 'passwordMissing';
+  return password.length > PASSWORD_MAX_LENGTH ? 'passwordTooLong' : undefined;
 }
 
 export function codeProblem(typed: string): CodeProblem | undefined {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import {
   codeProblem,
   emailProblem,
+  knownPasswordProblem,
   normaliseCode,
   normaliseEmail,
-  PASSWORD_MAX_LENGTH,
   passwordProblem,
 } from '../accounts/credentials.ts';
 
@@ -31,7 +31,7 @@ export const newPasswordSchema = z.object({ email, code, password: following(pas
 export type NewPassword = z.infer<typeof newPasswordSchema>;
 
 /** `POST /auth/sign-in`. */
-export const passwordSignInSchema = z.object({ email, password: z.string().min(1).max(PASSWORD_MAX_LENGTH) });
+export const passwordSignInSchema = z.object({ email, password: following(knownPasswordProblem) });
 export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 
 /** `POST /auth/sign-in-with-code`. */

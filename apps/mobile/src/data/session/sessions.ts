@@ -7,6 +7,7 @@ import type { Clock } from '../clock';
 import { announce, type DeviceStore } from '../device-state';
 import { forgetDrafts } from '../drafts/drafts';
 import { forgetEntitlement } from '../entitlement/entitlement-cache';
+import { switchReminders } from '../reminders/reminder-switch';
 import { syncOver } from '../sync/sync-runner';
 import { cancelGuestMerge, finishGuestMerge, planGuestMerge } from './guest-merge';
 import { type Owner, type OwnerServices, openOwner, ownerState, sessionState } from './owner';
@@ -68,6 +69,7 @@ export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock)
   }
 
   async function forget(userId: string, forgetWork: typeof forgetAllWork): Promise<void> {
+    await switchReminders(store, 'off');
     await forgetWork(keyValueStore, userId);
     await forgetEntitlement(userId);
     await forgetDrafts(userId);

@@ -7,6 +7,7 @@ import { Notice } from '../../ui/notice';
 import { PageTitle } from '../../ui/page-title';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
+import { ExpiredSession } from '../account/expired-session';
 import { NotReady } from '../content/not-ready';
 import { contentStrings } from '../content/strings';
 import { useCourse } from '../content/use-course';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
       <PageTitle />
       <HomeHeading />
       {!online && <Notice icon={WifiOff} tone="warning" title={t.offline} message={t.offlineBody} />}
+      <ExpiredSession />
       <SearchButton />
       <Course />
     </Screen>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { goHome } from '../../ui/go-back';
@@ -11,7 +12,7 @@ import { onboardingStrings } from './strings';
 export function GradeScreen(): ReactNode {
   const t = useStrings(onboardingStrings);
   return (
-    <Screen maxWidth={sizes.form} header={<Header />} title={t.gradeQuestion}>
+    <Screen maxWidth={sizes.form} header={router.canGoBack() && <Header />} title={t.gradeQuestion}>
       <Text color="soft">{t.gradeNote}</Text>
       <GradeList onChosen={goHome} />
     </Screen>

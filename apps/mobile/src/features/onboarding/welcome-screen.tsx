@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSetting } from '../../data/records/use-records';
+import { useSession } from '../../data/session/use-session';
 import { useStrings } from '../../i18n/strings';
 import { Brand } from '../../ui/brand';
 import { Button } from '../../ui/button';
@@ -9,6 +10,7 @@ import { PageTitle } from '../../ui/page-title';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { sizes, space } from '../../ui/theme';
+import { signInHref, signUpHref } from '../account/links';
 import { SamplePage } from './sample-page';
 import { onboardingStrings } from './strings';
 
@@ -17,7 +19,9 @@ const ROOM_FOR_PICTURE = 660;
 export function WelcomeScreen(): ReactNode {
   const t = useStrings(onboardingStrings);
   const { height } = useWindowDimensions();
+  const { user } = useSession();
   if (useSetting('grade')) return <Redirect href="/" />;
+  if (user) return <Redirect href="/grade" />;
   return (
     <Screen maxWidth={sizes.form} footer={<Entries />}>
       <PageTitle />
@@ -40,6 +44,10 @@ function Entries(): ReactNode {
   return (
     <>
       <Button label={t.startAsGuest} onPress={() => router.push('/grade')} />
+      <View style={styles.accounts}>
+        <Button variant="secondary" label={t.signUp} style={styles.account} onPress={() => router.push(signUpHref())} />
+        <Button variant="secondary" label={t.signIn} style={styles.account} onPress={() => router.push(signInHref())} />
+      </View>
       <Text variant="caption" color="soft" align="center">
         {t.guestNote}
       </Text>
@@ -49,5 +57,7 @@ function Entries(): ReactNode {
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md },
+  accounts: { flexDirection: 'row', gap: space.sm },
+  account: { flex: 1, paddingHorizontal: space.sm },
   headline: { fontSize: 32, lineHeight: 37, marginTop: space.xl },
 });

@@ -2,10 +2,10 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { defineStrings, useStrings } from '../../i18n/strings';
 import { Brand } from '../../ui/brand';
-import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { Topics } from '../../ui/topics';
 import { settingsStrings } from './strings';
 
 const topics = defineStrings({
@@ -41,18 +41,10 @@ const topics = defineStrings({
 
 export function AboutScreen(): ReactNode {
   const t = useStrings(settingsStrings);
-  const cards = useStrings(topics).map(({ title, text }) => (
-    <Card key={title}>
-      <Text role="heading" aria-level={2} variant="strong">
-        {title}
-      </Text>
-      <Text>{text}</Text>
-    </Card>
-  ));
   return (
     <Screen header={<Header title={t.about} fallback="/settings" />}>
       <Brand />
-      {cards}
+      <Topics topics={useStrings(topics)} />
       <Text variant="caption" color="soft" align="center">
         Version {Constants.expoConfig?.version}
       </Text>

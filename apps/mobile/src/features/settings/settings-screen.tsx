@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Screen } from '../../ui/screen';
+import { AccountSection } from '../account/account-section';
+import { DataSection } from '../account/data-section';
+import { RemindersSection } from '../reminders/reminders-section';
 import { AppSection } from './app-section';
 import { DisplaySection } from './display-section';
 import { settingsStrings } from './strings';
@@ -10,9 +13,12 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   return (
     <Screen title={t.title}>
+      <AccountSection />
       <StudySection />
+      <RemindersSection />
       <DisplaySection />
       <AppSection />
+      <DataSection />
     </Screen>
   );
 }

@@ -1,12 +1,15 @@
 // The screens that a first visit does not need. They make one chunk, not one each, because Metro moves whatever two
 // chunks share into the first load.
 
+export { DeleteAccountScreen } from '../account/delete-account-screen';
+export { SignInScreen } from '../account/sign-in/sign-in-screen';
 export { DeckScreen } from '../cards/deck-screen';
 export { ReviewScreen } from '../cards/review-screen';
 export { ChapterScreen } from '../chapter/chapter-screen';
 export { DownloadsScreen } from '../downloads/downloads-screen';
 export { default as DrillScreen } from '../drill/drill-screen';
 export { default as ExerciseScreen } from '../exercise/exercise-screen';
+export { LegalScreen } from '../legal/legal-screen';
 export { ProgressScreen } from '../progress/progress-screen';
 export { default as QuizScreen } from '../quiz/quiz-screen';
 export { ReaderScreen } from '../reader/reader-screen';

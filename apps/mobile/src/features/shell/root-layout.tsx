@@ -12,6 +12,7 @@ import { useSetting } from '../../data/records/use-records';
 import { useStrings } from '../../i18n/strings';
 import { useServices } from '../../services';
 import { showToast, ToastHost } from '../../ui/toast';
+import { useReminderSchedule } from '../reminders/use-reminder-schedule';
 import { Appearance } from './appearance';
 import { ScreenCrash } from './crash-screen';
 import { shellStrings } from './strings';
@@ -37,6 +38,7 @@ function App(): ReactNode {
     <Appearance language={language} theme={theme}>
       <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenCrash} />
       <Toasts />
+      <Reminders />
     </Appearance>
   );
 }
@@ -45,4 +47,9 @@ function Toasts(): ReactNode {
   const t = useStrings(shellStrings);
   useNotices((notice) => showToast(t.notices[notice], notice === 'backlogSynced' ? 'success' : 'error'));
   return <ToastHost />;
+}
+
+function Reminders(): ReactNode {
+  useReminderSchedule();
+  return null;
 }

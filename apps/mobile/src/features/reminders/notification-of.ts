@@ -1,0 +1,15 @@
+import type { PlannedReminder } from '@cahier/core/reminders/plan-reminders';
+import type { Language } from '../../i18n/strings';
+import type { DatedNotification } from '../../platform/notifier';
+import { uiStrings } from '../../ui/strings';
+import { reminderStrings } from './strings';
+
+export function notificationOf({ day, time, cardCount }: PlannedReminder, language: Language): DatedNotification {
+  const t = reminderStrings[language];
+  return {
+    // With no zone, this is read as the device's local time on that day, summer time included.
+    date: new Date(`${day}T${time}:00`),
+    title: uiStrings[language].appName,
+    body: cardCount > 0 ? t.cardsDue(cardCount) : t.nothingDue,
+  };
+}
