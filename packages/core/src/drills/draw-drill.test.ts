@@ -24,7 +24,7 @@ describe('printing', () => {
   const rows = String.raw`
     {{1000*b}} € et {{a}} °C, soit {{q}} → 12~000 € et −3 °C, soit $\dfrac{3}{4}$
     $\dfrac{{{a}}}{{{b}}} + \dfrac{{a}}{{b}} + x^{{b}}$ → $\dfrac{-3}{12} + \dfrac{-3}{12} + x^{12}$
-    $\dfrac{{x + b}}{{x + a}}$ → $\dfrac{x+12}{x-3}$
+    $\dfrac{{x + b}}{{x + a}}$ → $\dfrac{x + 12}{x - 3}$
     $\e^{{{q}}x} + {{\rm e}}$ → $\e^{\frac{3}{4}x} + {{\rm e}}$
     $5 - {{a}} + {{q}}^2$ → $5 - \left(-3\right) + \left(\dfrac{3}{4}\right)^2$
     $y = {{f}}\e^x = {{f}}$ → $y = \left(2 x - 1\right)\e^x = 2 x - 1$
