@@ -2,7 +2,7 @@ import type { QuizQuestion } from '../content/items.ts';
 import type { Change } from '../study/changes.ts';
 import type { QuizAnswer } from '../study/records.ts';
 import { checkReply, type Outcome } from './check-reply.ts';
-import { EMPTY_REPLY, type Reply, replyText } from './reply.ts';
+import { EMPTY_REPLY, finalAnswersOnly, type Reply, replyText } from './reply.ts';
 
 export const QUIZ_RUN_FORMAT = 1;
 
@@ -25,9 +25,7 @@ export function startQuiz(quiz: Pick<QuizRun, 'chapterId' | 'chapterVersion' | '
 
 /** A quiz gives one try, so it takes final answers only: a slip in a line of working must not cost the point. */
 export function withoutWorking(question: QuizQuestion): QuizQuestion {
-  const { response } = question;
-  if (response.kind !== 'typed') return question;
-  return { ...question, response: { ...response, fields: response.fields.map(({ start, ...field }) => field) } };
+  return { ...question, response: finalAnswersOnly(question.response) };
 }
 
 /** Checks the reply on screen. `changes` is what to record: the attempt at the whole quiz comes with its last answer. */

@@ -29,6 +29,9 @@ export interface Reply {
 
 export const EMPTY_REPLY: Reply = { fields: {}, focus: 0, chosen: [] };
 
+/** The focus of a reply that shares its page with the one in hand: it takes taps, but no keys. */
+export const NO_FOCUS = -1;
+
 const UNTOUCHED: FieldReply = { lines: [], entry: EMPTY_ENTRY };
 
 export function fieldReply(reply: Reply, index = reply.focus): FieldReply {
@@ -44,13 +47,19 @@ export function editEntry(reply: Reply, edit: (entry: Entry) => Entry): Reply {
   return withField(reply, { lines, entry: edit(entry) });
 }
 
+/** The same response, with no lines of working. */
+export function finalAnswersOnly<Text>(response: Response<Text>): Response<Text> {
+  if (response.kind !== 'typed') return response;
+  return { ...response, fields: response.fields.map(({ start, ...field }) => field) };
+}
+
 export function choose(response: Response<unknown>, reply: Reply, index: number): Reply {
   const chosen = response.kind === 'multiple' ? toggled(reply.chosen, index) : [index];
   return { ...reply, chosen, mark: undefined };
 }
 
-export function toggled(indexes: number[], index: number): number[] {
-  return indexes.includes(index) ? indexes.filter((other) => other !== index) : [...indexes, index];
+export function toggled<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 export function isFieldRight({ lines }: FieldReply): boolean {

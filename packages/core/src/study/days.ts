@@ -12,6 +12,10 @@ export function localDay(timeMs: number, utcOffsetMinutes: number): Day {
   return utcDay(timeMs + utcOffsetMinutes * 60_000);
 }
 
+export function compareDays(a: Day, b: Day): number {
+  return a < b ? -1 : Number(a > b);
+}
+
 // The arithmetic below is done in UTC, where every day lasts 24 hours.
 
 export function addDays(day: Day, count: number): Day {

@@ -50,13 +50,26 @@ export function bestQuizAttempt(chapterId: string, records: Pick<Records, 'quizA
     .sort((a, b) => b.score - a.score || a.total - b.total)[0];
 }
 
+// Years of answers take a while to go through, and a table keeps its identity until it changes.
+const attemptedByTable = new WeakMap<Records['evidence'], ReadonlySet<string>>();
+
+/** The ids of the items to which the student has given a checked answer. */
+export function attemptedItems(evidence: Records['evidence']): ReadonlySet<string> {
+  const known = attemptedByTable.get(evidence);
+  if (known) return known;
+  const attempted = new Set<string>();
+  for (const { attempts } of Object.values(evidence)) for (const { itemId } of attempts) attempted.add(itemId);
+  attemptedByTable.set(evidence, attempted);
+  return attempted;
+}
+
 /** The course chapters in which the student has worked, or that they ticked as seen in class. */
 export function startedChapters(chapters: readonly CatalogueChapter[], records: Records): CatalogueChapter[] {
   const quizzed = new Set(Object.values(records.quizAttempts).map((attempt) => attempt.chapterId));
   const touched = new Set(Object.keys(records.cards));
   for (const { itemId, state } of Object.values(records.progress)) if (state !== 'notStarted') touched.add(itemId);
-  for (const { attempts } of Object.values(records.evidence)) for (const { itemId } of attempts) touched.add(itemId);
-  const isTouched = ({ id }: ItemSummary) => touched.has(id);
+  const attempted = attemptedItems(records.evidence);
+  const isTouched = ({ id }: ItemSummary) => touched.has(id) || attempted.has(id);
   return chapters.filter(
     ({ id, role, items }) =>
       role === 'course' && (quizzed.has(id) || records.tickedChapters[id]?.ticked || items.some(isTouched)),
