@@ -10,13 +10,15 @@ interface Props {
   title: string;
   subtitle: string;
   action: { label: string; onPress: () => void };
+  /** An `IconButton`, at the top right. */
+  corner?: ReactNode;
 }
 
 /** The one thing to do next, in ink. */
-export function HeroCard({ overline, title, subtitle, action }: Props): ReactNode {
+export function HeroCard({ overline, title, subtitle, action, corner }: Props): ReactNode {
   return (
     <Card tone="solid" style={styles.card}>
-      <View style={styles.words}>
+      <View style={[styles.words, corner !== undefined && styles.besideCorner]}>
         <Text variant="caption" color="onInk">
           {overline}
         </Text>
@@ -26,6 +28,7 @@ export function HeroCard({ overline, title, subtitle, action }: Props): ReactNod
         <Text color="onInk">{subtitle}</Text>
       </View>
       <Button variant="inverse" {...action} />
+      {corner !== undefined && <View style={styles.corner}>{corner}</View>}
     </Card>
   );
 }
@@ -33,4 +36,6 @@ export function HeroCard({ overline, title, subtitle, action }: Props): ReactNod
 const styles = StyleSheet.create({
   card: { gap: space.md, borderRadius: radius.xl },
   words: { gap: 2 },
+  besideCorner: { paddingRight: space.xxl },
+  corner: { position: 'absolute', top: space.xs, right: space.xs },
 });

@@ -58,12 +58,15 @@ interface RowProps {
   trailing?: ReactNode;
   /** Makes the row one choice of several. */
   checked?: boolean;
+  /** Several of the choices can be checked at once. */
+  multiple?: boolean;
   onPress?: () => void;
 }
 
 export function Row(props: RowProps): ReactNode {
   const { title, overline, subtitle, icon, iconColor = 'ink', titleColor, leading, trailing, checked, onPress } = props;
   const { colors } = useTheme();
+  const choiceRole = props.multiple ? 'checkbox' : 'radio';
   const content = (
     <>
       <Divider />
@@ -81,7 +84,7 @@ export function Row(props: RowProps): ReactNode {
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      role={checked === undefined ? 'button' : 'radio'}
+      role={checked === undefined ? 'button' : choiceRole}
       aria-checked={checked}
       onPress={() => onPress()}
       style={styles.row}

@@ -1,3 +1,4 @@
+import { createRandom, shuffle } from '@cahier/maths/random';
 import type { Field, Response } from '../content/items.ts';
 import { EMPTY_ENTRY } from '../keypad/entry.ts';
 import { judgeLine } from './judge-line.ts';
@@ -22,6 +23,11 @@ export function checkReply(response: Response<unknown>, reply: Reply): { reply: 
   if (response.kind === 'typed') return checkFocusedField(response.fields, reply);
   const mark = areChoicesRight(response, reply) ? 'right' : 'wrong';
   return { reply: { ...reply, mark }, outcome: mark };
+}
+
+/** In the order that they are offered, each with its index in the source. */
+export function shuffledChoices<Text>({ choices }: ChoiceResponse<Text>, seed: string): [number, Text][] {
+  return shuffle([...choices.entries()], createRandom(seed));
 }
 
 export function rightChoices(response: ChoiceResponse<unknown>): number[] {

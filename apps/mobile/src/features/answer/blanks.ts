@@ -19,3 +19,8 @@ export function blanksOf(response: Response | undefined, reply: Reply, showsSolu
   });
   return blanks;
 }
+
+/** For a statement or a part's text, which may hold the blanks of any question below it. The nearest question wins. */
+export function uniteBlanks(below: (Blanks | undefined)[]): Blanks | undefined {
+  return below.reduce((all, blanks) => (blanks ? { ...blanks, ...all } : all), undefined);
+}

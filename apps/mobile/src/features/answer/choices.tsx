@@ -1,6 +1,5 @@
-import { type ChoiceResponse, rightChoices } from '@cahier/core/practice/check-reply';
-import { choose, type Reply } from '@cahier/core/practice/reply';
-import { createRandom, shuffle } from '@cahier/maths/random';
+import { type ChoiceResponse, rightChoices, shuffledChoices } from '@cahier/core/practice/check-reply';
+import { choose, NO_FOCUS, type Reply } from '@cahier/core/practice/reply';
 import type { Document } from '@cahier/richtext/document';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,10 +26,13 @@ export function Choices({ response, reply, seed, showsSolution, onChange }: Prop
   const isMultiple = response.kind === 'multiple';
   // The justifications would give the verdict away.
   const isOffered = !isTrueFalse || reply.truth !== undefined || showsSolution;
-  const choices = isOffered ? shuffle([...response.choices.entries()], createRandom(seed)) : [];
+  const choices = isOffered ? shuffledChoices(response, seed) : [];
   const list = useRevealedOnChange(choices.length);
   const pick = onChange && ((index: number) => onChange(choose(response, reply, index)));
-  useShortcuts(Object.fromEntries(choices.map(([index], place) => [place + 1, () => pick?.(index)])), Boolean(pick));
+  useShortcuts(
+    Object.fromEntries(choices.map(([index], place) => [place + 1, () => pick?.(index)])),
+    Boolean(pick) && reply.focus !== NO_FOCUS,
+  );
 
   const markOf = (isRight: boolean, isChosen: boolean) => {
     if (showsSolution && isRight) return 'right';

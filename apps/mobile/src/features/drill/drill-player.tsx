@@ -1,9 +1,7 @@
-import { compileBody } from '@cahier/core/content/compile-body';
-import type { Drill, ExerciseBody } from '@cahier/core/content/items';
+import type { Drill } from '@cahier/core/content/items';
 import type { OpenPack } from '@cahier/core/content/pack';
-import { drawDrill } from '@cahier/core/drills/draw-drill';
+import { drawExercise } from '@cahier/core/drills/draw-exercise';
 import type { ExerciseWork } from '@cahier/core/practice/exercise-work';
-import type { Compile, Images } from '@cahier/richtext/document';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
 import { useSave } from '../../data/records/use-save';
@@ -66,14 +64,4 @@ export function DrillPlayer({ drill, pack, seed, work, onChange, header, next }:
       <ItemFooter item={drill} seed={seed} />
     </ExercisePlayer>
   );
-}
-
-function drawExercise(template: string, seed: number, compile: Compile, images: Images): ExerciseBody | undefined {
-  const drawn = drawDrill(template, seed);
-  if (drawn.problems.length > 0) return undefined;
-  const { body, problems } = compileBody('exercise', drawn.body, (markdown) => {
-    const compiled = compile(markdown);
-    return { ...compiled, document: { ...compiled.document, images } };
-  });
-  return problems.length === 0 && body.type === 'exercise' ? body : undefined;
 }

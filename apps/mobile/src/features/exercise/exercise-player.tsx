@@ -6,7 +6,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { RichText } from '../../ui/rich-text/rich-text';
 import { AnswerScreen } from '../answer/answer-screen';
-import { blanksOf } from '../answer/blanks';
+import { blanksOf, uniteBlanks } from '../answer/blanks';
 import { feelOutcome } from '../answer/feel-outcome';
 import { ResponseView } from '../answer/response-view';
 import { CurrentQuestion } from './current-question';
@@ -76,14 +76,7 @@ export function ExercisePlayer({
     const done = workOn(work, index);
     return { shown, done, blanks: blanksOf(shown.response, done.reply, isSettled(shown, done)) };
   });
-  // A blank may stand in the statement or in a part's text, above the question that asks for it.
-  const blanksFrom = (index: number) =>
-    reached
-      .slice(index)
-      .reduce<(typeof reached)[number]['blanks']>(
-        (all, { blanks }) => (blanks ? { ...blanks, ...all } : all),
-        undefined,
-      );
+  const blanksFrom = (index: number) => uniteBlanks(reached.slice(index).map(({ blanks }) => blanks));
 
   return (
     <AnswerScreen header={header} {...frame()}>
