@@ -7,6 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import { createDevClock, type DevClock } from './dev-clock.ts';
 import { devRoutes } from './dev-routes.ts';
 import { createInboxMailer, type InboxMailer } from './inbox-mailer.ts';
+import { createLocalStore } from './local-store.ts';
 import { createSourceCompiler } from './source-compiler.ts';
 
 export interface DevServices extends Services {
@@ -24,12 +25,14 @@ export function createDevServer(
   db: Database,
   { webRoot, onMail }: DevOptions = {},
 ): { server: FastifyInstance; services: DevServices } {
+  const clock = createDevClock();
   const services: DevServices = {
     db,
-    clock: createDevClock(),
+    clock,
     secret: 'a secret for development, known to all',
     compiler: createSourceCompiler(),
     mailer: createInboxMailer(onMail),
+    receipts: { apple: createLocalStore({ db, clock }) },
   };
   const server = createServer(services, { webRoot, log: { level: 'error' } });
   services.clock.follow(server);

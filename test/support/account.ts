@@ -38,3 +38,10 @@ export async function signOut(page: Page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Me déconnecter' }).click();
   await expect(button(page, 'Créer un compte')).toBeVisible();
 }
+
+/** A fifth of the fixture chapter. Ends on the lesson. */
+export async function markLessonRead(page: Page, id = 't-demo-cours') {
+  await page.goto(`/read/${id}`);
+  await button(page, 'Marquer comme lu').click();
+  await expect(page.getByRole('switch', { name: 'Lu' })).toBeChecked();
+}

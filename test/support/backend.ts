@@ -1,6 +1,7 @@
 import type { Session } from '@cahier/core/api/accounts';
 import type { Mail } from '@cahier/server/mail/mailer';
 import { type APIRequestContext, expect } from '@playwright/test';
+import type { DemoState } from '../../dev/server/local-store.ts';
 
 export type Backend = ReturnType<typeof createBackend>;
 
@@ -25,8 +26,11 @@ export function createBackend(request: APIRequestContext) {
     call,
     inbox,
     /** A new account, with an address that no other journey uses. */
-    createAccount: (account: { isAuthor?: boolean } = {}) =>
+    createAccount: (account: { isAuthor?: boolean; premium?: boolean } = {}) =>
       call<Session & { password: string }>('POST', '/dev/accounts', { body: account }),
+    /** What the store would report from now on. The app follows when it next loads. */
+    switchSubscription: ({ user }: Session, state: DemoState) =>
+      call('POST', '/dev/subscription', { body: { userId: user.id, state } }),
     /** Moves the server's clock for this journey alone. The app follows when it next loads. */
     advanceDays: (days: number) => call('POST', '/dev/clock/advance', { body: { days } }),
     /** Waits for a code that has not been read yet. */

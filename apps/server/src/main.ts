@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
+import { createReceiptVerifiers } from './billing/store-settings.ts';
 import { describeProblem, readCourse } from './catalogue/read-course.ts';
 import { systemClock } from './clock.ts';
 import { createCompilerPool } from './compiler/compiler-pool.ts';
@@ -19,17 +20,21 @@ import { exitWith } from './startup-error.ts';
 
 async function createServices(settings: Settings): Promise<Services> {
   const { SMTP_URL, MAIL_FROM } = settings;
+  const receipts = createReceiptVerifiers(process.env, systemClock);
   return {
     db: await reachDatabase(settings.DATABASE_URL),
     clock: systemClock,
     secret: settings.SESSION_SECRET,
     compiler: createCompilerPool(new URL('./worker.js', import.meta.url)),
+    receipts,
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM }) : undefined,
   };
 }
 
 function reportFeaturesOff(services: Services, log: FastifyBaseLogger): void {
   if (!services.mailer) log.warn('Sign-up, sign-in by code and password reset are off: SMTP_URL is not set.');
+  if (!services.receipts?.apple) log.warn('App Store subscriptions are off: the APPLE_ settings are not set.');
+  if (!services.receipts?.google) log.warn('Google Play subscriptions are off: the PLAY_ settings are not set.');
 }
 
 async function importShippedCourse(services: Services, log: FastifyBaseLogger): Promise<void> {

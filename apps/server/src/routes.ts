@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/account-routes.ts';
 import { authRoutes } from './accounts/auth-routes.ts';
 import { authoringRoutes } from './authoring/routes.ts';
+import { billingRoutes } from './billing/routes.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
 import type { Api } from './http/api.ts';
 import { openApiRoutes } from './http/openapi.ts';
@@ -17,6 +18,7 @@ export const ROUTES: ((api: Api, services: Services) => void)[] = [
   accountRoutes,
   catalogueRoutes,
   syncRoutes,
+  billingRoutes,
   reportRoutes,
   authoringRoutes,
 ];

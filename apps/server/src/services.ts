@@ -1,3 +1,4 @@
+import type { ReceiptVerifiers } from './billing/receipt-verifier.ts';
 import type { Clock } from './clock.ts';
 import type { CompilerPool } from './compiler/compiler-pool.ts';
 import type { Database } from './database/database.ts';
@@ -11,4 +12,5 @@ export interface Services {
   /** Signs session tokens, and keys the hashes of codes and addresses. */
   secret: string;
   mailer?: Mailer;
+  receipts?: ReceiptVerifiers;
 }

@@ -15,5 +15,9 @@ export async function createBusyStudent(server: TestServer, email: string) {
   const writes = [{ id: 'write-1', payload: [progress] }];
   await server.request('POST', '/api/sync', { as: student, body: { cursor: null, writes } });
 
+  const checkout = await server.request('POST', '/api/billing/checkout', { as: student, body: { store: 'apple' } });
+  const receipt = JSON.stringify({ plan: 'monthly', inTrial: false, ...checkout.json() });
+  await server.request('POST', '/api/billing/receipts', { as: student, body: { store: 'apple', receipt } });
+
   return student;
 }

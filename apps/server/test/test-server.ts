@@ -1,6 +1,7 @@
 import type { InjectOptions, RouteOptions } from 'fastify';
 import { addDemoAccount, type DemoAccount } from '../../../dev/server/demo-accounts.ts';
 import { createInboxMailer } from '../../../dev/server/inbox-mailer.ts';
+import { createLocalStore } from '../../../dev/server/local-store.ts';
 import { createScratchDatabase } from '../../../dev/server/postgres.ts';
 import { createSourceCompiler } from '../../../dev/server/source-compiler.ts';
 import { later } from '../src/clock.ts';
@@ -26,7 +27,16 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
   const clock = createTestClock();
   const mailer = createInboxMailer();
   const compiler = createSourceCompiler({ threads: 1 });
-  const services: Services = { db, clock, compiler, mailer, secret: 'a secret that only the tests use', ...overrides };
+  const receipts = { apple: createLocalStore({ db, clock }) };
+  const services: Services = {
+    db,
+    clock,
+    compiler,
+    mailer,
+    receipts,
+    secret: 'a secret that only the tests use',
+    ...overrides,
+  };
   const app = createServer(services);
   const routes: RouteOptions[] = [];
   app.addHook('onRoute', (route) => void routes.push(route));

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isUnavailable, isUnstorableValue } from '../database/failures.ts';
 
 /** Thrown anywhere under a route to answer `{ error: code, message }`. */
@@ -29,10 +29,15 @@ function explain(error: FastifyError): ApiError {
   return new ApiError(500, 'internal', 'The server failed to answer.');
 }
 
+/** An ApiError's message is for the caller. Its cause, if it has one, is what an operator needs. */
+export function logFailure(log: FastifyBaseLogger, error: unknown, message: string): void {
+  log.error({ err: (error instanceof ApiError && error.cause) || error }, message);
+}
+
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const expected = error instanceof ApiError ? error : undefined;
   const { status, code, message, headers } = expected ?? explain(error);
-  if (!expected && status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500 && (!expected || expected.cause)) logFailure(request.log, error, 'request failed');
   void reply
     .code(status)
     .headers({ ...headers, 'cache-control': 'no-store' })
