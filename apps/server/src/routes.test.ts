@@ -13,6 +13,7 @@ const PUBLIC = [
   'GET /api/chapters/:id/pack',
   'GET /api/search',
   'POST /api/reports',
+  'POST /api/billing/notifications/:store',
   'POST /api/auth/codes',
   'POST /api/auth/sign-up',
   'POST /api/auth/sign-in',
