@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { systemClock } from './src/data/clock';
+import { createStoreBilling } from './src/platform/billing/store-billing';
 import { systemNotifier } from './src/platform/system-notifier';
 import { startApp } from './src/start';
 
@@ -8,5 +9,6 @@ startApp({
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
   publisher: process.env.EXPO_PUBLIC_PUBLISHER,
   clock: systemClock,
+  billing: createStoreBilling(),
   notifier: systemNotifier,
 });

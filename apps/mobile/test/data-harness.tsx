@@ -1,4 +1,5 @@
 import type { Session } from '@cahier/core/api/accounts';
+import { type Entitlement, NO_ENTITLEMENT } from '@cahier/core/billing/entitlement';
 import { summarise } from '@cahier/core/content/access';
 import { CATALOGUE_FORMAT } from '@cahier/core/content/catalogue';
 import { buildPack } from '@cahier/core/content/pack';
@@ -9,7 +10,6 @@ import { chapterOf, itemsOf } from '../../../packages/core/test/study-fixtures';
 import { systemClock } from '../src/data/clock';
 import { DataProvider } from '../src/data/data-provider';
 import { useDevice } from '../src/data/device-context';
-import { cacheEntitlement } from '../src/data/entitlement/entitlement-cache';
 import { useNotices } from '../src/data/notices';
 import { erasePhone } from './doubles/erase-phone';
 
@@ -30,6 +30,7 @@ const newBackend = () => ({
   version: 1,
   chapterIds: ['vectors', 'limits'],
   subscribers: ['lea'],
+  entitlements: {} as Record<string, Partial<Entitlement>>,
   /** By token, in the order received. */
   records: {} as Record<string, StudyRecord[]>,
   paths: [] as string[],
@@ -52,6 +53,9 @@ function answer(path: string, token: string, body: string): object {
     const chapterId = path.split('/')[2];
     const tier = subscribers.includes(token) ? 'premium' : 'free';
     return buildPack({ chapterId, version, tier, items: itemsIn(chapterId), macros: {}, images: {} });
+  }
+  if (path === '/billing/entitlement') {
+    return { entitlement: { ...NO_ENTITLEMENT, ...backend.entitlements[token] }, serverTime: Date.now() };
   }
   if (path !== '/sync') return sessionOf(token);
   const { cursor, writes } = JSON.parse(body);
@@ -120,7 +124,7 @@ export async function launch<View>(useView: () => View) {
     ),
   });
   await pass();
-  const { sessions, store } = result.current.device;
+  const { sessions, purchases } = result.current.device;
   return {
     get current() {
       return result.current.view;
@@ -129,7 +133,9 @@ export async function launch<View>(useView: () => View) {
     quit: unmount,
     signIn: (id: string, mergeGuest = false) => perform(() => sessions.signIn(sessionOf(id), { mergeGuest })),
     signOut: () => perform(sessions.signOut),
-    entitle: (id: string, active: boolean, expiresAt: number) =>
-      perform(() => cacheEntitlement(store, id, { active, expiresAt, plan: 'monthly', inTrial: false }, Date.now())),
+    entitle(id: string, active: boolean, expiresAt: number) {
+      backend.entitlements[id] = { active, expiresAt, plan: 'monthly' };
+      return perform(purchases.reconcile);
+    },
   };
 }

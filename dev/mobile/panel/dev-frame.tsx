@@ -7,6 +7,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ClockSection } from './clock-section';
 import { MailSection } from './mail-section';
 import { RemindersSection } from './reminders-section';
+import { StoreSection } from './store-section';
 
 /** The panel takes its room below the app rather than over it, so that it never covers a control. */
 export function DevFrame({ children }: { children: ReactNode }): ReactNode {
@@ -25,6 +26,7 @@ export function DevFrame({ children }: { children: ReactNode }): ReactNode {
             <ScrollView contentContainerStyle={styles.sections}>
               <ClockSection />
               <MailSection />
+              <StoreSection />
               <RemindersSection />
             </ScrollView>
           )}

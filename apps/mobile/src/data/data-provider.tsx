@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
+import type { Billing } from '../platform/billing/billing';
 import type { Clock } from './clock';
 import { type Device, openDevice, startDevice } from './device';
 import { DeviceContext } from './device-context';
@@ -8,20 +9,21 @@ interface Props {
   /** The server's origin, without `/api`. Empty for the page's own origin. */
   apiUrl: string;
   clock: Clock;
+  billing?: Billing;
   children: ReactNode;
 }
 
 /** Renders nothing until the device's storage is read. If it cannot be, the nearest error boundary is told. */
-export function DataProvider({ apiUrl, clock, children }: Props): ReactNode {
+export function DataProvider({ apiUrl, clock, billing, children }: Props): ReactNode {
   const [device, setDevice] = useState<Device | Error>();
 
   useEffect(() => {
     let isMounted = true;
     let stop: (() => void) | undefined;
-    openDevice(apiUrl, clock)
+    openDevice(apiUrl, clock, billing)
       .then((opened) => {
         if (!isMounted) return;
-        stop = startDevice(opened, clock);
+        stop = startDevice(opened, clock, billing);
         setDevice(opened);
       })
       .catch((cause: unknown) => setDevice(new Error(`The storage cannot be opened: ${String(cause)}`, { cause })));
@@ -29,7 +31,7 @@ export function DataProvider({ apiUrl, clock, children }: Props): ReactNode {
       isMounted = false;
       stop?.();
     };
-  }, [apiUrl, clock]);
+  }, [apiUrl, clock, billing]);
 
   if (device instanceof Error) throw device;
   if (!device) return null;

@@ -1,6 +1,7 @@
 import { takeTurns } from '@cahier/core/sync/in-turn';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import type { Billing } from '../platform/billing/billing';
 import { watchForeground } from '../platform/foreground';
 import { keyValueStore } from '../platform/key-value-store';
 import { ApiError } from './api/api-client';
@@ -9,6 +10,8 @@ import { isCatalogue, restoreCatalogue, watchCatalogue } from './catalogue/catal
 import type { Clock } from './clock';
 import type { DeviceState, DeviceStore, OwnerState } from './device-state';
 import { entitlementKey, readEntitlement } from './entitlement/entitlement-cache';
+import { createPurchases, type Purchases } from './entitlement/purchases';
+import { watchEntitlement } from './entitlement/watch-entitlement';
 import { createDownloads, type Downloads } from './packs/downloads';
 import { createPackLibrary, type PackLibrary } from './packs/pack-library';
 import { loadPackIndex, PACK_INDEX_KEY } from './packs/pack-shelf';
@@ -27,6 +30,7 @@ export interface Device {
   sync: SyncRunner;
   library: PackLibrary;
   downloads: Downloads;
+  purchases: Purchases;
 }
 
 const AT_LAUNCH: Omit<DeviceState, keyof OwnerState> = {
@@ -54,7 +58,7 @@ function createQueryClient(): QueryClient {
 }
 
 /** Reads what the device holds. It needs no connection. */
-export async function openDevice(apiUrl: string, clock: Clock): Promise<Device> {
+export async function openDevice(apiUrl: string, clock: Clock, billing?: Billing): Promise<Device> {
   // The owner's half of the state is filled in by `restore` below, before anything can read it.
   const store = createStore(() => AT_LAUNCH as DeviceState);
   const queryClient = createQueryClient();
@@ -68,7 +72,8 @@ export async function openDevice(apiUrl: string, clock: Clock): Promise<Device> 
     restoreCatalogue(store, queryClient),
   ]);
   const downloads = createDownloads(store, library);
-  return { store, queryClient, sessions, library, downloads, sync: createSyncRunner(store) };
+  const purchases = createPurchases(store, billing);
+  return { store, queryClient, sessions, library, downloads, purchases, sync: createSyncRunner(store) };
 }
 
 async function followOtherTab({ store, sessions }: Device, keys: string[]): Promise<void> {
@@ -82,8 +87,8 @@ async function followOtherTab({ store, sessions }: Device, keys: string[]): Prom
 }
 
 /** Starts all that runs in the background, and returns the way to stop it. */
-export function startDevice(device: Device, clock: Clock): () => void {
-  const { store, queryClient, sessions, sync, downloads } = device;
+export function startDevice(device: Device, clock: Clock, billing?: Billing): () => void {
+  const { store, queryClient, sessions, sync, downloads, purchases } = device;
   const inTurn = takeTurns();
   const stops = [
     watchConnectivity(store),
@@ -93,6 +98,7 @@ export function startDevice(device: Device, clock: Clock): () => void {
     // The offset from the server's clock has to be measured again.
     clock.subscribe?.(() => void sync.syncNow()),
     downloads.start(),
+    watchEntitlement(store, purchases, billing),
     keyValueStore.onChangeElsewhere((keys) => void inTurn(() => followOtherTab(device, keys))),
     watchForeground((inFront) => {
       focusManager.setFocused(inFront);

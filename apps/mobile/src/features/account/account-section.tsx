@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useSession } from '../../data/session/use-session';
 import { useStrings } from '../../i18n/strings';
 import { List, Row } from '../../ui/list';
+import { SubscriptionRows } from '../premium/subscription-rows';
 import { ExpiredSession } from './expired-session';
 import { signInHref, signUpHref } from './links';
 import { accountStrings } from './strings';
@@ -36,6 +37,7 @@ export function AccountSection(): ReactNode {
             <Row icon={LogIn} title={t.signIn} onPress={() => router.push(signInHref(HERE))} />
           </>
         )}
+        <SubscriptionRows />
       </List>
     </>
   );

@@ -8,16 +8,16 @@ import { useSession } from '../../data/session/use-session';
 import { useOnline } from '../../data/use-online';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { goHome } from '../../ui/go-back';
 import { Header } from '../../ui/header';
-import { List } from '../../ui/list';
+import { Cell, List } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { sizes } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { ManageSubscriptionRows } from '../premium/manage-subscription';
 import { shellStrings } from '../shell/strings';
 import { ExportRow } from './export-row';
 import { signInHref } from './links';
@@ -55,10 +55,13 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen maxWidth={sizes.form} header={<Header fallback="/settings" />} title={t.delete} footer={action}>
       <Text>{t.deleteWhat(user?.email)}</Text>
-      <Card tone="warning">
-        <Text variant="strong">{t.stillBilled}</Text>
-        <Text variant="caption">{t.stillBilledBody}</Text>
-      </Card>
+      <List tone="warning">
+        <Cell>
+          <Text variant="strong">{t.stillBilled}</Text>
+          <Text variant="caption">{t.stillBilledBody}</Text>
+        </Cell>
+        <ManageSubscriptionRows />
+      </List>
       {isSignedIn ? (
         <>
           <List>

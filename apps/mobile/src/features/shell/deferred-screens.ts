@@ -10,6 +10,7 @@ export { DownloadsScreen } from '../downloads/downloads-screen';
 export { default as DrillScreen } from '../drill/drill-screen';
 export { default as ExerciseScreen } from '../exercise/exercise-screen';
 export { LegalScreen } from '../legal/legal-screen';
+export { PaywallScreen } from '../premium/paywall-screen';
 export { ProgressScreen } from '../progress/progress-screen';
 export { default as QuizScreen } from '../quiz/quiz-screen';
 export { ReaderScreen } from '../reader/reader-screen';

@@ -20,11 +20,11 @@ import { shellStrings } from './strings';
 const FONT_FILES = { Figtree_400Regular, Figtree_400Regular_Italic, Figtree_600SemiBold, Figtree_700Bold };
 
 export function RootLayout(): ReactNode {
-  const { apiUrl, clock } = useServices();
+  const { apiUrl, clock, billing } = useServices();
   // Should the fonts fail to load, the system's will do.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   return (
-    <DataProvider apiUrl={apiUrl} clock={clock}>
+    <DataProvider apiUrl={apiUrl} clock={clock} billing={billing}>
       {(fontsLoaded || fontError) && <App />}
     </DataProvider>
   );
