@@ -125,9 +125,7 @@ describe('an exported chapter', () => {
 
   test('is refused with a reason when it is no archive, or too large a one', async () => {
     for (const content of ['texte', zipSync({ 'cours.md': new Uint8Array(31_000_000) }, { level: 1 })]) {
-      expect((await author.import('chapter', content)).faults).toMatchObject([
-        { message: expect.stringContaining('archive zip') },
-      ]);
+      expect((await author.import('chapter', content)).faults).toMatchObject([expect.stringContaining('archive zip')]);
     }
   });
 });

@@ -27,6 +27,7 @@ const COUNTS = sql<ChapterRecord['counts']>`(
     'items', count(*) filter (where deleted_at is null),
     'published', count(published),
     'reviewed', count(reviewer) filter (where published is not null),
+    'offers', count(offered) filter (where deleted_at is null),
     'reports', coalesce(sum(${REPORTS}), 0))
   from items where chapter_id = chapters.id)`;
 

@@ -90,7 +90,7 @@ export interface Versioned<Source> {
 
 export interface ChapterRecord extends Versioned<ChapterSource> {
   version: number;
-  counts: { items: number; published: number; reviewed: number; reports: number };
+  counts: { items: number; published: number; reviewed: number; offers: number; reports: number };
 }
 
 export interface ItemRecord extends Versioned<ItemSource> {
@@ -193,8 +193,8 @@ export interface ImportRow {
 
 export interface ImportPreview {
   rows: ImportRow[];
-  /** Of the file as a whole. `setting` names the option that may put it right. */
-  faults: { message: string; setting?: 'encoding' | 'separator' }[];
+  /** Of the file as a whole. */
+  faults: string[];
   /** What was left out on purpose, such as a title row. */
   notes: string[];
 }

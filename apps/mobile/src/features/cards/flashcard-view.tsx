@@ -12,7 +12,7 @@ import { cardStrings } from './strings';
 const TEXT_SIZE = 19;
 
 interface Props {
-  card: Flashcard;
+  card: Pick<Flashcard, 'front' | 'back'>;
   /** Written above the red line, as on an index card. */
   heading: string;
   flipped: boolean;

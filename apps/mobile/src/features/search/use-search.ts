@@ -3,7 +3,8 @@ import { indexChapter } from '@cahier/core/search/index-chapter';
 import { search } from '@cahier/core/search/search';
 import { plainText } from '@cahier/richtext/plain-text';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useApi } from '../../data/api/use-api';
 import { useCatalogue } from '../../data/catalogue/use-catalogue';
 import { useTier } from '../../data/entitlement/use-tier';
@@ -22,7 +23,7 @@ interface Results {
 
 /** Asks the server, which has every chapter's text. When it does not answer, searches what the device holds. */
 export function useSearch(text: string): Results {
-  const query = useSettled(text);
+  const [query] = useDebounce(text, TYPING_PAUSE_MS);
   const api = useApi();
   const online = useOnline();
   const remote = useQuery({
@@ -54,13 +55,4 @@ function useDeviceSearch(query: string, enabled: boolean): SearchHit[] {
       : [];
   }, [chapters, packs, loading, enabled]);
   return useMemo(() => search(entries, query), [entries, query]);
-}
-
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
 }

@@ -3,6 +3,7 @@ import { useStrings } from '../../i18n/strings';
 import { Screen } from '../../ui/screen';
 import { AccountSection } from '../account/account-section';
 import { DataSection } from '../account/data-section';
+import { ConsoleSection } from '../console/console-section';
 import { RemindersSection } from '../reminders/reminders-section';
 import { AppSection } from './app-section';
 import { DisplaySection } from './display-section';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t.title}>
       <AccountSection />
+      <ConsoleSection />
       <StudySection />
       <RemindersSection />
       <DisplaySection />

@@ -20,7 +20,7 @@ import { videoStrings } from './strings';
 const MIN_HEIGHT = 200;
 
 /** The player sends data to YouTube as soon as it loads, so a local poster stands in for it until the student agrees. */
-export function VideoStage({ video: { videoId, title } }: { video: Video }): ReactNode {
+export function VideoStage({ video: { videoId, title } }: { video: Pick<Video, 'videoId' | 'title'> }): ReactNode {
   const t = useStrings(videoStrings);
   const { colors } = useTheme();
   const [playing, setPlaying] = useState(false);

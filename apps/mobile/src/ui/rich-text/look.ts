@@ -1,6 +1,6 @@
 import type { Align, Glyphs, Images } from '@cahier/richtext/document';
 import { UNITS_PER_EM } from '@cahier/richtext/formula-path';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
 import { type ColorName, type Colors, fonts, sizes, space, type, useTheme } from '../theme';
 import type { Blanks } from './blanks';
@@ -8,13 +8,16 @@ import type { Blanks } from './blanks';
 /** Brings the maths font's small letters up to the height of Figtree's. */
 const MATHS_SCALE = 1.1;
 const LINE_HEIGHT = type.reading.lineHeight / type.reading.fontSize;
-const CODE_FONT = Platform.select({
+export const CODE_FONT = Platform.select({
   ios: 'Menlo',
   android: 'monospace',
   default: 'ui-monospace, Menlo, Consolas, monospace',
 });
 /** The page's margins and one card's padding. */
 const GUTTERS = 4 * space.lg + 2;
+
+/** The widest that text gets. A pane narrower than the reading column, such as a preview, says so here. */
+export const PaneWidthContext = createContext<number>(sizes.column);
 
 export const FLEX_ALIGN = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
@@ -50,7 +53,7 @@ export function useLook(
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const fontSize = size * fontScale;
-  const room = Math.min(width, sizes.column) - GUTTERS;
+  const room = Math.min(width, use(PaneWidthContext)) - GUTTERS;
   return useMemo(
     () => ({
       fontSize,

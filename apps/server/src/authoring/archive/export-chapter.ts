@@ -1,5 +1,6 @@
 import { readItemFile } from '@cahier/core/content/files/read-items';
-import { writeChapterFiles, writeItem } from '@cahier/core/content/files/write';
+import { writeChapterFiles } from '@cahier/core/content/files/write';
+import { writeItem } from '@cahier/core/content/files/write-item';
 import { labelOf } from '@cahier/core/content/label';
 import type { ItemSource } from '@cahier/core/content/source';
 import { strToU8, zipSync } from 'fflate';

@@ -26,7 +26,7 @@ export async function importArchive(
   const archive = await compiler.run('readArchive', Buffer.from(file, 'base64'));
   const { chapter, items, notes } = archive;
   const { images, faults: imageFaults } = await readImages(archive);
-  const faults = [...archive.faults, ...imageFaults].map((message) => ({ message }));
+  const faults = [...archive.faults, ...imageFaults];
   if (!chapter) return { rows: [], faults, notes };
 
   const sources = items.map(({ source }) => source);

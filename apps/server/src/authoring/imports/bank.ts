@@ -12,6 +12,6 @@ export interface Bank extends Omit<ImportPreview, 'rows'> {
   rows: BankRow[];
 }
 
-export function unreadable(message: string, setting?: 'encoding' | 'separator'): Bank {
-  return { rows: [], notes: [], faults: [{ message, setting }] };
+export function unreadable(message: string): Bank {
+  return { rows: [], notes: [], faults: [message] };
 }

@@ -27,18 +27,14 @@ export function readTable(text: string, separator?: ImportOrder['separator']): T
   const named = separator ?? settings.get('separator');
   const content = lines.slice(settings.size).join('\n');
   const delimiter = named ? (DELIMITERS.get(named) ?? named) : findDelimiter(content);
-  if (!delimiter) return unreadable('Le séparateur des colonnes n’est pas reconnu : le choisir.', 'separator');
+  if (!delimiter) return unreadable('Le séparateur des colonnes n’est pas reconnu : le choisir.');
 
   const {
     data,
     errors: [error],
   } = Papa.parse<string[]>(content, { delimiter });
   const lineOf = (index: number) => settings.size + index + 1;
-  if (error)
-    return unreadable(
-      `Ligne ${lineOf(error.row ?? 0)} : un guillemet est mal placé ou n’est pas refermé.`,
-      'separator',
-    );
+  if (error) return unreadable(`Ligne ${lineOf(error.row ?? 0)} : un guillemet est mal placé ou n’est pas refermé.`);
 
   const ankiColumns = [...settings].flatMap(([name, value]) => (name.endsWith(' column') ? [Number(value) - 1] : []));
   const rows = data.map((cells, index) => ({

@@ -18,7 +18,7 @@ export function readBank({ format, bytes, encoding, separator }: BankFile, compi
   if (problem) {
     const advice =
       'Choisir le bon (Windows-1252 pour un CSV d’Excel). Un classeur ou un paquet Anki s’exporte d’abord en texte.';
-    return unreadable(`Ligne ${problem.line} : ${problem.message} ${advice}`, 'encoding');
+    return unreadable(`Ligne ${problem.line} : ${problem.message} ${advice}`);
   }
   if (!text.trim()) return unreadable('Ce fichier est vide.');
   const bank = format === 'moodle' ? readMoodle(text) : readCsv(text, format, separator);

@@ -38,7 +38,7 @@ export function readCsv(text: string, format: Format, separator?: ImportOrder['s
   );
   const header = table.rows[firstIndex]?.cells ?? [];
   const hasHeader = namesIn(header).includes('prompt') && namesIn(header).includes('right');
-  if (!hasHeader && format === 'questions') return unreadable(NO_HEADER, 'separator');
+  if (!hasHeader && format === 'questions') return unreadable(NO_HEADER);
 
   const columns = hasHeader ? namesIn(header) : (['prompt', 'right'] as const);
   const ignored = hasHeader ? header.map((name, index) => (columns[index] ? '' : name)) : [];

@@ -1,7 +1,8 @@
 import { stringify } from 'yaml';
 import { GRADE_NAMES } from '../grades.ts';
 import { type ChapterSource, ITEM_TYPES, type ItemSource, type ItemType } from '../source.ts';
-import { CHAPTER_FILE, CONTENT_FORMAT, ROLE_KEYWORDS, SETTING_KEYWORDS, TYPE_KEYWORDS } from './keywords.ts';
+import { CHAPTER_FILE, CONTENT_FORMAT, ROLE_KEYWORDS } from './keywords.ts';
+import { writeItem } from './write-item.ts';
 
 const FILE_NAMES: Record<ItemType, string> = {
   lesson: 'cours.md',
@@ -36,16 +37,4 @@ function writeChapter(chapter: ChapterSource): string {
     compétences: chapter.skills.map((skill) => ({ id: skill.id, titre: skill.title, prérequis: skill.prerequisites })),
   };
   return stringify(file, { aliasDuplicateObjects: false });
-}
-
-export function writeItem(item: ItemSource): string {
-  const lines = [
-    `=== ${TYPE_KEYWORDS[item.type]} ${item.id}${item.title && ` : ${item.title}`}`,
-    item.skills.length > 0 && `@${SETTING_KEYWORDS.skills} ${item.skills.join(', ')}`,
-    !item.isPremium && `@${SETTING_KEYWORDS.free}`,
-    item.level && `@${SETTING_KEYWORDS.level} ${item.level}`,
-    item.minutes && `@${SETTING_KEYWORDS.minutes} ${item.minutes}`,
-    item.slot && `@${SETTING_KEYWORDS.slot} ${item.slot}`,
-  ];
-  return `${lines.filter(Boolean).join('\n')}\n\n${item.body}\n`;
 }

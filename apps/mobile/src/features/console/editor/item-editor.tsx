@@ -1,0 +1,164 @@
+import type { Problem } from '@cahier/core/content/source';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../i18n/format';
+import { useStrings } from '../../../i18n/strings';
+import { Header } from '../../../ui/header';
+import { Screen } from '../../../ui/screen';
+import { TabStrip } from '../../../ui/tab-strip';
+import { space } from '../../../ui/theme';
+import { useWide } from '../../../ui/use-wide';
+import { newSeed } from '../../answer/new-seed';
+import { RevealContext, useScrollReveal } from '../../answer/reveal';
+import { contentStrings } from '../../content/strings';
+import { BodyFields, hasForm } from '../fields/body-fields';
+import { ItemReports } from '../inbox/item-reports';
+import { InsertBar } from '../insert/insert-bar';
+import { createInsertion, InsertionContext } from '../insert/insertion';
+import { treeHref } from '../links';
+import { StatusBadge } from '../parts/badge';
+import { layout, TWO_PANES_WIDTH } from '../parts/layout';
+import { OtherVersions } from '../parts/other-versions';
+import { SaveBar } from '../parts/save-bar';
+import { PreviewPane } from '../preview/preview-pane';
+import { usePreview } from '../preview/use-preview';
+import { useChapters } from '../server';
+import type { Editing } from './editing';
+import { ItemHeading } from './item-heading';
+import { ItemMenu } from './item-menu';
+import { ItemSettings } from './item-settings';
+import { ProblemList } from './problem-list';
+import { ReviewBar } from './review-bar';
+import { editorStrings } from './strings';
+import { useItemActions } from './use-item-actions';
+
+const TABS = ['content', 'settings', 'preview'] as const;
+
+export interface EditorOptions {
+  /** Goes through the chapter: read, correct, sign off, next. */
+  isReview: boolean;
+  /** The draw of a drill to open on, as a student reported it. */
+  firstSeed?: number;
+}
+
+export function ItemEditor({
+  record,
+  copy,
+  isReview,
+  firstSeed = 1,
+}: EditorOptions & Pick<Editing, 'record' | 'copy'>): ReactNode {
+  const t = useStrings(editorStrings);
+  const { types } = useStrings(contentStrings);
+  const wide = useWide();
+  const { id, type, title, body } = copy.source;
+  const chapter = useChapters().data?.find(({ draft }) => draft.id === record.chapterId);
+  const actions = useItemActions(record, copy);
+  const editing = { record, copy, actions, chapter };
+
+  const [chosenTab, setTab] = useState<(typeof TABS)[number]>(isReview ? 'preview' : 'content');
+  // A wide screen has the preview beside the form.
+  const tabs = TABS.filter((each) => !wide || each !== 'preview');
+  const tab = tabs.includes(chosenTab) ? chosenTab : 'content';
+  const [asText, setAsText] = useState(!hasForm(type));
+  const [insertion] = useState(createInsertion);
+  const { scrollRef, scrollProps, reveal } = useScrollReveal();
+
+  const [seed, setSeed] = useState(firstSeed);
+  const drawAgain = useCallback(() => setSeed(newSeed()), []);
+  const preview = usePreview(copy.source, seed);
+  const refused = actions.refusal?.body === body ? actions.refusal.problems : [];
+  const problems = refused.length > 0 ? refused : preview.problems;
+  const [shownProblem, setShownProblem] = useState<Problem>();
+  const showProblem = (problem: Problem) => {
+    setTab('content');
+    setShownProblem({ ...problem });
+  };
+
+  const previewPane = (
+    <PreviewPane
+      type={type}
+      title={title}
+      preview={preview}
+      seed={seed}
+      onNewDraw={drawAgain}
+      startsWithSolution={isReview}
+    />
+  );
+  const header = (
+    <Header
+      title={joinFacts(types[type], chapter?.draft.title)}
+      fallback={treeHref(record.chapterId)}
+      trailing={
+        <>
+          <StatusBadge status={record.status} isUnsaved={copy.isUnsaved} />
+          <ItemMenu {...editing} asText={asText} onAsText={hasForm(type) ? setAsText : undefined} />
+        </>
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} scroll={false} maxWidth={wide ? TWO_PANES_WIDTH : undefined}>
+      <View style={layout.panes}>
+        <View style={[layout.fill, styles.form]}>
+          <View style={wide && styles.tabs}>
+            <TabStrip
+              label={t.parts}
+              options={tabs.map((value) => ({ value, label: t.tabs[value] }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+          <OtherVersions record={record} copy={copy} onOffer={actions.settleOffer} />
+          {tab === 'content' && type !== 'video' && <InsertBar type={type} onInsert={insertion.insert} />}
+          {/* Hidden rather than removed, so that a look at the preview keeps the caret and the scroll. */}
+          <ScrollView
+            ref={scrollRef}
+            {...scrollProps}
+            keyboardShouldPersistTaps="handled"
+            style={tab !== 'content' && styles.hidden}
+            contentContainerStyle={layout.scrolled}
+          >
+            <ItemReports itemId={id} />
+            <ItemHeading {...editing} />
+            <InsertionContext value={insertion}>
+              <RevealContext value={reveal}>
+                <BodyFields
+                  type={type}
+                  asText={asText}
+                  body={body}
+                  onChange={(next) => copy.change({ body: next })}
+                  problems={problems}
+                  shownProblem={shownProblem}
+                  wasSubmitted={actions.refusal !== undefined}
+                />
+              </RevealContext>
+            </InsertionContext>
+          </ScrollView>
+          {tab === 'settings' && <ItemSettings {...editing} />}
+          {tab === 'preview' && previewPane}
+          <ProblemList problems={asText ? problems : refused} hasLines={asText} onShow={showProblem} />
+          {isReview ? (
+            <ReviewBar {...editing} />
+          ) : (
+            <SaveBar
+              status={record.status}
+              copy={copy}
+              busy={actions.busy}
+              onSave={actions.save}
+              onPublish={actions.publish}
+            />
+          )}
+        </View>
+        {wide && <View>{previewPane}</View>}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.sm },
+  // The strip spreads into a screen's margins, which a pane does not have.
+  tabs: { paddingHorizontal: space.lg },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,36 @@
+import { countEn, countFr, defineStrings } from '../../../i18n/strings';
+
+export const macroStrings = defineStrings({
+  fr: {
+    title: 'Macros',
+    paste: 'Vos lignes \\newcommand',
+    pasteHint: 'Collez votre préambule : ses macros serviront dans tous les contenus.',
+    add: 'Ajouter à la table',
+    added: (count: number) => countFr(count, 'macro enregistrée', 'macros enregistrées'),
+    skipped: 'Non reprises',
+    broken: 'Contenus publiés à corriger : les élèves gardent leur ancienne version',
+    table: 'Table des macros',
+    newMacro: 'Nouvelle macro',
+    save: 'Enregistrer',
+    name: 'Nom',
+    nameHint: 'Des lettres seulement. Un nom déjà connu, comme R, change de sens dans tout le cours.',
+    body: 'Définition',
+    bodyHint: '#1, #2… sont les arguments.',
+  },
+  en: {
+    title: 'Macros',
+    paste: 'Your \\newcommand lines',
+    pasteHint: 'Paste your preamble: its macros will work in every item.',
+    add: 'Add to the table',
+    added: (count) => `${countEn(count, 'macro')} saved`,
+    skipped: 'Left out',
+    broken: 'Published items to correct: students keep their earlier form',
+    table: 'Macro table',
+    newMacro: 'New macro',
+    save: 'Save',
+    name: 'Name',
+    nameHint: 'Letters only. A name that is already known, such as R, changes meaning throughout the course.',
+    body: 'Definition',
+    bodyHint: '#1, #2… are the arguments.',
+  },
+});
