@@ -36,13 +36,18 @@ function angle(...args: Value[]): number {
   return Math.atan2(height * norm(u), dot(u, v));
 }
 
-/** A convex polygon, as a fan of triangles. */
+/** A flat polygon, as a fan of triangles. */
 function area([apex = [], ...others]: number[][]): number {
-  const triangles = others.slice(1).map((point, index) => {
-    const base = minus(nth(others, index), apex);
-    return (norm(base) * distanceTo(point, flatThrough(apex, [base]))) / 2;
-  });
-  return sum(triangles);
+  // Signed areas in each coordinate plane, so that a concave polygon's hollows cancel.
+  const spokes = others.map((point) => minus(point, apex));
+  const shadow = (i: number, j: number) =>
+    sum(
+      spokes.slice(1).map((to, index) => {
+        const from = nth(spokes, index);
+        return (from[i] ?? 0) * (to[j] ?? 0) - (from[j] ?? 0) * (to[i] ?? 0);
+      }),
+    );
+  return norm([shadow(0, 1), shadow(1, 2), shadow(2, 0)]) / 2;
 }
 
 function pyramidVolume(points: number[][]): number {

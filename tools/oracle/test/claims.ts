@@ -173,6 +173,7 @@ export const CLAIMS: [string, string, string, string][] = [
   ['projeté((3 ; 3 ; 3) ; plan(x + y + z = 0))', 'coordonnées', '(0 ; 0 ; 0)', '(1 ; 1 ; -2)'],
   ['distance((1 ; 1 ; 1) ; plan(2x - y + 2z = 9))', 'nombre', '2', '6'],
   ['aire((0 ; 0) ; (4 ; 0) ; (4 ; 3) ; (0 ; 3))', 'nombre', '12', '6'],
+  ['aire((0 ; 0) ; (4 ; 0) ; (4 ; 6) ; (2 ; 1) ; (0 ; 2))', 'nombre', '10', '18'],
   ['volume((0 ; 0 ; 0) ; (1 ; 0 ; 0) ; (0 ; 1 ; 0) ; (0 ; 0 ; 1))', 'nombre', '1/6', '1/3'],
   ['2cos(60°)', 'nombre', '1', 'sqrt(3)'],
   ["solutions(f' = 0) avec f(x) = x^2 - x", 'nombre', '1/2', '1'],
