@@ -1,5 +1,6 @@
 import { asyncStorage } from './async-storage';
 import { disk } from './expo-file-system';
+import { notificationCentre } from './expo-notifications';
 import { keychain } from './expo-secure-store';
 
 /** Leaves the doubles as on a phone that has never had the app. */
@@ -7,4 +8,5 @@ export function erasePhone(): void {
   asyncStorage.reset();
   disk.reset();
   keychain.clear();
+  notificationCentre.reset();
 }

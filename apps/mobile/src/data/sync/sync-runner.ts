@@ -88,6 +88,7 @@ export function createSyncRunner(store: DeviceStore): SyncRunner {
 
   function start(): () => void {
     isStarted = true;
+    hasBacklog = hasWaiting(store.getState()) && !canSync(store.getState());
     const stops = [store.subscribe(follow), watchForeground(() => syncIn(0)), cancelTimer];
     syncIn(0);
     return () => {

@@ -62,3 +62,14 @@ export function Checkout({ billing, signIn }: Props): ReactNode {
     </PaywallFrame>
   );
 }
+
+/** What the button below it commits to. */
+function Charge({ offer: { plan, price, trialDays } }: { offer: PlanOffer }): ReactNode {
+  const t = useStrings(premiumStrings);
+  const rate = `${price} ${t.per[plan]}`;
+  return (
+    <Text variant="caption" align="center">
+      {trialDays > 0 ? t.chargeAfterTrial(trialDays, rate) : t.charge(rate)}
+    </Text>
+  );
+}
