@@ -49,6 +49,8 @@ interface RowProps {
   subtitle?: string;
   /** Cuts a long subtitle short. */
   subtitleLines?: number;
+  /** Goes under the subtitle. */
+  detail?: ReactNode;
   icon?: IconShape;
   iconColor?: ColorName;
   titleColor?: ColorName;
@@ -77,6 +79,7 @@ export function Row(props: RowProps): ReactNode {
           {title}
         </Text>
         <Caption text={subtitle} lines={props.subtitleLines} />
+        {props.detail}
       </View>
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} color="soft" /> : trailing}
     </>

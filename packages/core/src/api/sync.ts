@@ -3,6 +3,7 @@ import { GRADES } from '../content/grades.ts';
 import { distinctAttempts } from '../study/merge.ts';
 import type { Entity, StudyRecord } from '../study/records.ts';
 import { RATINGS, replayCard } from '../study/scheduling.ts';
+import { SESSION_MINUTES } from '../study/settings.ts';
 import { SYNC_LIMITS } from '../sync/limits.ts';
 
 const id = z.string().regex(/^[a-z\d][\w.:-]{0,119}$/i);
@@ -67,7 +68,7 @@ const setting = z.discriminatedUnion('name', [
   named('grade', z.enum(GRADES).nullable()),
   named('language', z.enum(['system', 'fr', 'en'])),
   named('theme', z.enum(['system', 'light', 'dark'])),
-  named('sessionMinutes', z.literal([5, 10, 20])),
+  named('sessionMinutes', z.literal(SESSION_MINUTES)),
   named('lastItemId', id.nullable()),
 ]);
 

@@ -5,7 +5,7 @@ import { compareDays } from '../study/days.ts';
 import { statusOn } from './mastery.ts';
 import type { Mistake } from './mistakes.ts';
 import { type Need, rankNeeds } from './needs.ts';
-import { canReach } from './reach.ts';
+import { canReach, type Reach } from './reach.ts';
 import type { Student } from './student.ts';
 
 /** Where to practise one skill: its drill, else an exercise or the quiz. It is locked only if they all are. */
@@ -16,19 +16,22 @@ export function practiceFor(skillId: string, chapter: CatalogueChapter, tier: Ti
   return items.find((item) => canOpen(item, tier)) ?? items[0];
 }
 
+/** The same, if it can be opened now. */
+export function openPractice(skillId: string, chapter: CatalogueChapter, reach: Reach): ItemSummary | undefined {
+  const item = practiceFor(skillId, chapter, reach.tier);
+  return item && canReach(item, chapter, reach) ? item : undefined;
+}
+
 /** The most pressing of the weak skills that can be practised now or, with none, of those not yet mastered. */
-export function firstToWorkOn(student: Student): Need | undefined {
+export function firstToWorkOn(student: Student): (Need & { item: ItemSummary }) | undefined {
   const { masteries, reach, today } = student;
   const statusOf = ({ skill }: Need) => statusOn(masteries.get(skill.id), today);
-  const isOpen = ({ skill, chapter }: Need) => {
-    const item = practiceFor(skill.id, chapter, reach.tier);
-    return item !== undefined && canReach(item, chapter, reach);
-  };
-  const needs = rankNeeds(student);
-  return (
-    needs.find((need) => statusOf(need) === 'weak' && isOpen(need)) ??
-    needs.find((need) => statusOf(need) !== 'mastered' && isOpen(need))
-  );
+  const unmastered = rankNeeds(student).filter((need) => statusOf(need) !== 'mastered');
+  for (const need of [...unmastered.filter((each) => statusOf(each) === 'weak'), ...unmastered]) {
+    const item = openPractice(need.skill.id, need.chapter, reach);
+    if (item) return { ...need, item };
+  }
+  return undefined;
 }
 
 export interface MistakeToRedo extends Mistake {

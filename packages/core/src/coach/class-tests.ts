@@ -1,3 +1,5 @@
+import type { CatalogueChapter } from '../content/catalogue.ts';
+import type { Skill } from '../content/source.ts';
 import { compareDays, type Day, daysBetween } from '../study/days.ts';
 import type { PlannedTest, Records } from '../study/records.ts';
 
@@ -14,6 +16,17 @@ export function upcomingTests(records: Pick<Records, 'plannedTests'>, day: Day):
 
 export function testsInPreparation(records: Pick<Records, 'plannedTests'>, day: Day): PlannedTest[] {
   return upcomingTests(records, day).filter((test) => daysBetween(day, test.day) <= PREPARATION_DAYS);
+}
+
+export function testedChapters(
+  { chapterIds }: Pick<PlannedTest, 'chapterIds'>,
+  chapters: readonly CatalogueChapter[],
+): CatalogueChapter[] {
+  return chapters.filter(({ id }) => chapterIds.includes(id));
+}
+
+export function testedSkills(test: PlannedTest, chapters: readonly CatalogueChapter[]): Skill[] {
+  return testedChapters(test, chapters).flatMap(({ skills }) => skills);
 }
 
 /** Which fields of a test cannot be saved as they are. */

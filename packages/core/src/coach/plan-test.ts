@@ -1,9 +1,9 @@
-import type { CatalogueChapter } from '../content/catalogue.ts';
 import type { Skill } from '../content/source.ts';
 import { addDays, type Day } from '../study/days.ts';
 import type { PlannedTest } from '../study/records.ts';
 import { replayCard } from '../study/scheduling.ts';
-import { PREPARATION_DAYS } from './class-tests.ts';
+import { openPractice } from './advice.ts';
+import { PREPARATION_DAYS, testedChapters } from './class-tests.ts';
 import { afterDay, levelOn } from './mastery.ts';
 import { planSession } from './plan-session.ts';
 import { type Step, skillsOf } from './steps.ts';
@@ -11,15 +11,8 @@ import type { Student } from './student.ts';
 
 export interface TestPlan {
   days: { day: Day; steps: Step[] }[];
-  /** The skills that would still be at level 0 on the day, for want of time or of anything open to practise on. */
+  /** The skills that could be drilled, but for want of time would still be at level 0 on the day. */
   leftOut: Skill[];
-}
-
-export function testedChapters(
-  { chapterIds }: Pick<PlannedTest, 'chapterIds'>,
-  chapters: readonly CatalogueChapter[],
-): CatalogueChapter[] {
-  return chapters.filter(({ id }) => chapterIds.includes(id));
 }
 
 /**
@@ -37,7 +30,9 @@ export function planForTest(student: Student, test: PlannedTest, minutes: number
     days.push({ day, steps });
     future = afterGoodSession(future, steps);
   }
-  const skills = testedChapters(test, student.chapters).flatMap((chapter) => chapter.skills);
+  const skills = testedChapters(test, student.chapters).flatMap((chapter) =>
+    chapter.skills.filter(({ id }) => openPractice(id, chapter, student.reach)?.type === 'drill'),
+  );
   return { days, leftOut: skills.filter(({ id }) => levelOn(future.masteries.get(id), test.day) === 0) };
 }
 

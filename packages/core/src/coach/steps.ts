@@ -43,7 +43,7 @@ export function taskOf(item: ItemSummary, task: Pick<TaskStep, 'chapterId' | 'se
 
 export function countSteps(steps: readonly Step[]): { cards: number; tasks: number } {
   return {
-    cards: steps.filter((step) => step.kind === 'card' && !step.isSecondLook).length,
+    cards: new Set(steps.filter((step) => step.kind === 'card').map(({ itemId }) => itemId)).size,
     tasks: steps.filter((step) => step.kind === 'task').length,
   };
 }

@@ -5,10 +5,11 @@ import { judgeLine, type Remark } from '../practice/judge-line.ts';
 import { type FieldReply, fieldReply, isFieldRight, lineText, type Reply } from '../practice/reply.ts';
 import type { Change } from '../study/changes.ts';
 import type { ExamMarks } from '../study/records.ts';
+import { type AskedQuestion, askedIn, isAnswered } from './answers.ts';
 import { LANGUAGE_LEVEL_POINTS, LANGUAGE_POINTS } from './blueprints.ts';
-import type { Paper } from './paper.ts';
+import { exercisesOf, type Paper } from './paper.ts';
 import { addMarks, shareOfPoints, sumPoints } from './points.ts';
-import { type AskedQuestion, askedIn, exercisesOf, isAnswered, type Sitting } from './sitting.ts';
+import type { Sitting } from './sitting.ts';
 
 /** With this share of its checked points, an exercise counts as a success for its skills. */
 const SUCCESS_SHARE = 0.75;

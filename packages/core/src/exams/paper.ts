@@ -62,6 +62,10 @@ function drawAutomatisms(
   return drawn;
 }
 
+export function exercisesOf({ automatisms, problems }: Paper): Exercise[] {
+  return [...automatisms, ...problems];
+}
+
 export function sectionsOf({ automatisms, problems }: Paper): PaperSection[] {
   return [automatisms, ...problems.map((problem) => [problem])]
     .map((exercises, number) => ({ number, exercises, points: worthOf(exercises.flatMap((each) => each.questions)) }))

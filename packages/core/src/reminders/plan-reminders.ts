@@ -1,3 +1,4 @@
+import { testedChapters, testsInPreparation } from '../coach/class-tests.ts';
 import type { Tier } from '../content/access.ts';
 import type { CatalogueChapter } from '../content/catalogue.ts';
 import { addDays, type Day, isoWeekday, localDay } from '../study/days.ts';
@@ -18,6 +19,8 @@ export interface PlannedReminder {
   time: string;
   /** What Review will hold that day, if the student does nothing until then. */
   cardCount: number;
+  /** The next test, from when its preparation starts until its eve. */
+  test?: { day: Day; chapterTitles: string[] };
 }
 
 interface Student {
@@ -39,6 +42,11 @@ function reminderDays({ time, weekdays }: Reminder, now: number, utcOffsetMinute
     .slice(0, REMINDER_COUNT);
 }
 
+function testAhead(day: Day, chapters: Student['chapters'], records: Records): PlannedReminder['test'] {
+  const test = testsInPreparation(records, day).find((planned) => planned.day > day);
+  return test && { day: test.day, chapterTitles: testedChapters(test, chapters).map(({ title }) => title) };
+}
+
 /** The next reminders, each with its own date and count: a repeating one would give the same count for ever. */
 export function planReminders(
   { chapters, records, tier }: Student,
@@ -50,5 +58,6 @@ export function planReminders(
     day,
     time: reminder.time,
     cardCount: reviewQueue(chapters, records, tier, day).length,
+    test: testAhead(day, chapters, records),
   }));
 }

@@ -1,11 +1,13 @@
 import type { Grade } from '../content/grades.ts';
 import type { Records } from './records.ts';
 
+export const SESSION_MINUTES = [5, 10, 20] as const;
+
 export interface Settings {
   grade: Grade | null;
   language: 'system' | 'fr' | 'en';
   theme: 'system' | 'light' | 'dark';
-  sessionMinutes: 5 | 10 | 20;
+  sessionMinutes: (typeof SESSION_MINUTES)[number];
   lastItemId: string | null;
 }
 

@@ -94,7 +94,7 @@ function OutdatedPackScreen(): ReactNode {
   return <WaitingScreen status={status} retry={() => void queryClient.refetchQueries({ type: 'active' })} />;
 }
 
-function WaitingScreen({ status, retry }: NotReadyProps): ReactNode {
+export function WaitingScreen({ status, retry }: NotReadyProps): ReactNode {
   return (
     <Screen header={<Header />}>
       <NotReady status={status} retry={retry} />

@@ -8,6 +8,9 @@ import { PageTitle } from '../../ui/page-title';
 import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { ExpiredSession } from '../account/expired-session';
+import { DailyCard } from '../coach/daily-card';
+import { DatesAhead } from '../coach/dates-ahead';
+import { useStudent } from '../coach/use-student';
 import { NotReady } from '../content/not-ready';
 import { contentStrings } from '../content/strings';
 import { useCourse } from '../content/use-course';
@@ -37,13 +40,15 @@ function Course(): ReactNode {
   const t = useStrings(homeStrings);
   const { comingSoon } = useStrings(contentStrings);
   const course = useCourse();
+  const student = useStudent();
   if (course.status !== 'ready') return <NotReady {...course} />;
   if (course.data.length === 0) return <EmptyState icon={BookOpen} title={comingSoon} message={t.comingSoonBody} />;
   return (
     <>
-      <FirstStep chapters={course.data} />
+      <DailyCard student={student} otherwise={<FirstStep chapters={course.data} />} />
       <Resume />
-      <ChapterList chapters={course.data} />
+      <DatesAhead student={student} />
+      <ChapterList chapters={course.data} student={student} />
     </>
   );
 }

@@ -1,39 +1,40 @@
+import type { Student } from '@cahier/core/coach/student';
 import type { CatalogueChapter } from '@cahier/core/content/catalogue';
-import { bestQuizAttempt, chapterProgress, startedChapters } from '@cahier/core/study/progress';
+import { bestQuizAttempt, chapterProgress } from '@cahier/core/study/progress';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useCatalogue } from '../../data/catalogue/use-catalogue';
-import { useTier } from '../../data/entitlement/use-tier';
-import { useRecords } from '../../data/records/use-records';
+import { type ReactNode, useState } from 'react';
 import { joinFacts } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
 import { List, Row } from '../../ui/list';
 import { Ring } from '../../ui/ring';
 import { Text } from '../../ui/text';
+import { SkillSquares } from '../coach/skills/squares';
 import { chapterHref } from '../content/links';
-import { NotReady } from '../content/not-ready';
 import { contentStrings } from '../content/strings';
 import { useCourse } from '../content/use-course';
 import { progressStrings } from './strings';
 
-/** Every chapter that the student has started, in any grade. */
-export function ChapterResults(): ReactNode {
-  const t = useStrings(progressStrings);
-  const catalogue = useCatalogue();
-  const course = useCourse().data ?? [];
-  const records = useRecords();
-  if (catalogue.status !== 'ready') return <NotReady {...catalogue} />;
+const PAGE_SIZE = 20;
 
-  const started = startedChapters(catalogue.data.chapters, records);
+/** Every chapter that the student has started: those of their grade, then the others. */
+export function ChapterResults({ student }: { student: Student }): ReactNode {
+  const t = useStrings(progressStrings);
+  const course = useCourse().data ?? [];
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const started = [...new Set([...course.filter((chapter) => student.started.includes(chapter)), ...student.started])];
   const toStart = course.filter((chapter) => !started.includes(chapter));
   return (
     <>
       {started.length > 0 && (
         <List title={t.byChapter}>
-          {started.map((chapter) => (
-            <ChapterResult key={chapter.id} chapter={chapter} />
+          {started.slice(0, shownCount).map((chapter) => (
+            <ChapterResult key={chapter.id} chapter={chapter} student={student} />
           ))}
         </List>
+      )}
+      {started.length > shownCount && (
+        <Button variant="quiet" label={t.moreChapters} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
       )}
       {toStart.length > 0 && (
         <Text variant="caption" color="soft" align="center">
@@ -44,11 +45,11 @@ export function ChapterResults(): ReactNode {
   );
 }
 
-function ChapterResult({ chapter }: { chapter: CatalogueChapter }): ReactNode {
+function ChapterResult({ chapter, student }: { chapter: CatalogueChapter; student: Student }): ReactNode {
   const t = useStrings(progressStrings);
   const content = useStrings(contentStrings);
-  const records = useRecords();
-  const { completion, lessons, exercises, cards } = chapterProgress(chapter, records, useTier());
+  const { records, reach } = student;
+  const { completion, lessons, exercises, cards } = chapterProgress(chapter, records, reach.tier);
   const best = bestQuizAttempt(chapter.id, records);
   const hasQuiz = chapter.items.some((item) => item.type === 'question');
   return (
@@ -60,6 +61,7 @@ function ChapterResult({ chapter }: { chapter: CatalogueChapter }): ReactNode {
         best ? t.quiz(best.score, best.total) : hasQuiz && t.quizToDo,
         cards.total > 0 && t.cards(cards.done),
       )}
+      detail={<SkillSquares skills={chapter.skills} student={student} />}
       trailing={<Ring percent={completion} label={content.completion} />}
       onPress={() => router.push(chapterHref(chapter.id))}
     />

@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { ItemGate } from '../content/gates';
 import { chapterHref } from '../content/links';
 import { contentStrings } from '../content/strings';
+import { PrintSheetIcon } from '../print/print-sheets-button';
 import { ItemFooter } from '../report/item-footer';
 import { Contents } from './contents';
 import { ReaderAction } from './reader-action';
@@ -42,7 +43,10 @@ function Reader({ item, chapter }: { item: ItemOfType<'lesson' | 'sheet'>; chapt
         <Header
           fallback={chapterHref(chapter.id, item.type)}
           trailing={
-            <Contents headings={headingsOf(item.body)} onPick={(heading) => lesson.current?.scrollTo(heading)} />
+            <>
+              {item.type === 'sheet' && <PrintSheetIcon sheet={item} />}
+              <Contents headings={headingsOf(item.body)} onPick={(heading) => lesson.current?.scrollTo(heading)} />
+            </>
           }
         >
           <Position ref={position} />

@@ -1,0 +1,54 @@
+import type { Student } from '@cahier/core/coach/student';
+import type { CatalogueChapter } from '@cahier/core/content/catalogue';
+import { startedChapters } from '@cahier/core/study/progress';
+import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { useSave } from '../../data/records/use-save';
+import { useStrings } from '../../i18n/strings';
+import { List, Row } from '../../ui/list';
+import { homeStrings } from '../home/strings';
+import { sessionStrings } from './session/strings';
+
+interface ChoiceProps {
+  chapter: CatalogueChapter;
+  student: Student;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function ChapterChoice({ chapter, student: { reach }, checked, onPress }: ChoiceProps): ReactNode {
+  const { needsConnection } = useStrings(homeStrings);
+  return (
+    <Row
+      multiple
+      checked={checked}
+      icon={checked ? SquareCheck : Square}
+      iconColor={checked ? 'ink' : 'outline'}
+      title={chapter.title}
+      subtitle={reach.offline && !(chapter.id in reach.offline) ? needsConnection : undefined}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Which chapters the sessions draw on. One in which the student has worked is always among them. */
+export function ChapterTicks({ chapters, student }: { chapters: CatalogueChapter[]; student: Student }): ReactNode {
+  const t = useStrings(sessionStrings);
+  const save = useSave();
+  const { records } = student;
+  const worked = startedChapters(chapters, { ...records, tickedChapters: {} });
+  return (
+    <List>
+      {chapters.map((chapter) => {
+        const { id, title } = chapter;
+        if (worked.includes(chapter)) return <Row key={id} icon={Check} title={title} subtitle={t.alreadyStarted} />;
+        const checked = records.tickedChapters[id]?.ticked ?? false;
+        const toggle = () => void save({ type: 'tickChapter', chapterId: id, ticked: !checked });
+        return <ChapterChoice key={id} chapter={chapter} student={student} checked={checked} onPress={toggle} />;
+      })}
+    </List>
+  );
+}

@@ -1,0 +1,3 @@
+export function resultHref(attemptId: string): string {
+  return `/exams/result/${attemptId}`;
+}
