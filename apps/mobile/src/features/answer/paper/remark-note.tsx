@@ -1,3 +1,5 @@
+import { mistakesFr } from '@cahier/core/practice/mistakes-fr';
+import { word } from '@cahier/core/practice/wording';
 import type { Field } from '@cahier/core/content/items';
 import type { Remark } from '@cahier/core/practice/judge-line';
 import { type ReactNode, useMemo } from 'react';
@@ -11,9 +13,7 @@ import { radius, space } from '../../../ui/theme';
 import { useRevealed } from '../reveal';
 import { answerStrings } from '../strings';
 import { mistakesEn } from '../wording/mistakes-en';
-import { mistakesFr } from '../wording/mistakes-fr';
 import { reasonStrings } from '../wording/reason-strings';
-import { word } from '../wording/wording';
 import { PaperLine } from './paper';
 
 const mistakeStrings = defineStrings({ fr: mistakesFr, en: mistakesEn });

@@ -1,5 +1,5 @@
+import type { Wording } from '@cahier/core/practice/wording';
 import type { Mistake } from '@cahier/maths/working/results';
-import type { Wording } from './wording';
 
 const about =
   (rule: string) =>

@@ -1,7 +1,7 @@
+import type { Wording } from '@cahier/core/practice/wording';
 import type { Reason } from '@cahier/maths/answers/reasons';
 import type { AnswerForm, AnswerKind } from '@cahier/maths/answers/spec';
 import { countEn, countFr, defineStrings } from '../../../i18n/strings';
-import type { Wording } from './wording';
 
 const kinds = defineStrings<Record<AnswerKind, string>>({
   fr: {

@@ -1,5 +1,5 @@
 import type { Mistake } from '@cahier/maths/working/results';
-import type { Wording } from './wording';
+import type { Wording } from './wording.ts';
 
 /** Points at the piece of the line before, then recalls the rule. */
 const about =
