@@ -3,6 +3,7 @@ import { listen } from '@cahier/server/http/listen';
 import type { Mail } from '@cahier/server/mail/mailer';
 import { stopOnSignal } from '@cahier/server/operations/shutdown';
 import { exitWith } from '@cahier/server/startup-error';
+import { createAnswerer } from '@cahier/server/tutor/model-settings';
 import qrcode from 'qrcode-terminal';
 import { startMetro } from './launch/metro.ts';
 import { ensurePortIsFree, findLanAddress } from './launch/network.ts';
@@ -30,6 +31,7 @@ function printWelcome({ lan, apiPort, appPort }: DevOptions, hostname: string): 
 
 async function start(): Promise<void> {
   const options = readOptions();
+  const answerer = createAnswerer(process.env);
   const { lan, apiPort, appPort } = options;
   const host = lan ? '0.0.0.0' : 'localhost';
   const hostname = lan ? findLanAddress() : 'localhost';
@@ -43,7 +45,7 @@ async function start(): Promise<void> {
   // The server and its workers are in this process, and end with it.
   stopOnSignal(() => metro.stop());
 
-  const { server, services } = createDevServer(db, { onMail: printMail });
+  const { server, services } = createDevServer(db, { onMail: printMail, answerer });
   await loadCourse(services, [options.contentDirectory], options.chapters);
   for (const account of Object.values(DEMO_ACCOUNTS)) await addDemoAccount(services, account);
   await listen(server, host, apiPort);

@@ -2,8 +2,10 @@ import { createServer } from '@cahier/server/create-server';
 import type { Database } from '@cahier/server/database/database';
 import type { Mail } from '@cahier/server/mail/mailer';
 import type { Services } from '@cahier/server/services';
+import type { AiAnswerer } from '@cahier/server/tutor/answerer';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
+import { cannedAnswerer } from './canned-answerer.ts';
 import { createDevClock, type DevClock } from './dev-clock.ts';
 import { devRoutes } from './dev-routes.ts';
 import { createInboxMailer, type InboxMailer } from './inbox-mailer.ts';
@@ -18,12 +20,14 @@ export interface DevServices extends Services {
 interface DevOptions {
   webRoot?: string;
   onMail?: (mail: Mail) => void;
+  /** A real model, in place of the canned replies. */
+  answerer?: AiAnswerer;
 }
 
 /** The dev entry point: the real server, handed stand-ins. */
 export function createDevServer(
   db: Database,
-  { webRoot, onMail }: DevOptions = {},
+  { webRoot, onMail, answerer = cannedAnswerer }: DevOptions = {},
 ): { server: FastifyInstance; services: DevServices } {
   const clock = createDevClock();
   const services: DevServices = {
@@ -33,6 +37,7 @@ export function createDevServer(
     compiler: createSourceCompiler(),
     mailer: createInboxMailer(onMail),
     receipts: { apple: createLocalStore({ db, clock }) },
+    answerer,
   };
   const server = createServer(services, { webRoot, log: { level: 'error' } });
   services.clock.follow(server);

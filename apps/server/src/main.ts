@@ -15,18 +15,22 @@ import { describeImport, importCourse } from './publishing/import-course.ts';
 import type { Services } from './services.ts';
 import { readSettings, type Settings, serverSettings } from './settings.ts';
 import { exitWith } from './startup-error.ts';
+import { createAnswerer } from './tutor/model-settings.ts';
 
 // The production entry point. The build puts worker.js, content/ and web/ beside its bundle.
 
 async function createServices(settings: Settings): Promise<Services> {
   const { SMTP_URL, MAIL_FROM } = settings;
   const receipts = createReceiptVerifiers(process.env, systemClock);
+  const answerer = createAnswerer(process.env);
   return {
     db: await reachDatabase(settings.DATABASE_URL),
     clock: systemClock,
     secret: settings.SESSION_SECRET,
     compiler: createCompilerPool(new URL('./worker.js', import.meta.url)),
     receipts,
+    answerer,
+    freeAiCap: settings.AI_FREE_DAILY_CAP,
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM }) : undefined,
   };
 }
@@ -35,6 +39,7 @@ function reportFeaturesOff(services: Services, log: FastifyBaseLogger): void {
   if (!services.mailer) log.warn('Sign-up, sign-in by code and password reset are off: SMTP_URL is not set.');
   if (!services.receipts?.apple) log.warn('App Store subscriptions are off: the APPLE_ settings are not set.');
   if (!services.receipts?.google) log.warn('Google Play subscriptions are off: the PLAY_ settings are not set.');
+  if (!services.answerer) log.warn('AI help is off: the AI_ settings are not set.');
 }
 
 async function importShippedCourse(services: Services, log: FastifyBaseLogger): Promise<void> {

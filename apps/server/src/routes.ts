@@ -9,6 +9,7 @@ import { healthRoutes } from './operations/health-routes.ts';
 import { reportRoutes } from './reports/routes.ts';
 import type { Services } from './services.ts';
 import { syncRoutes } from './sync/routes.ts';
+import { tutorRoutes } from './tutor/routes.ts';
 
 /** Each subject's routes. */
 export const ROUTES: ((api: Api, services: Services) => void)[] = [
@@ -19,6 +20,7 @@ export const ROUTES: ((api: Api, services: Services) => void)[] = [
   catalogueRoutes,
   syncRoutes,
   billingRoutes,
+  tutorRoutes,
   reportRoutes,
   authoringRoutes,
 ];

@@ -3,6 +3,7 @@ import type { Clock } from './clock.ts';
 import type { CompilerPool } from './compiler/compiler-pool.ts';
 import type { Database } from './database/database.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { AiAnswerer } from './tutor/answerer.ts';
 
 /** All that the server needs from outside. An entry point hands it in; an absent service turns its feature off. */
 export interface Services {
@@ -13,4 +14,7 @@ export interface Services {
   secret: string;
   mailer?: Mailer;
   receipts?: ReceiptVerifiers;
+  answerer?: AiAnswerer;
+  /** How many AI questions all free accounts together may ask in a day. */
+  freeAiCap?: number;
 }

@@ -25,6 +25,7 @@ export const serverSettings = databaseSettings
     LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'error, warn or info').default('info'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'an address such as smtps://user:password@host' }).optional(),
     MAIL_FROM: z.string().optional(),
+    AI_FREE_DAILY_CAP: z.coerce.number('a number of questions').int().nonnegative().optional(),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM?.includes('@'), {
     path: ['MAIL_FROM'],
@@ -45,4 +46,13 @@ export function readSettings<Schema extends z.ZodType>(
   throw new StartupError(
     result.error.issues.map(({ path, message }) => `Set ${path.join()} to ${message}.`).join('\n'),
   );
+}
+
+/** A feature is off when none of its settings is given, and needs all the required ones otherwise. */
+export function readIfGiven<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.infer<Schema> | undefined {
+  const isGiven = Object.keys(schema.shape).some((name) => environment[name]?.trim());
+  return isGiven ? readSettings(schema, environment) : undefined;
 }

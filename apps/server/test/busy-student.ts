@@ -1,5 +1,6 @@
 import { authClient } from './auth.ts';
 import type { TestServer } from './test-server.ts';
+import { shipExercises, tutorClient } from './tutor.ts';
 
 /** Appears in the busy student's data, and nowhere else. */
 export const PRIVATE_MARKER = 'private-marker';
@@ -18,6 +19,10 @@ export async function createBusyStudent(server: TestServer, email: string) {
   const checkout = await server.request('POST', '/api/billing/checkout', { as: student, body: { store: 'apple' } });
   const receipt = JSON.stringify({ plan: 'monthly', inTrial: false, ...checkout.json() });
   await server.request('POST', '/api/billing/receipts', { as: student, body: { store: 'apple', receipt } });
+
+  await shipExercises(server);
+  await tutorClient(server).consent(student);
+  await tutorClient(server).ask(student, { question: PRIVATE_MARKER });
 
   return student;
 }

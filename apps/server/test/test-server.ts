@@ -1,4 +1,5 @@
 import type { InjectOptions, RouteOptions } from 'fastify';
+import { cannedAnswerer } from '../../../dev/server/canned-answerer.ts';
 import { addDemoAccount, type DemoAccount } from '../../../dev/server/demo-accounts.ts';
 import { createInboxMailer } from '../../../dev/server/inbox-mailer.ts';
 import { createLocalStore } from '../../../dev/server/local-store.ts';
@@ -34,6 +35,7 @@ export async function startTestServer(overrides: Partial<Services> = {}) {
     compiler,
     mailer,
     receipts,
+    answerer: cannedAnswerer,
     secret: 'a secret that only the tests use',
     ...overrides,
   };

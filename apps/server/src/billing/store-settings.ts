@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import type { Clock } from '../clock.ts';
-import { readSettings } from '../settings.ts';
+import { readIfGiven } from '../settings.ts';
 import { createAppleVerifier } from './apple/apple-verifier.ts';
 import { APPLE_ROOT_CERTIFICATE } from './apple/root-certificate.ts';
 import { createGoogleVerifier } from './google/google-verifier.ts';
@@ -41,15 +41,6 @@ const googleSettings = z.object({
   PLAY_PUSH_EMAIL: z.email('the address of the service account that Pub/Sub pushes as'),
   PLAY_PUSH_AUDIENCE: z.string('the audience of the Pub/Sub push subscription'),
 });
-
-/** A store is off when none of its settings is given, and needs them all otherwise. */
-function readIfGiven<Schema extends z.ZodObject>(
-  schema: Schema,
-  environment: NodeJS.ProcessEnv,
-): z.infer<Schema> | undefined {
-  const isGiven = Object.keys(schema.shape).some((name) => environment[name]?.trim());
-  return isGiven ? readSettings(schema, environment) : undefined;
-}
 
 /** The real stores, as the environment sets them up. */
 export function createReceiptVerifiers(environment: NodeJS.ProcessEnv, clock: Clock): ReceiptVerifiers {

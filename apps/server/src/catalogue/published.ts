@@ -1,8 +1,10 @@
 import { summarise, type Tier } from '@cahier/core/content/access';
 import { CATALOGUE_FORMAT, type Catalogue } from '@cahier/core/content/catalogue';
+import type { Grade } from '@cahier/core/content/grades';
 import type { ItemSummary } from '@cahier/core/content/items';
 import { buildPack, type Pack } from '@cahier/core/content/pack';
-import type { ChapterSource } from '@cahier/core/content/source';
+import type { ChapterSource, ItemSource } from '@cahier/core/content/source';
+import type { Macros } from '@cahier/richtext/document';
 import { type NotNull, sql } from 'kysely';
 import { decodeCompiled } from '../compiler/compiled-item.ts';
 import type { Database } from '../database/database.ts';
@@ -76,4 +78,22 @@ export function loadChapter(
     const pack = buildPack({ chapterId, version: chapter.version, tier, items, macros, images });
     return { chapter: chapter.published, pack };
   });
+}
+
+export interface PublishedSource {
+  source: ItemSource;
+  grade: Grade;
+  macros: Macros;
+}
+
+/** An item as it was written, if it and its chapter are published. The caller checks who may open it. */
+export async function loadPublishedSource(db: Database, itemId: string): Promise<PublishedSource | undefined> {
+  const item = await publishedItems(db)
+    .select(['published', 'compiledMacros'])
+    .where('id', '=', itemId)
+    .$narrowType<{ published: NotNull; compiledMacros: NotNull }>()
+    .executeTakeFirst();
+  if (!item) return undefined;
+  const chapter = await publishedChapters(db).where('id', '=', item.chapterId).executeTakeFirst();
+  return chapter && { source: item.published, grade: chapter.published.grade, macros: item.compiledMacros };
 }

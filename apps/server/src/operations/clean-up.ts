@@ -3,7 +3,7 @@ import { HOUR_MS } from '../clock.ts';
 import type { Services } from '../services.ts';
 
 /** Tables whose rows are of no use after their `expiresAt`. */
-const EXPIRING = ['sessions', 'codes', 'throttles'] as const;
+const EXPIRING = ['sessions', 'codes', 'throttles', 'aiRequests', 'aiUsage'] as const;
 
 /** Any number of servers may run it at once. */
 export async function deleteExpired({ db, clock }: Services): Promise<void> {

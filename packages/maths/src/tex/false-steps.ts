@@ -78,7 +78,8 @@ function numbersDiffer(left: Tree, right: Tree): boolean {
   return areApart(a, b, RELATIVE_ERROR) && Math.abs(a - b) > 1e-11;
 }
 
-function differEverywhere(left: Tree, right: Tree, letters: string[]): boolean {
+/** Stricter than "not equal": what holds on part of the line only, as |x| = x, does not count. */
+export function differEverywhere(left: Tree, right: Tree, letters: string[]): boolean {
   const pairs = SAMPLES.map((sample) => {
     const scope = Object.fromEntries(letters.map((letter, index) => [letter, sample + Math.sign(sample) * 3 * index]));
     return [evaluateFloat(left, scope), evaluateFloat(right, scope)] as const;
