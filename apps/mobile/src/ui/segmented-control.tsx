@@ -8,7 +8,7 @@ export interface ChoiceProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 

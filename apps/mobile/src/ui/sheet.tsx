@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
@@ -16,6 +16,7 @@ interface Props {
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -43,7 +44,7 @@ export function Sheet(props: Props): ReactNode {
   );
 }
 
-function Panel({ title, onClose, footer, children }: Props): ReactNode {
+function Panel({ title, onClose, footer, scrollRef, children }: Props): ReactNode {
   const t = useStrings(uiStrings);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -64,7 +65,7 @@ function Panel({ title, onClose, footer, children }: Props): ReactNode {
         </Text>
         <IconButton icon={X} label={t.close} color="soft" onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -60,6 +60,7 @@ export function DrillPlayer({ drill, pack, seed, work, onChange, header, next }:
       header={header}
       ending={{ action: next }}
       onSkipLast={next.onPress}
+      offersTutor
     >
       <ItemFooter item={drill} seed={seed} />
     </ExercisePlayer>

@@ -9,6 +9,7 @@ import { AnswerScreen } from '../answer/answer-screen';
 import { blanksOf, uniteBlanks } from '../answer/blanks';
 import { feelOutcome } from '../answer/feel-outcome';
 import { ResponseView } from '../answer/response-view';
+import { TutorChip } from '../tutor/tutor-chip';
 import { CurrentQuestion } from './current-question';
 import { QuestionBlock } from './question-block';
 import { exerciseStrings } from './strings';
@@ -27,6 +28,8 @@ interface Props {
   ending: Pick<Frame, 'action' | 'footer'>;
   /** Replaces going on to the ending when the last question is skipped. */
   onSkipLast?: () => void;
+  /** Only for a published exercise or drill: the server reads it from its own copy. */
+  offersTutor?: boolean;
   /** Closes the page, under the questions. */
   children?: ReactNode;
 }
@@ -40,6 +43,7 @@ export function ExercisePlayer({
   header,
   ending,
   onSkipLast,
+  offersTutor,
   children,
 }: Props): ReactNode {
   const t = useStrings(exerciseStrings);
@@ -50,6 +54,9 @@ export function ExercisePlayer({
   const take = ({ work: next, evidence }: Turn) => onChange(withQuestionWork(work, next), evidence);
   const goTo = (current: number) => onChange({ ...work, current });
   const goOn = () => goTo(work.current + 1);
+  const countTutorsHelp = () => {
+    if (question && !isSettled(question, inHand)) take({ work: { ...inHand, askedTutor: true } });
+  };
 
   const frame = (): Pick<Frame, 'action' | 'footer' | 'answering'> => {
     if (!question || isFinished(exercise, work)) return ending;
@@ -101,6 +108,7 @@ export function ExercisePlayer({
                 onChange={(next) => take({ work: next })}
                 onNextStep={() => take(revealStep(shown, done))}
                 onSkip={(index === questions.length - 1 && onSkipLast) || goOn}
+                moreHelp={offersTutor && <TutorChip subject={{ source, exercise, work }} onHelped={countTutorsHelp} />}
               />
             ) : (
               shown.response &&

@@ -92,6 +92,7 @@ function OpenExercise({ exercise, chapter }: { exercise: Exercise; chapter: Cata
       onChange={(next, evidence) => void onChange(next, evidence)}
       header={{ title: exercise.title, fallback: chapterHref(chapter.id, 'exercises'), trailing: position }}
       ending={{ footer }}
+      offersTutor
     >
       <ItemFooter item={exercise} />
     </ExercisePlayer>

@@ -5,6 +5,7 @@ import { AccountSection } from '../account/account-section';
 import { DataSection } from '../account/data-section';
 import { ConsoleSection } from '../console/console-section';
 import { RemindersSection } from '../reminders/reminders-section';
+import { TutorSection } from '../tutor/tutor-section';
 import { AppSection } from './app-section';
 import { DisplaySection } from './display-section';
 import { settingsStrings } from './strings';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
       <RemindersSection />
       <DisplaySection />
       <AppSection />
+      <TutorSection />
       <DataSection />
     </Screen>
   );
