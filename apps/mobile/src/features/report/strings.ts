@@ -4,7 +4,7 @@ export const reportStrings = defineStrings({
   fr: {
     reportItem: 'Signaler une erreur',
     reportAnswer: 'Signaler cette réponse',
-    question: 'Qu’est-ce qui ne va pas ?',
+    question: 'Qu’est-ce qui ne va pas\u00A0?',
     reasons: {
       maths: 'Une erreur de maths',
       refused: 'Ma réponse est juste, mais refusée',
@@ -13,12 +13,12 @@ export const reportStrings = defineStrings({
       other: 'Autre chose',
     },
     comment: 'Précisions (facultatif)',
-    anonymous: 'Ton signalement est anonyme : n’y mets pas ton nom.',
+    anonymous: 'Ton signalement est anonyme\u00A0: n’y mets pas ton nom.',
     send: 'Envoyer',
-    sent: 'Merci ! Ton signalement est envoyé.',
-    offline: 'Pas de connexion. Ton message est gardé ici : renvoie-le plus tard.',
+    sent: 'Merci\u00A0! Ton signalement est envoyé.',
+    offline: 'Pas de connexion. Ton message est gardé ici\u00A0: renvoie-le plus tard.',
     tooMany: 'Tu as envoyé beaucoup de signalements. Réessaie dans une heure.',
-    failed: 'L’envoi a échoué. Ton message est gardé : réessaie.',
+    failed: 'L’envoi a échoué. Ton message est gardé\u00A0: réessaie.',
     reviewedBy: (name: string) => `Relu par ${name}`,
   },
   en: {

@@ -40,6 +40,7 @@ describe('questions in a table', () => {
     ['empty rows', `\n${write(';', '\n;;;;;\n\n')}`],
     ['a title row', `Quiz, chapitre 1;;;;;\n${write(';')}`],
     ['Excel’s separator line', `sep=;\n${write(';')}`],
+    ['decimal points and exponents', write(';').replace(';0,5;;;0,01;', ';0.5;;;1,00E-02;')],
     ['another header case', write(';').replace('Question;Réponse', ' QUESTION ;reponse')],
   ])('read the same with %s', (_name, content) => {
     expect(bodies('questions', content)).toEqual(EXPECTED);

@@ -6,6 +6,7 @@ import { escapeText } from '../plain-text.ts';
 import { type Bank, type BankRow, unreadable } from './bank.ts';
 import { type Column, columnNamed } from './csv-columns.ts';
 import { readTable } from './csv-table.ts';
+import { toDecimal } from './decimal.ts';
 import { fromHtml } from './from-html.ts';
 
 type Format = 'cards' | 'questions';
@@ -108,5 +109,9 @@ function toQuestion(
     valuesOf('tolerance'),
     valuesOf('unit'),
   ];
-  return { ...question, mode: 'typed', answer: { ...question.answer, kind, form, tolerance, unit, expected } };
+  return {
+    ...question,
+    mode: 'typed',
+    answer: { ...question.answer, kind, form, unit, tolerance: toDecimal(tolerance), expected: toDecimal(expected) },
+  };
 }

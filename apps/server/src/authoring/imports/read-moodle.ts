@@ -3,6 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { z } from 'zod';
 import { escapeText } from '../plain-text.ts';
 import { type Bank, type BankRow, unreadable } from './bank.ts';
+import { toDecimal } from './decimal.ts';
 import { fromHtml } from './from-html.ts';
 
 const parser = new XMLParser({
@@ -95,16 +96,8 @@ function toQuestion(question: MoodleQuestion, faults: string[]): QuestionForm {
   if (type === 'truefalse')
     return { ...form, mode: 'trueFalse', truth: /^(true|vrai)$/i.test(right?.text ?? ''), choices: [] };
 
-  const toNumber = (text = '') => (type === 'numerical' ? toDecimal(text) : text);
-  const tolerance = Number(right?.tolerance) === 0 ? '' : toNumber(right?.tolerance);
+  const tolerance = Number(right?.tolerance) === 0 ? '' : toDecimal(right?.tolerance.toUpperCase());
+  const expected = toDecimal(type === 'numerical' ? right?.text.toUpperCase() : right?.text);
   const unit = question.units.unit[0]?.unit_name ?? '';
-  return { ...form, mode: 'typed', answer: { ...form.answer, expected: toNumber(right?.text), tolerance, unit } };
-}
-
-/** Moodle writes 0,00001 as `1.0E-5`, where a student's `e` is Euler's number. */
-function toDecimal(text: string): string {
-  const isScientific = /^[-+]?[\d.]+e[-+]?\d+$/i.test(text);
-  return (
-    isScientific ? Number(text).toLocaleString('en', { useGrouping: false, maximumSignificantDigits: 15 }) : text
-  ).replace('.', ',');
+  return { ...form, mode: 'typed', answer: { ...form.answer, expected, tolerance, unit } };
 }

@@ -34,6 +34,13 @@ export function convertCommand(command: Macro, rest: Node[], context: Context): 
     const end = rest.findIndex(({ type }) => type !== 'group');
     return `$${printRaw([command, ...rest.splice(0, end < 0 ? rest.length : end)])}$`;
   }
+  if (name === 'begin' || name === 'end') {
+    context.report(
+      command,
+      `\\${name}${printRaw(rest.splice(0, 1))} est seul : il manque un \\begin, un \\end ou un $.`,
+    );
+    return '\n\n';
+  }
   if (name === 'includegraphics') {
     context.report(command, `L’image ${printRaw(argumentOf(command))} est à ajouter avec le bouton Image.`);
     return '';

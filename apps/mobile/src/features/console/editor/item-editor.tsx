@@ -1,36 +1,36 @@
 import type { Problem } from '@cahier/core/content/source';
-import { type ReactNode, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../../i18n/format';
 import { useStrings } from '../../../i18n/strings';
 import { Header } from '../../../ui/header';
+import { IconButton } from '../../../ui/icon-button';
 import { Screen } from '../../../ui/screen';
 import { TabStrip } from '../../../ui/tab-strip';
 import { space } from '../../../ui/theme';
 import { useWide } from '../../../ui/use-wide';
 import { newSeed } from '../../answer/new-seed';
-import { RevealContext, useScrollReveal } from '../../answer/reveal';
 import { contentStrings } from '../../content/strings';
-import { BodyFields, hasForm } from '../fields/body-fields';
-import { ItemReports } from '../inbox/item-reports';
-import { InsertBar } from '../insert/insert-bar';
-import { createInsertion, InsertionContext } from '../insert/insertion';
+import { hasForm } from '../fields/body-fields';
 import { treeHref } from '../links';
 import { StatusBadge } from '../parts/badge';
 import { layout, TWO_PANES_WIDTH } from '../parts/layout';
 import { OtherVersions } from '../parts/other-versions';
 import { SaveBar } from '../parts/save-bar';
+import { type Follow, FollowContext } from '../preview/following-page';
 import { PreviewPane } from '../preview/preview-pane';
 import { usePreview } from '../preview/use-preview';
 import { useChapters } from '../server';
+import { ContentTab } from './content-tab';
 import type { Editing } from './editing';
-import { ItemHeading } from './item-heading';
 import { ItemMenu } from './item-menu';
 import { ItemSettings } from './item-settings';
 import { ProblemList } from './problem-list';
 import { ReviewBar } from './review-bar';
 import { editorStrings } from './strings';
 import { useItemActions } from './use-item-actions';
+import { useKeyboardOpen } from './use-keyboard-open';
 
 const TABS = ['content', 'settings', 'preview'] as const;
 
@@ -60,8 +60,9 @@ export function ItemEditor({
   const tabs = TABS.filter((each) => !wide || each !== 'preview');
   const tab = tabs.includes(chosenTab) ? chosenTab : 'content';
   const [asText, setAsText] = useState(!hasForm(type));
-  const [insertion] = useState(createInsertion);
-  const { scrollRef, scrollProps, reveal } = useScrollReveal();
+  const follow = useRef<Follow>(null);
+  // A phone's keyboard leaves room for the text alone.
+  const isCramped = useKeyboardOpen() && !wide;
 
   const [seed, setSeed] = useState(firstSeed);
   const drawAgain = useCallback(() => setSeed(newSeed()), []);
@@ -91,6 +92,7 @@ export function ItemEditor({
       trailing={
         <>
           <StatusBadge status={record.status} isUnsaved={copy.isUnsaved} />
+          {isCramped && <IconButton icon={KeyboardOff} label={t.hideKeyboard} onPress={() => Keyboard.dismiss()} />}
           <ItemMenu {...editing} asText={asText} onAsText={hasForm(type) ? setAsText : undefined} />
         </>
       }
@@ -101,7 +103,7 @@ export function ItemEditor({
     <Screen header={header} scroll={false} maxWidth={wide ? TWO_PANES_WIDTH : undefined}>
       <View style={layout.panes}>
         <View style={[layout.fill, styles.form]}>
-          <View style={wide && styles.tabs}>
+          <View style={[wide && styles.tabs, isCramped && styles.hidden]}>
             <TabStrip
               label={t.parts}
               options={tabs.map((value) => ({ value, label: t.tabs[value] }))}
@@ -110,47 +112,36 @@ export function ItemEditor({
             />
           </View>
           <OtherVersions record={record} copy={copy} onOffer={actions.settleOffer} />
-          {tab === 'content' && type !== 'video' && <InsertBar type={type} onInsert={insertion.insert} />}
-          {/* Hidden rather than removed, so that a look at the preview keeps the caret and the scroll. */}
-          <ScrollView
-            ref={scrollRef}
-            {...scrollProps}
-            keyboardShouldPersistTaps="handled"
-            style={tab !== 'content' && styles.hidden}
-            contentContainerStyle={layout.scrolled}
-          >
-            <ItemReports itemId={id} />
-            <ItemHeading {...editing} />
-            <InsertionContext value={insertion}>
-              <RevealContext value={reveal}>
-                <BodyFields
-                  type={type}
-                  asText={asText}
-                  body={body}
-                  onChange={(next) => copy.change({ body: next })}
-                  problems={problems}
-                  shownProblem={shownProblem}
-                  wasSubmitted={actions.refusal !== undefined}
-                />
-              </RevealContext>
-            </InsertionContext>
-          </ScrollView>
+          <ContentTab
+            {...editing}
+            isShown={tab === 'content'}
+            asText={asText}
+            problems={problems}
+            shownProblem={shownProblem}
+            onScroll={(scroll) => follow.current?.(scroll)}
+          />
           {tab === 'settings' && <ItemSettings {...editing} />}
           {tab === 'preview' && previewPane}
-          <ProblemList problems={asText ? problems : refused} hasLines={asText} onShow={showProblem} />
-          {isReview ? (
-            <ReviewBar {...editing} />
-          ) : (
-            <SaveBar
-              status={record.status}
-              copy={copy}
-              busy={actions.busy}
-              onSave={actions.save}
-              onPublish={actions.publish}
-            />
-          )}
+          <View style={isCramped ? styles.hidden : styles.form}>
+            <ProblemList problems={asText ? problems : refused} hasLines={asText} onShow={showProblem} />
+            {isReview ? (
+              <ReviewBar {...editing} />
+            ) : (
+              <SaveBar
+                status={record.status}
+                copy={copy}
+                busy={actions.busy}
+                onSave={actions.save}
+                onPublish={actions.publish}
+              />
+            )}
+          </View>
         </View>
-        {wide && <View>{previewPane}</View>}
+        {wide && (
+          <View>
+            <FollowContext value={follow}>{previewPane}</FollowContext>
+          </View>
+        )}
       </View>
     </Screen>
   );

@@ -9,7 +9,7 @@ export const importStrings = defineStrings({
     hints: {
       cards: 'Un CSV à deux colonnes, Recto et Verso, ou un export d’Anki en texte brut.',
       questions: 'Un CSV avec les colonnes Question, Réponse, Mauvaise réponse (autant qu’il en faut) et Explication.',
-      moodle: 'Un export « Moodle XML » : choix multiples, vrai ou faux, réponses numériques.',
+      moodle: 'Un export «\u00A0Moodle XML\u00A0»\u00A0: choix multiples, vrai ou faux, réponses numériques.',
       chapter: 'Une archive zip exportée depuis la console. Ce qui est publié ne change pas.',
     },
     choose: 'Choisir un fichier',
@@ -23,7 +23,7 @@ export const importStrings = defineStrings({
     separator: 'Séparateur',
     separators: { '': 'Automatique', semicolon: 'Point-virgule', comma: 'Virgule', tab: 'Tabulation' },
     unreadable: 'Ce fichier ne peut pas être importé',
-    faultyRows: (count: number) => `${countFr(count, 'erreur')} : rien ne sera importé`,
+    faultyRows: (count: number) => `${countFr(count, 'erreur')}\u00A0: rien ne sera importé`,
     faultyRowsBody: 'Corrigez le fichier, puis choisissez-le de nouveau.',
     notes: 'À savoir',
     preview: 'Aperçu',

@@ -4,11 +4,11 @@ export const macroStrings = defineStrings({
   fr: {
     title: 'Macros',
     paste: 'Vos lignes \\newcommand',
-    pasteHint: 'Collez votre préambule : ses macros serviront dans tous les contenus.',
+    pasteHint: 'Collez votre préambule\u00A0: ses macros serviront dans tous les contenus.',
     add: 'Ajouter à la table',
     added: (count: number) => countFr(count, 'macro enregistrée', 'macros enregistrées'),
     skipped: 'Non reprises',
-    broken: 'Contenus publiés à corriger : les élèves gardent leur ancienne version',
+    broken: 'Contenus publiés à corriger\u00A0: les élèves gardent leur ancienne version',
     table: 'Table des macros',
     newMacro: 'Nouvelle macro',
     save: 'Enregistrer',

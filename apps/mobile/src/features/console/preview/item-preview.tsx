@@ -16,6 +16,7 @@ import { QuestionView } from '../../quiz/question-view';
 import { quizStrings } from '../../quiz/strings';
 import { videoStrings } from '../../video/strings';
 import { VideoStage } from '../../video/video-stage';
+import { FollowingPage } from './following-page';
 import { asExercise, SolutionView } from './solution-view';
 import { previewStrings } from './strings';
 
@@ -34,10 +35,10 @@ export function ItemPreview({ body, ...props }: Props): ReactNode {
     case 'lesson':
     case 'sheet':
       return (
-        <Screen>
+        <FollowingPage>
           <Text variant="title">{props.title}</Text>
           <LessonView document={body.body} />
-        </Screen>
+        </FollowingPage>
       );
     case 'exercise':
       return props.showsSolution ? <SolutionView exercise={body} /> : <ExerciseTrial body={body} {...props} />;

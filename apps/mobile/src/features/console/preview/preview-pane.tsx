@@ -1,6 +1,8 @@
 import type { ItemType } from '@cahier/core/content/source';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Dices from 'lucide-react-native/icons/dices';
 import { memo, type ReactNode, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStrings } from '../../../i18n/strings';
@@ -47,7 +49,7 @@ export const PreviewPane = memo(function PreviewPane({
   const absences = {
     loading: <LoadingState />,
     error: <ErrorState onRetry={compiler.retry} />,
-    ready: <EmptyState icon={Dices} tone="warning" title={t.noDraw} />,
+    ready: <EmptyState icon={CircleAlert} tone="warning" title={t.noPreview} />,
   };
 
   return (
@@ -69,13 +71,16 @@ export const PreviewPane = memo(function PreviewPane({
         <PaneWidthContext value={width}>
           <SafeAreaInsetsContext value={NO_INSETS}>
             {body ? (
-              <ItemPreview
-                key={`${mode}/${seed}/${round}`}
-                body={body}
-                title={title}
-                showsSolution={mode === 'solution'}
-                onRestart={() => setRound(round + 1)}
-              />
+              // These screens are made for checked content. A draft that trips one must not take the editor with it.
+              <ErrorBoundary resetKeys={[body]} fallback={absences.ready}>
+                <ItemPreview
+                  key={`${mode}/${seed}/${round}`}
+                  body={body}
+                  title={title}
+                  showsSolution={mode === 'solution'}
+                  onRestart={() => setRound(round + 1)}
+                />
+              </ErrorBoundary>
             ) : (
               absences[compiler.status]
             )}

@@ -5,12 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
 import { RichText } from '../../../ui/rich-text/rich-text';
-import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { ResponseView } from '../../answer/response-view';
 import { Rubric } from '../../answer/rubric';
 import { Hints, Steps } from '../../exercise/guidance';
 import { QuestionBlock } from '../../exercise/question-block';
+import { FollowingPage } from './following-page';
 import { previewStrings } from './strings';
 
 export function asExercise({
@@ -24,7 +24,7 @@ export function asExercise({
 /** All that a student could ever be shown of an exercise, on one page, for reading it through. */
 export function SolutionView({ exercise: { statement, questions } }: { exercise: ExerciseBody }): ReactNode {
   return (
-    <Screen>
+    <FollowingPage>
       <RichText document={statement} />
       {questions.map((question, index) => (
         <QuestionBlock
@@ -36,7 +36,7 @@ export function SolutionView({ exercise: { statement, questions } }: { exercise:
           <Solution {...question} />
         </QuestionBlock>
       ))}
-    </Screen>
+    </FollowingPage>
   );
 }
 

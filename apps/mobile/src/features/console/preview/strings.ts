@@ -6,7 +6,7 @@ export const previewStrings = defineStrings({
     modes: { student: 'Essayer', solution: 'Corrigé' },
     newDraw: 'Nouveau tirage',
     restart: 'Recommencer',
-    noDraw: 'Ce tirage échoue. Corrigez les erreurs signalées.',
+    noPreview: 'Corrigez les erreurs pour voir l’aperçu',
     knownMistake: (given: string) => `Si l’élève répond ${given}`,
   },
   en: {
@@ -14,7 +14,7 @@ export const previewStrings = defineStrings({
     modes: { student: 'Try it', solution: 'Solution' },
     newDraw: 'New draw',
     restart: 'Start again',
-    noDraw: 'This draw fails. Correct the errors shown.',
+    noPreview: 'Correct the errors to see the preview',
     knownMistake: (given) => `If the student answers ${given}`,
   },
 });

@@ -1,11 +1,10 @@
 import type { StoredImage } from '@cahier/core/api/authoring';
 import { checkItem } from '@cahier/core/checks/check-item';
-import { compileBody } from '@cahier/core/content/compile-body';
 import { imagesIn } from '@cahier/core/content/images';
 import type { ItemBody } from '@cahier/core/content/items';
 import type { ItemSource, Problem } from '@cahier/core/content/source';
 import { mapTexts } from '@cahier/core/content/texts';
-import { drawDrill } from '@cahier/core/drills/draw-drill';
+import { drawExercise } from '@cahier/core/drills/draw-exercise';
 import type { Images } from '@cahier/richtext/document';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -17,7 +16,6 @@ import { useMacros } from '../server';
 const TYPING_PAUSE_MS = 300;
 /** Enough to catch most faults between two keystrokes. Publishing checks many more. */
 const DRILL_SEEDS = 3;
-const NO_PROBLEMS: Problem[] = [];
 
 export interface Preview {
   compiler: CompilerState;
@@ -38,20 +36,14 @@ export function usePreview({ type, body: typed }: ItemSource, seed: number): Pre
     () => compile && checkItem({ type, body: text }, { compile, seeds: DRILL_SEEDS }),
     [compile, type, text],
   );
-  const compiled = useMemo(() => {
-    if (!compile || checked?.body.type !== 'drill') return checked?.body;
-    const drawn = drawDrill(checked.body.template, seed);
-    return drawn.problems.length > 0 ? undefined : compileBody('exercise', drawn.body, compile).body;
-  }, [compile, checked, seed]);
+  const body = useMemo((): ItemBody | undefined => {
+    if (!compile || !checked) return undefined;
+    if (checked.body.type !== 'drill') return mapTexts(checked.body, (document) => ({ ...document, images }));
+    const exercise = drawExercise(checked.body.template, seed, compile, images);
+    return exercise && { type: 'exercise', ...exercise };
+  }, [compile, checked, seed, images]);
 
-  return useMemo(
-    () => ({
-      compiler,
-      body: compiled && mapTexts(compiled, (document) => ({ ...document, images })),
-      problems: checked?.problems ?? NO_PROBLEMS,
-    }),
-    [compiler, compiled, checked, images],
-  );
+  return useMemo(() => ({ compiler, body, problems: checked?.problems ?? [] }), [compiler, body, checked]);
 }
 
 const toImages = (results: { data?: StoredImage }[]): Images =>

@@ -14,7 +14,6 @@ import { List } from '../../../ui/list';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { NotReady } from '../../content/not-ready';
-import { contentStrings } from '../../content/strings';
 import { layout } from '../parts/layout';
 import { useEntries } from '../server';
 import { ChapterActions } from './chapter-actions';
@@ -25,7 +24,6 @@ import { treeStrings } from './strings';
 
 export function ChapterPanel({ chapter }: { chapter: ChapterRecord }): ReactNode {
   const t = useStrings(treeStrings);
-  const { types } = useStrings(contentStrings);
   const {
     draft: { id, title, theme },
     counts,
@@ -72,7 +70,7 @@ export function ChapterPanel({ chapter }: { chapter: ChapterRecord }): ReactNode
         ));
         return (
           rows.length > 0 && (
-            <List key={type} title={types[type]}>
+            <List key={type} title={t.groups[type]}>
               {rows}
             </List>
           )
