@@ -1,5 +1,6 @@
-import type { ExerciseBody } from '../content/items.ts';
-import { isAchieved, isSettled, NO_WORK, type QuestionWork } from './question-work.ts';
+import type { ExerciseBody, ItemSummary } from '../content/items.ts';
+import type { Change } from '../study/changes.ts';
+import { type Evidence, isAchieved, isSettled, NO_WORK, type QuestionWork } from './question-work.ts';
 
 export const EXERCISE_WORK_FORMAT = 1;
 
@@ -26,6 +27,19 @@ export function isFinished({ questions }: ExerciseBody<unknown>, work: ExerciseW
 
 export function countAchieved({ questions }: ExerciseBody<unknown>, work: ExerciseWork): number {
   return questions.filter((question, index) => isAchieved(question, workOn(work, index))).length;
+}
+
+/** What to record of one move: its evidence, and the exercise as solved if the move achieves its last question. */
+export function changesOfMove(
+  item: ExerciseBody<unknown> & Pick<ItemSummary, 'id' | 'type' | 'skills'>,
+  { before, after, evidence }: { before: ExerciseWork; after: ExerciseWork; evidence?: Evidence },
+): Change[] {
+  const { id: itemId, type, skills, questions } = item;
+  const isSolved = (work: ExerciseWork) => countAchieved(item, work) === questions.length;
+  const changes: Change[] = evidence ? [{ type: 'recordAttempt', itemId, skills, ...evidence }] : [];
+  if (type === 'exercise' && isSolved(after) && !isSolved(before))
+    changes.push({ type: 'markItem', itemId, state: 'solved' });
+  return changes;
 }
 
 /** What each question asks for. Saved work holds for as long as this does, whatever else the author corrects. */

@@ -1,6 +1,7 @@
 import type { CatalogueChapter } from '@cahier/core/content/catalogue';
 import type { Exercise } from '@cahier/core/content/items';
 import {
+  changesOfMove,
   countAchieved,
   EXERCISE_WORK_FORMAT,
   type ExerciseWork,
@@ -9,7 +10,6 @@ import {
   resumeWork,
 } from '@cahier/core/practice/exercise-work';
 import type { Evidence } from '@cahier/core/practice/question-work';
-import type { Change } from '@cahier/core/study/changes';
 import type { ReactNode } from 'react';
 import { useDraft } from '../../data/drafts/use-draft';
 import { useRememberItem, useSave } from '../../data/records/use-save';
@@ -40,7 +40,7 @@ export default function ExerciseScreen({ itemId }: { itemId: string }): ReactNod
 
 function OpenExercise({ exercise, chapter }: { exercise: Exercise; chapter: CatalogueChapter }): ReactNode {
   const t = useStrings(exerciseStrings);
-  const { id: itemId, skills, questions } = exercise;
+  const { id: itemId, questions } = exercise;
   const save = useSave();
   const { loaded, draft, setDraft } = useDraft<Sitting>(`exercise/${itemId}`, EXERCISE_WORK_FORMAT);
   useRememberItem(itemId);
@@ -57,9 +57,8 @@ function OpenExercise({ exercise, chapter }: { exercise: Exercise; chapter: Cata
   };
   const onChange = async (next: ExerciseWork, evidence?: Evidence) => {
     keep({ work: next });
-    const changes: Change[] = evidence ? [{ type: 'recordAttempt', itemId, skills, ...evidence }] : [];
-    const becomesSolved = achieved < questions.length && countAchieved(exercise, next) === questions.length;
-    if (becomesSolved) changes.push({ type: 'markItem', itemId, state: 'solved' });
+    const changes = changesOfMove(exercise, { before: work, after: next, evidence });
+    const becomesSolved = changes.some(({ type }) => type === 'markItem');
     if (changes.length > 0 && (await save(...changes)) && becomesSolved) keep({ work: next, marking: 'solved' });
   };
 

@@ -54,7 +54,7 @@ export function FieldLines({ field, reply, state, isAlone, onEntry, onPick }: Pr
         {entry.tokens.length > 0 && !isWriting ? (
           <Handwriting field={field} tokens={entry.tokens} />
         ) : (
-          <Text color="soft">…</Text>
+          <Text color="soft">{isAlone ? t.yourAnswer : '…'}</Text>
         )}
       </Labelled>
     </PaperLine>

@@ -26,12 +26,15 @@ export function MistakesScreen(): ReactNode {
 
 function Mistakes({ student }: { student: Student }): ReactNode {
   const t = useStrings(sessionStrings);
-  const { start } = useRun('mistakes', student);
+  const { run, start, resume } = useRun('mistakes', student);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const mistakes = mistakesToRedo(student);
   const latest = mistakes.slice(0, REDONE_AT_ONCE);
-  const redo = (chosen: MistakeToRedo[]) =>
+
+  function redo(chosen: MistakeToRedo[]): void {
+    if (run && run.remaining[0]?.itemId === chosen[0]?.itemId) return resume();
     start(chosen.map(({ item, chapter, seed }) => taskOf(item, { chapterId: chapter.id, seed, reason: 'mistake' })));
+  }
 
   return (
     <Screen

@@ -1,6 +1,11 @@
 import type { Drill, Exercise, ExerciseBody, QuizQuestion } from '@cahier/core/content/items';
 import type { OpenPack } from '@cahier/core/content/pack';
-import { EXERCISE_WORK_FORMAT, type ExerciseWork, NO_EXERCISE_WORK } from '@cahier/core/practice/exercise-work';
+import {
+  changesOfMove,
+  EXERCISE_WORK_FORMAT,
+  type ExerciseWork,
+  NO_EXERCISE_WORK,
+} from '@cahier/core/practice/exercise-work';
 import type { ComponentProps, ReactNode } from 'react';
 import { useDraft } from '../../../data/drafts/use-draft';
 import { useSave } from '../../../data/records/use-save';
@@ -38,14 +43,17 @@ export function TaskStep({ item, pack, seed, turn, header, next }: Props): React
     return (
       <DrillPlayer drill={item} pack={pack} seed={seed} work={work} onChange={keep} header={header} next={leave} />
     );
+  const exercise = item.type === 'question' ? { ...item, ...asExercise(item) } : item;
   return (
     <ExercisePlayer
       source={{ itemId: item.id }}
-      exercise={item.type === 'question' ? asExercise(item) : item}
+      exercise={exercise}
+      offersTutor={item.type === 'exercise'}
       work={work}
       onChange={(changed, evidence) => {
         keep(changed);
-        if (evidence) void save({ type: 'recordAttempt', itemId: item.id, skills: item.skills, ...evidence });
+        const changes = changesOfMove(exercise, { before: work, after: changed, evidence });
+        if (changes.length > 0) void save(...changes);
       }}
       header={header}
       ending={{ action: leave }}
