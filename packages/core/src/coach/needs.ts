@@ -3,7 +3,7 @@ import type { CatalogueChapter } from '../content/catalogue.ts';
 import type { Skill } from '../content/source.ts';
 import { daysBetween } from '../study/days.ts';
 import { testsInPreparation } from './class-tests.ts';
-import { levelOn, MASTERED_LEVEL, statusOn } from './mastery.ts';
+import { type SkillStatus, statusOn } from './mastery.ts';
 import type { Mistake } from './mistakes.ts';
 import type { Student } from './student.ts';
 
@@ -16,62 +16,57 @@ export interface Need {
   mistake?: Mistake;
 }
 
-/** By level: how much a skill needs work once it has rested that many days. */
-const PRESSURES = [
-  { pressure: 1, restDays: 1 },
-  { pressure: 0.8, restDays: 3 },
-  { pressure: 0.7, restDays: 7 },
-  { pressure: 0.5, restDays: 25 },
-] as const;
-const PREREQUISITE_PRESSURE = 0.95;
-const NEW_PRESSURE = 0.7;
+const REASONS: Record<SkillStatus, NeedReason> = {
+  unseen: 'new',
+  weak: 'weak',
+  learning: 'review',
+  mastered: 'review',
+};
 
-/** The skills of the started chapters: those of the next test, then the last mistakes, then the most in need. */
-export function rankNeeds(student: Student): Need[] {
+/** By level, the days after which a skill is due again. Its need is 1 then, and keeps growing. */
+const REST_DAYS = [7, 14, 21, 30] as const;
+const NEW_SKILL_NEED = 2;
+const PREREQUISITE_FACTOR = 2;
+const TEST_FACTOR = 4;
+
+/**
+ * The skills of the started chapters: those of the next test, then the last mistakes, then the longest overdue.
+ * `mostMistakes` keeps a bad day from crowding out everything else. The others come back as weak skills.
+ */
+export function rankNeeds(student: Student, mostMistakes = Infinity): Need[] {
   const { started, masteries, records, today } = student;
   const tests = testsInPreparation(records, today);
   const mistakes = freshMistakes(student);
   const foundations = prerequisitesOfWeakSkills(student);
-  // A little chance each day, or a chapter that seldom comes up in the exam would never get a turn.
+  // A little chance breaks ties, which would otherwise fill a session from one chapter.
   const random = createRandom(today);
 
-  const needs = started.flatMap((chapter) => {
+  const scored = started.flatMap((chapter) => {
     const testIndex = tests.findIndex(({ chapterIds }) => chapterIds.includes(chapter.id));
-    const weight = (0.5 + chapter.examWeight / 100) * (testIndex < 0 ? 1 : 2);
+    const weight = (0.5 + chapter.examWeight / 100) * (testIndex < 0 ? 1 : TEST_FACTOR);
     return chapter.skills.map((skill) => {
       const mastery = masteries.get(skill.id);
-      const canRise = levelOn(mastery, today) < MASTERED_LEVEL && mastery?.lastPractised !== today;
-      const urgency = testIndex >= 0 && canRise ? tests.length - testIndex : 0;
-      const own = pressureOn(skill, chapter, student);
-      const { pressure, reason } =
-        canRise && foundations.has(skill.id) && own.reason !== 'weak'
-          ? ({ pressure: Math.min(PREREQUISITE_PRESSURE, 3 * own.pressure), reason: 'prerequisite' } as const)
-          : own;
+      const status = statusOn(mastery, today);
+      const canRise = status !== 'mastered' && mastery?.lastPractised !== today;
+      const urgency = canRise && testIndex >= 0 ? tests.length - testIndex : 0;
+      const isFoundation = canRise && foundations.has(skill.id);
       const mistake = mistakes.get(skill.id);
-      const need: Need = { skill, chapter, mistake, reason: urgency > 0 ? 'test' : reason };
-      if (mistake) need.reason = 'mistake';
-      return { need, urgency, isMistake: Number(Boolean(mistake)), score: pressure * weight * (0.8 + 0.4 * random()) };
+      const reason =
+        (mistake && 'mistake') || (urgency > 0 && 'test') || (isFoundation && 'prerequisite') || REASONS[status];
+      const score = overdueness(skill, chapter, student) * weight * (isFoundation ? PREREQUISITE_FACTOR : 1);
+      return { skill, chapter, mistake, reason, urgency, score: score * (0.8 + 0.4 * random()) };
     });
   });
-  return needs
-    .sort((a, b) => b.urgency - a.urgency || b.isMistake - a.isMistake || b.score - a.score)
-    .map(({ need }) => need);
+  scored.sort((a, b) => b.score - a.score);
+  const first = new Set(scored.filter(({ mistake }) => mistake).slice(0, mostMistakes));
+  return scored.sort((a, b) => b.urgency - a.urgency || Number(first.has(b)) - Number(first.has(a)));
 }
 
-function pressureOn(
-  skill: Skill,
-  chapter: CatalogueChapter,
-  { masteries, today }: Student,
-): { pressure: number; reason: NeedReason } {
+function overdueness(skill: Skill, chapter: CatalogueChapter, { masteries, today }: Student): number {
   const mastery = masteries.get(skill.id);
-  if (!mastery) {
-    const isFurtherOn = chapter.skills.some(({ id }) => skill.prerequisites.includes(id) && !masteries.has(id));
-    return { pressure: isFurtherOn ? NEW_PRESSURE / 2 : NEW_PRESSURE, reason: 'new' };
-  }
-  const level = levelOn(mastery, today);
-  const { pressure, restDays } = PRESSURES[level] ?? PRESSURES[0];
-  const rested = Math.min(1, daysBetween(mastery.lastPractised, today) / restDays);
-  return { pressure: pressure * rested, reason: level === 0 ? 'weak' : 'review' };
+  if (mastery) return daysBetween(mastery.lastPractised, today) / (REST_DAYS[mastery.level] ?? REST_DAYS[0]);
+  const isFurtherOn = chapter.skills.some(({ id }) => skill.prerequisites.includes(id) && !masteries.has(id));
+  return isFurtherOn ? NEW_SKILL_NEED / 2 : NEW_SKILL_NEED;
 }
 
 /** By skill, the mistakes made the last time it was practised: yesterday's, or older after days off. */

@@ -53,11 +53,14 @@ function itemsFor(
   ];
 }
 
-/** The last gap between two other chapters or, failing that, between two other skills. */
+/** Of the gaps between other skills, the last that leaves the fewest neighbours from one chapter. */
 function placeFor(task: TaskStep, tasks: TaskStep[]): number | undefined {
   const gaps = Array.from({ length: tasks.length + 1 }, (_, fromEnd) => tasks.length - fromEnd);
   const around = (gap: number) => tasks.slice(Math.max(0, gap - 1), gap + 1);
   const sharesSkill = (other: TaskStep) => other.skillIds.some((id) => task.skillIds.includes(id));
-  const allowed = gaps.filter((gap) => !around(gap).some(sharesSkill));
-  return allowed.find((gap) => around(gap).every((other) => other.chapterId !== task.chapterId)) ?? allowed[0];
+  const pairsAdded = (gap: number) => {
+    const [one, other] = around(gap).map(({ chapterId }) => chapterId);
+    return Number(one === task.chapterId) + Number(other === task.chapterId) - Number(one === other);
+  };
+  return gaps.filter((gap) => !around(gap).some(sharesSkill)).sort((a, b) => pairsAdded(a) - pairsAdded(b))[0];
 }

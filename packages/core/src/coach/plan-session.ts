@@ -7,13 +7,15 @@ import type { Student } from './student.ts';
 
 /** Kept for cards, when there are enough. They also get whatever the tasks leave. */
 const CARD_SHARE = 0.3;
+const MISTAKES = { least: 2, everyMinutes: 5 };
 const PLACEMENT = { count: 10, minutes: 30 };
 
 /** Today's session, within `minutes`: cards to warm up, then mixed tasks. */
 export function planSession(student: Student, minutes: number): Step[] {
   const cards = pickCards(student, minutes / CARD_MINUTES);
   const cardMinutes = Math.min(totalMinutes(cards), Math.floor(minutes * CARD_SHARE));
-  const tasks = pickTasks(rankNeeds(student), student, { minutes: minutes - cardMinutes });
+  const needs = rankNeeds(student, Math.max(MISTAKES.least, minutes / MISTAKES.everyMinutes));
+  const tasks = pickTasks(needs, student, { minutes: minutes - cardMinutes });
   return [...cards.slice(0, Math.floor((minutes - totalMinutes(tasks)) / CARD_MINUTES)), ...tasks];
 }
 

@@ -21,7 +21,7 @@ export interface SessionRun {
 
 export interface SessionOutcome {
   improved: Skill[];
-  /** Missed in this session, and so first in line tomorrow. */
+  /** Missed in this session. */
   toRevisit: Skill[];
   repairedCount: number;
 }
