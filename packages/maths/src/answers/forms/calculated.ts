@@ -7,11 +7,22 @@ import { toText } from '../../print/to-text.ts';
 import { divide, fromFloat, multiply } from '../../tree/build.ts';
 import { argumentOf, exponentOfE, factorsOf, isEuler, isSum, termsOf, unsigned } from '../../tree/shapes.ts';
 import type { Arithmetic, Tree } from '../../tree/tree.ts';
-import { isConstant, ungroup } from '../../tree/walk.ts';
+import { isConstant, someNode, ungroup } from '../../tree/walk.ts';
 import { isScientific } from './scientific.ts';
 
 /** A power or a factorial whose value is longer than this may be left as it is, like 2⁶⁴ or 0,7¹². */
 const LONGEST_RESULT = 7;
+
+const TRIGONOMETRIC_FUNCTIONS = ['sin', 'cos', 'tan'];
+
+function hasTrigonometricCall(tree: Tree): boolean {
+  return someNode(tree, (node) => node.type === 'call' && TRIGONOMETRIC_FUNCTIONS.includes(node.name));
+}
+
+/** `cos(π/8)` is a final value only if `expected` also needs a trigonometric function. */
+export function isAsCalculatedAs(given: Tree, expected: Tree): boolean {
+  return isCalculated(given) && (hasTrigonometricCall(expected) || !hasTrigonometricCall(given));
+}
 
 /** Nothing is left to work out: `3/4`, `2√3`, `e² + 1` and `(2x + 1)eˣ`, but not `2 × (9 − 6)` or `x + x`. */
 export function isCalculated(tree: Tree): boolean {

@@ -2,7 +2,7 @@ import type { Tree } from '../../tree/tree.ts';
 import { CORRECT, wrongForm } from '../judgements.ts';
 import type { Judgement, WrongFormReason } from '../reasons.ts';
 import type { AnswerForm } from '../spec.ts';
-import { isCalculated } from './calculated.ts';
+import { isAsCalculatedAs } from './calculated.ts';
 import { flawInExpanded, isCanonical } from './expanded.ts';
 import { flawInFactored } from './factored.ts';
 import { isDecimal, isIrreducible, isRadical } from './numbers.ts';
@@ -10,7 +10,7 @@ import { isScientific } from './scientific.ts';
 import { flawInPower, isSingleExp, isSingleFraction, isSingleLn } from './single.ts';
 
 const TESTS = {
-  calculated: isCalculated,
+  calculated: isAsCalculatedAs,
   canonical: isCanonical,
   irreducible: isIrreducible,
   decimal: isDecimal,
