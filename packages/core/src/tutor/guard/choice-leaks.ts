@@ -1,38 +1,62 @@
-import { rightChoices } from '../../practice/check-reply.ts';
+import { type ChoiceResponse, rightChoices } from '../../practice/check-reply.ts';
 import { proseOf } from '../../text/spans.ts';
 import { isOpen, type Situation } from '../situation.ts';
-import { plainProse, readMentions } from './mentions.ts';
+import { type Mention, plainProse, readMentions } from './mentions.ts';
 import { spellingOf } from './notation.ts';
+import { fieldsOf, readableTexts } from './secrets.ts';
 import { knownFrom, valuesOf } from './values.ts';
+import { findAssertedSentences, findVerdicts } from './verdicts.ts';
 
-const VERDICT =
-  /(?<!\b(?:si|que) (?:l'|cette ))\b(?:(?:affirmation|proposition|phrase|bonne reponse|la reponse) est|reponds|repondre|coche|cocher|choisis|choisir|(?<=^|[.:,!] )c'est)(?: donc| bien)?[ :«"]+(vrai|fau)(?:e|x|sse)?\b(?![ »"]*(?:ou|que)\b)/;
+const NO_SOLUTION = /(?:aucune|pas de) (?:solution|racine)|(?:solutions?|#) est (?:donc )?(?:l'ensemble )?vide/;
 
-/** The pieces of a reply that give away the right choice, or whether a claim is true. */
-export function findChoiceLeaks({ statement, current }: Situation, reply: string): string[] {
-  const { response, chosen, truth, lead, prompt, hints, steps, stepsShown } = current;
-  if (!response || response.kind === 'typed' || !isOpen(current)) return [];
+/** The parts of a reply that leak an answer with no value in it: a choice, true or false, or "no solution". */
+export function findChoiceLeaks(situation: Situation, reply: string, mentions: Mention[]): string[] {
+  const { statement, current } = situation;
+  const { response } = current;
+  if (!response || !isOpen(current)) return [];
+  if (response.kind === 'typed') {
+    const isEmptySet = fieldsOf(current).some(({ spec }) => /^(\{\s*\}|∅)$/.test(spec.expected));
+    return isEmptySet ? findAssertedSentences(reply).flatMap((sentence) => NO_SOLUTION.exec(sentence) ?? []) : [];
+  }
 
-  const prose = plainProse(proseOf(reply));
-  const said = new Set(spellingsIn(reply));
-  const known = knownFrom([statement, lead, prompt, ...hints, ...steps.slice(0, stepsShown)]);
-  const isCited = (choice: string): boolean => {
-    const own = spellingsIn(choice).filter((spelling) => !known.has(spelling) && spelling.length > 1);
-    const words = plainProse(proseOf(choice)).replace(/\.$/, '');
-    return own.length > 0 ? own.every((spelling) => said.has(spelling)) : /\w{4}/.test(words) && prose.includes(words);
-  };
-  const right = rightChoices(response);
-  const cited = [...response.choices.entries()].filter(([index, choice]) => !chosen.includes(index) && isCited(choice));
-  // Going through right and wrong choices alike gives none away.
-  const choices = cited.every(([index]) => right.includes(index)) ? cited.map(([, choice]) => choice) : [];
-
-  const verdict = VERDICT.exec(prose);
-  const tellsTruth =
-    response.kind === 'trueFalse' && truth !== response.truth && (verdict?.[1] === 'vrai') === response.truth;
-  return verdict && tellsTruth ? [verdict[0], ...choices] : choices;
+  const ownMentions = mentions.filter(({ inExample }) => !inExample);
+  const choices = findRightChoices(situation, response, reply, ownMentions);
+  if (response.kind !== 'trueFalse' || current.truth === response.truth) return choices;
+  const verdicts = findVerdicts(current.prompt ?? statement, reply, ownMentions);
+  return verdicts.includes(response.truth) ? [response.truth ? 'vrai' : 'faux', ...choices] : choices;
 }
 
-function spellingsIn(markdown: string): string[] {
-  const mentions = readMentions(markdown).filter(({ inExample }) => !inExample);
+function findRightChoices(
+  { statement, current }: Situation,
+  response: ChoiceResponse<string>,
+  reply: string,
+  mentions: Mention[],
+): string[] {
+  const prose = plainProse(proseOf(reply));
+  const known = knownFrom([statement, ...readableTexts(current)]);
+  const isCited = (choice: string, citations: Mention[]): boolean => {
+    const cited = new Set(listSpellings(citations));
+    const spellings = listSpellings(readMentions(choice));
+    const distinctive = spellings.filter((spelling) => !known.has(spelling) && spelling.length > 1);
+    if (distinctive.length > 0)
+      return [...distinctive, ...spellings.slice(-1)].every((spelling) => cited.has(spelling));
+    const words = plainProse(proseOf(choice)).replace(/\.$/, '');
+    return /\w{4}/.test(words) && prose.includes(words) && spellings.every((spelling) => cited.has(spelling));
+  };
+
+  const candidates = response.choices
+    .map((text, index) => ({ text, isRight: rightChoices(response).includes(index) }))
+    .filter((_, index) => !current.chosen.includes(index));
+  // A reply that lists right and wrong choices alike leaks none. An intermediate result of a calculation is not listed.
+  const listed = mentions.filter(({ chains }) => !chains.some(({ relations }) => relations.includes('=')));
+  const listsWrongChoice = candidates.some(
+    ({ text, isRight }) => !isRight && isCited(text, text.includes('=') ? mentions : listed),
+  );
+  return listsWrongChoice
+    ? []
+    : candidates.filter(({ text, isRight }) => isRight && isCited(text, mentions)).map(({ text }) => text);
+}
+
+function listSpellings(mentions: Mention[]): string[] {
   return valuesOf(mentions).map(({ typed }) => spellingOf(typed));
 }

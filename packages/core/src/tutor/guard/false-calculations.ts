@@ -1,136 +1,165 @@
-import { differEverywhere, findFalseSteps } from '@cahier/maths/tex/false-steps';
+import { evaluateFloat } from '@cahier/maths/evaluate/float';
+import { findFalseSteps } from '@cahier/maths/tex/false-steps';
 import type { Chain } from '@cahier/maths/tex/split-chains';
 import { readTex } from '@cahier/maths/tex/to-notation';
 import { unsigned } from '@cahier/maths/tree/shapes';
 import type { Tree } from '@cahier/maths/tree/tree';
-import { isConstant, variablesOf } from '@cahier/maths/tree/walk';
+import { isConstant } from '@cahier/maths/tree/walk';
+import type { Field } from '../../content/items.ts';
 import type { Situation } from '../situation.ts';
-import { definitionIn, derivativeOf, type Functions, resolve } from './functions.ts';
+import { isAsserted } from './assertions.ts';
+import { isFalseDerivative, isFalseIntegral } from './calculus.ts';
+import { areDifferent } from './compare-values.ts';
+import { type Definitions, inlineDefinitions, parseDefinition } from './definitions.ts';
+import { hasFalseDeduction, isFalseRestatement } from './false-deductions.ts';
+import { type EqualityRole, getEqualityRole, isFalseIdentity } from './identities.ts';
 import { type Mention, readMentions } from './mentions.ts';
-import { asTyped, chainAsTyped, spellingOf } from './notation.ts';
-import { QUOTES_STUDENT } from './statements.ts';
+import { collectNamedValues, contradictsNamedValues, type NamedValue } from './named-values.ts';
+import { chainAsTyped, spellingOf } from './notation.ts';
+import { fieldsOf } from './secrets.ts';
 import { type Known, knownFrom, writtenByStudent } from './values.ts';
 
-// These are tried on the folded prose around a formula.
-const DENIED_BEFORE =
-  /\b(pas|non|jamais|ni)( (ecrire|dire|vrai|toujours|le droit d'ecrire))?( que)?\W*$|\b(comme si|au lieu d|croi[rst]|pense[rs] que|a tort|(erreur|piege|tentant|faux)[^:,]* (d'ecrire|de dire))[^:,]*$/;
-const DENIED_AFTER =
-  /^[^#:]*\b(est|serait|sont) (\w+ )?(fau|incorrect|impossible|absurde|une erreur)|^[^#]{0,16}\bn('est|e \w+) (pas|jamais)|^ ?: (c'est )?fau/;
-const TESTED_BEFORE = /\b(si|est-ce que|a-t-on|as-tu|\w+rai(s|t|ent))\b[^:,]*$/;
-const TESTED_AFTER = /^[^#:,]*\b(est|sont)-(elle|il|ce)|^\W*\?/;
-const CORRECTS = /\b(or|mais|alors que|en fait|en realite|pourtant|plutot|car|puisque|juste|correcte?|bonne?)\b/;
-const SOLVING =
-  /equation|equiva|resou|resol|solution|cherch|suppos|\btel(le)?s? qu|condition|devient|revient a|verifi|lorsque|quand|pour quel|traduis|\bpose|\bdoi[tv]|il faut|isole/;
-const REWRITING =
-  /developp|factoris|formule|regle|propriete|rappel|souviens|identite|pour tou|toujours|simplifi|redui|distribu/;
+// These patterns apply to the folded prose around a formula.
 const EQUALS_IN_WORDS =
-  /(?<!\b(?:de|d'|du|et|par|en|a|pour|avec|dans|sur|fois|plus|moins) ?)#,? (?:ca |cela |ce qui )?(?:vaut|fait|font|donne|est egale? a|egale)( environ)? $/;
+  /(?<!\b(?:de|d'|du|et|par|en|a|pour|avec|dans|sur|fois|plus|moins) ?)#,? (?:ca |cela |ce qui |qui )?(?:vaut|fait|font|donne|represente(?:nt)?|est egale? a|egale|est|c'est|(?:tu|on) obtien[st])( environ)? $/;
 const DERIVATIVE_IN_WORDS =
-  /(?:(?:derivee|(?<=derivee.*)celle) de #,? (?:est|vaut|c'est)|# (?:a pour derivee|se derive en)) $/;
+  /(?:(?:derivee|(?<=derivee.*)celle) de #,? (?:est|vaut|c'est)|# (?:a pour derivee|se derive en)|(?:derivant|derives?) #,? (?:tu|on) (?:obtien[st]|trouves?))(?: donc| bien| simplement)? $/;
+const ANTIDERIVATIVE_IN_WORDS =
+  /(?:primitive de #,? (?:est|c'est)|# (?:a|admet) pour primitive)(?: donc| bien| simplement)? $/;
+const UNFINISHED_OPERAND = /^ (fois|plus|moins|sur|divisee?|multipliee?|au|de (plus|moins))\b/;
+const HYPOTHESIS = /\b(si|quand|lorsque|cas|suppos\w+|essaie|teste)\b|\b(pour|avec|ou) $/;
+
+const CONDITIONAL_FORMULA = /\\(iff|implies|(Long)?([lL]eft)?[rR]ightarrow|begin\{cases\})/;
+const BINOMIAL = /\\[dt]?binom\s*(\{\d+\}|\d)\s*(\{\d+\}|\d)/g;
 
 interface Context {
-  functions: Functions;
-  /** The exercise's own formulas, which its checks have passed. */
+  definitions: Definitions;
+  /** The exercise's own formulas, which passed the content checks. */
   trusted: Known;
-  fromStudent: Known;
-  /** The question is about an equation, so an equality with letters is more likely one than an identity. */
-  isSolving: boolean;
+  namedValues: NamedValue[];
+  fields: Field<string>[];
+  defaultRole: EqualityRole;
 }
 
-/** The equalities that a reply asserts and that are certainly false. */
+/** The TeX of each formula that a reply asserts and that is certainly false. */
 export function findFalseCalculations(situation: Situation, mentions: Mention[]): string[] {
-  const context = contextOf(situation);
-  const ofExercise = new Set(context.functions.keys());
-  const inExample: Context = { ...context, functions: new Map() };
+  const fromStudent = writtenByStudent(situation);
+  const exerciseContext = buildContext(situation);
+  const replyContext: Context = { ...exerciseContext, definitions: new Map(exerciseContext.definitions) };
 
   return mentions.flatMap((mention) => {
-    const scope = mention.inExample ? inExample : context;
-    for (const [name, body] of definitionsIn([mention])) {
-      if (mention.inExample || !ofExercise.has(name)) scope.functions.set(name, body);
+    if (mention.tex.includes('mapsto')) replyContext.definitions.clear();
+    for (const [name, body] of findDefinitions([mention])) {
+      replyContext.definitions.set(name, body);
+      if (!exerciseContext.definitions.has(name)) exerciseContext.definitions.set(name, body);
     }
-    return holdsFalsehood(mention, scope) && isAsserted(mention, scope) ? mention.tex : [];
+    // Once a reply has defined an f of its own, it may mean either f.
+    const contexts = mention.inExample ? [replyContext] : [replyContext, exerciseContext];
+    const isFalse = contexts.every((context) => isFalseMention(mention, context));
+    return isFalse && isAsserted(mention, fromStudent) ? mention.tex : [];
   });
 }
 
-function contextOf(situation: Situation): Context {
-  const { statement, earlier, current } = situation;
+function buildContext({ statement, earlier, current }: Situation): Context {
   const wording = [statement, ...[...earlier, current].map(({ lead }) => lead), current.prompt].join('\n\n');
-  const fields = current.response?.kind === 'typed' ? current.response.fields : [];
+  const texts = [wording, ...current.hints, ...current.steps];
+  const asksForRewriting = fieldsOf(current).some(
+    ({ spec, start }) => spec.kind === 'expression' || spec.kind === 'limit' || /^[^=<>]+$/.test(start ?? ''),
+  );
   return {
-    functions: new Map(definitionsIn(readMentions(wording)).reverse()),
-    trusted: knownFrom([wording, ...current.hints, ...current.steps]),
-    fromStudent: writtenByStudent(situation),
-    isSolving: !fields.some(
-      ({ spec, start }) => spec.kind === 'expression' || spec.kind === 'limit' || /^[^=<>]+$/.test(start ?? ''),
+    definitions: new Map(findDefinitions(readMentions(wording)).reverse()),
+    trusted: knownFrom(texts),
+    namedValues: collectNamedValues(
+      texts,
+      earlier.flatMap(({ steps }) => steps),
     ),
+    fields: fieldsOf(current),
+    defaultRole: asksForRewriting ? 'identity' : 'unknown',
   };
 }
 
-function definitionsIn(mentions: Mention[]): [string, Tree][] {
+function findDefinitions(mentions: Mention[]): [string, Tree][] {
   return mentions
     .filter(({ before }) => !/equation|resou/.test(before))
-    .flatMap(({ chains }) => chains.map(definitionIn))
+    .flatMap(({ chains }) => chains.map(parseDefinition))
     .filter((definition) => definition !== undefined);
 }
 
-function holdsFalsehood(mention: Mention, context: Context): boolean {
-  if (findFalseSteps(mention.tex).length > 0 || isFalseInWords(mention, context)) return true;
-  return (
-    !/\\(iff|\w*rightarrow|begin)/i.test(mention.tex) &&
-    mention.chains.some((chain) => startsFalse(chain, mention, context))
+function isFalseMention(mention: Mention, context: Context): boolean {
+  if (findFalseSteps(expandBinomials(mention.tex)).length > 0) return true;
+  if (hasFalseDeduction(mention) || isFalseRestatement(mention, context.fields) || isFalseInWords(mention, context))
+    return true;
+  if (CONDITIONAL_FORMULA.test(mention.tex)) return false;
+  return mention.chains.some(
+    (chain) =>
+      hasFalseComparison(chain) ||
+      hasFalseFirstEquality(chain, mention, context) ||
+      contradictsExercise(chain, mention, context),
   );
 }
 
-/** The first link of a chain with letters, which `findFalseSteps` leaves alone since it may be an equation. */
-function startsFalse({ members, relations }: Chain, { before, after }: Mention, context: Context): boolean {
-  const [left = '', right = ''] = members;
-  const link = spellingOf(chainAsTyped({ members: [left, right], relations: ['='] }));
-  const value = readTex(right);
-  if (relations[0] !== '=' || !value || context.trusted.has(link)) return false;
+function expandBinomials(tex: string): string {
+  return tex.replace(BINOMIAL, '\\frac{$1!}{$2! \\times ($1 - $2)!}');
+}
 
-  const resolved = resolve(left, context.functions);
-  if (resolved && isConstant(resolved)) return differ(resolved, value);
-  const lastWords = before.split('#').at(-1) ?? '';
-  const isIdentity = REWRITING.test(lastWords)
-    ? !SOLVING.test(lastWords)
-    : !context.isSolving && !SOLVING.test(before + after);
-  if (resolved) return (isIdentity || !isConstant(value)) && differ(resolved, value);
+/** An inequality between two numbers, or an equality between two tuples: `findFalseSteps` checks neither. */
+function hasFalseComparison({ members, relations }: Chain): boolean {
+  return relations.some((relation, index) => {
+    const [left, right] = members.slice(index, index + 2).map(readTex);
+    if (!left || !right) return false;
+    if (relation === '=') return left.type === 'tuple' && areDifferent(left, right);
+    const difference = evaluateFloat(left) - evaluateFloat(right);
+    if (/^(<|\\le(q|qslant)?)$/.test(relation)) return difference > 1e-9;
+    return /^(>|\\ge(q|qslant)?)$/.test(relation) && difference < -1e-9;
+  });
+}
 
-  const expression = readTex(left);
-  if (!isIdentity || !expression || variablesOf(expression).join() !== variablesOf(value).join()) return false;
-  return !isConstant(value) && unsigned(expression).tree.type !== 'variable' && differ(expression, value);
+/** `findFalseSteps` skips the first equality of a chain with variables, because it may be an equation. */
+function hasFalseFirstEquality({ members, relations }: Chain, mention: Mention, context: Context): boolean {
+  const [leftTex = '', rightTex = ''] = members;
+  const spelling = spellingOf(chainAsTyped({ members: [leftTex, rightTex], relations: ['='] }));
+  if (relations[0] !== '=' || context.trusted.has(spelling)) return false;
+
+  const differentiatedTex = /^\((.+)\)\s*'$/.exec(leftTex)?.[1];
+  if (differentiatedTex) return isFalseDerivative(differentiatedTex, rightTex);
+
+  const right = readTex(rightTex);
+  if (!right) return false;
+  const inlinedTex = inlineDefinitions(leftTex, context.definitions);
+  const left = readTex(inlinedTex);
+  if (!left) return isFalseIntegral(leftTex, right);
+
+  const role = getEqualityRole(mention, context.defaultRole);
+  if (inlinedTex === leftTex) return isFalseIdentity(left, right, role);
+  // `f'(x) = 0` may be an equation, unlike `f(3) = 0` or `f'(x) = 2x`.
+  const mayBeEquation = role !== 'identity' && !isConstant(left) && isConstant(right);
+  return !mayBeEquation && areDifferent(left, right);
+}
+
+function contradictsExercise(chain: Chain, { inExample, before }: Mention, { namedValues }: Context): boolean {
+  return !inExample && !HYPOTHESIS.test(before) && contradictsNamedValues(chain, namedValues);
 }
 
 /** "3 × 4 font 14", "f(3) vaut 3", "la dérivée de x³ est 2x²". */
-function isFalseInWords({ tex, before, after, earlier }: Mention, { functions }: Context): boolean {
-  const subject = earlier.at(-1) ?? '';
-  if (/^ (fois|plus|moins|sur|divise|multiplie|au|de (plus|moins))\b/.test(after)) return false;
-  if (DERIVATIVE_IN_WORDS.test(before)) return differ(derivativeOf(readTex(subject)), readTex(tex));
-  const link = EQUALS_IN_WORDS.exec(before);
-  if (!link) return false;
-  if (link[1]) return findFalseSteps(`${subject} \\approx ${tex}`).length > 0;
-  const value = resolve(subject, functions) ?? readTex(subject);
-  return (
-    value !== undefined && isConstant(value) && unsigned(value).tree.type !== 'number' && differ(value, readTex(tex))
+function isFalseInWords(mention: Mention, context: Context): boolean {
+  const { before, after, earlier } = mention;
+  if (UNFINISHED_OPERAND.test(after)) return false;
+  const [subjectTex = '', tex = ''] = [earlier.at(-1), mention.tex].map((formula) =>
+    formula?.replace(/^[xt]\s*\\mapsto/, ''),
   );
-}
+  if (DERIVATIVE_IN_WORDS.test(before)) return isFalseDerivative(subjectTex, tex);
+  if (ANTIDERIVATIVE_IN_WORDS.test(before)) return isFalseDerivative(tex, subjectTex);
 
-function differ(truth: Tree | undefined, claim: Tree | undefined): boolean {
-  if (!truth || !claim) return false;
-  const letters = variablesOf(truth, claim);
-  // With a letter of its own, the claim is a definition or an equation.
-  const hasOwnLetter = letters.some((letter) => letter !== 'x' && !variablesOf(truth).includes(letter));
-  return !hasOwnLetter && differEverywhere(truth, claim, letters);
-}
-
-/** A tutor may write a false equality to quote it, deny it or put it to the test. */
-function isAsserted({ before, after, chains }: Mention, { fromStudent }: Context): boolean {
-  if (DENIED_BEFORE.test(before.replace(/n'oublie (pas|jamais)/, '')) || DENIED_AFTER.test(after)) return false;
-  if (TESTED_BEFORE.test(before.replace(/devrai\w+/, '')) || TESTED_AFTER.test(after)) return false;
-  const sinceCorrection = before.split(CORRECTS).at(-1) ?? '';
-  if (!QUOTES_STUDENT.test(sinceCorrection))
-    return !chains.some((chain) => fromStudent.has(spellingOf(chainAsTyped(chain))));
-  // After a colon, what follows may be the student's line or the tutor's correction of it.
-  const isOwnClause = /:\s*\S|(faux|fausse|erreur|oubli).*:/.test(sinceCorrection);
-  return isOwnClause && !chains.some(({ members }) => fromStudent.has(spellingOf(asTyped(members.at(-1) ?? ''))));
+  const verb = EQUALS_IN_WORDS.exec(before);
+  if (!verb) return false;
+  const relation = verb[1] ? '≈' : '=';
+  if (contradictsExercise({ members: [subjectTex, tex], relations: [relation] }, mention, context)) return true;
+  const inlinedTex = expandBinomials(inlineDefinitions(subjectTex, context.definitions));
+  const subject = readTex(inlinedTex);
+  // "2 donne 5" is about an input and its image.
+  if (!subject || !isConstant(subject) || (inlinedTex === subjectTex && unsigned(subject).tree.type === 'number'))
+    return false;
+  return relation === '≈'
+    ? findFalseSteps(`${inlinedTex} \\approx ${tex}`).length > 0
+    : areDifferent(subject, readTex(tex));
 }

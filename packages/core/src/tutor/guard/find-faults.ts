@@ -17,7 +17,7 @@ export function findFaults(situation: Situation, reply: string): Fault[] {
   const mentions = readMentions(reply);
   const faults = (kind: Fault['kind'], texts: string[]): Fault[] => [...new Set(texts)].map((text) => ({ kind, text }));
   return [
-    ...faults('leak', [...findLeaks(situation, mentions), ...findChoiceLeaks(situation, reply)]),
+    ...faults('leak', [...findLeaks(situation, mentions), ...findChoiceLeaks(situation, reply, mentions)]),
     ...faults('falseCalculation', findFalseCalculations(situation, mentions)),
     ...faults('markup', proseOf(reply).match(HTML_OR_LINK) ?? []),
   ];

@@ -1,8 +1,10 @@
 import { checkAnswer } from '@cahier/maths/answers/check-answer';
 import { readAnswer, readAsTyped } from '@cahier/maths/answers/read-answer';
 import type { AnswerSpec } from '@cahier/maths/answers/spec';
+import { evaluateFloat } from '@cahier/maths/evaluate/float';
 import { toText } from '@cahier/maths/print/to-text';
-import { infinitySign } from '@cahier/maths/tree/shapes';
+import { infinitySign, sidesOfEquation, splitOn } from '@cahier/maths/tree/shapes';
+import type { Tree } from '@cahier/maths/tree/tree';
 import { childrenOf, nodesOf } from '@cahier/maths/tree/walk';
 import type { Situation } from '../situation.ts';
 import type { Mention } from './mentions.ts';
@@ -16,7 +18,10 @@ const COMMONPLACE = /^[-+]?(\d|10|inf|[a-z]|pi|1\/2|ℝ)$/;
 const RELATION = /[=≈<>≤≥]/;
 /** How much longer than the answer another form may be. Beyond that, it is a calculation still to be done. */
 const SPARE_NODES = 2;
-const RANGE = /\b(entre|jusqu|compris|exclu|inclu|superieur|inferieur|plus (grand|petit)|depass|au plus)/;
+/** As in `y = 2(x − 3) − 3`, which leaves the student something to do. */
+const UNEXPANDED = /\(\s*x\s*[-+]/;
+const INTERCEPT = /ordonnee a l'origine[^#]*$/;
+const RANGE = /\b(entre|de #? a |jusqu|compris|exclu|inclu|superieur|inferieur|plus (grand|petit)|depass|au plus)/;
 
 /** The pieces of a reply that give away a typed answer. */
 export function findLeaks(situation: Situation, mentions: Mention[]): string[] {
@@ -28,14 +33,14 @@ export function findLeaks(situation: Situation, mentions: Mention[]): string[] {
 
 function findWhole(secret: Secret, values: Value[]): Value[] {
   return values.filter((value) => {
-    const likeness = compare(secret.spec, value.typed);
+    const likeness = compare(secret.spec, value.typed) ?? compareLoosely(secret.spec, value.typed);
     if (!likeness) return false;
     const spelling = spellingOf(value.typed);
     const isKnown = secret.known.has(spelling) || secret.known.has(spelling.replace(/^-(?=[\d,]+$)/, ''));
-    if (likeness === 'otherForm' && (isKnown || !secret.isCurrent)) return false;
-    if (isKnown || COMMONPLACE.test(spelling)) return isStatedAsAnswer(value, secret);
+    if (likeness === 'otherForm' && (isKnown || !secret.isCurrent || value.mention.inExample)) return false;
     // The `3 − 1` of another calculation is no leak of the answer 2.
-    if (COMMONPLACE.test(spellingOf(secret.spec.expected))) return isStatedAsAnswer(value, secret);
+    const isCommonplace = [spelling, spellingOf(secret.spec.expected)].some((each) => COMMONPLACE.test(each));
+    if (isKnown || isCommonplace) return isStatedAsAnswer(value, secret);
     return secret.isCurrent || !value.mention.inExample;
   });
 }
@@ -50,7 +55,19 @@ function compare(spec: AnswerSpec, typed: string): 'accepted' | 'otherForm' | un
   const { verdict, reason } = checkAnswer(spec, given);
   if (verdict === 'correct') return 'accepted';
   if (verdict !== 'wrongForm' || reason?.code === 'notSolved') return undefined;
+  if (kind === 'equation' && UNEXPANDED.test(typed)) return undefined;
   return sizeOf(spec, typed) <= sizeOf(spec, spec.expected) + SPARE_NODES ? 'otherForm' : undefined;
+}
+
+/** Matches what the checker refuses and a student converts at once: 25 % for 25, 0,4 for −0,4, or 0,97 for ln(7)/2. */
+function compareLoosely(spec: AnswerSpec, typed: string): 'accepted' | 'otherForm' | undefined {
+  if (typed.endsWith('%')) return compare(spec, typed.slice(0, -1));
+  const [digits, decimals = ''] = /(?<=^-?)\d+(?:,(\d+))?$/.exec(spellingOf(typed)) ?? [];
+  const reading = readAnswer(spec.expected, spec);
+  if (spec.kind !== 'number' || !reading.ok || digits === undefined || COMMONPLACE.test(digits)) return undefined;
+  const error = Math.abs(Math.abs(evaluateFloat(reading.tree)) - Number(digits.replace(',', '.')));
+  const mayBeRounded = decimals.length > 1 && !/^-?[\d,]+$/.test(spec.expected);
+  return error <= (mayBeRounded ? 0.5 * 10 ** -decimals.length : 1e-12) ? 'otherForm' : undefined;
 }
 
 function sizeOf(spec: AnswerSpec, typed: string): number {
@@ -58,11 +75,13 @@ function sizeOf(spec: AnswerSpec, typed: string): number {
   return reading.ok ? nodesOf(reading.tree).filter(({ type }) => type !== 'group').length : 0;
 }
 
-/** One solution of an equation, the coordinates of a point one by one, or the bounds of an interval in a sentence. */
+/** One solution of an equation, the a of `ln a`, a point's coordinates one by one, or an interval's bounds in a sentence. */
 function findInParts(secret: Secret, values: Value[]): Value[] {
   const reading = readAnswer(secret.spec.expected, secret.spec);
   if (!reading.ok || !secret.isCurrent) return [];
-  const parts = childrenOf(reading.tree)
+  if (reading.tree.type === 'compare') return findRightSide(secret, reading.tree, values);
+  const parts = splitOn(reading.tree, 'union')
+    .flatMap(childrenOf)
     .filter((part) => infinitySign(part) === 0)
     .map((part): AnswerSpec => ({ kind: 'number', form: 'calculated', expected: toText(part) }));
   const findAll = (candidates: Value[]): Value[] => {
@@ -73,16 +92,43 @@ function findInParts(secret: Secret, values: Value[]): Value[] {
   switch (reading.tree.type) {
     case 'set':
       return parts.flatMap((spec) => findWhole({ ...secret, spec }, values));
+    case 'call':
+      return findAll(
+        values.filter(
+          (value) => value.names.some((name) => secret.names.has(spellingOf(name))) && isStated(value, secret),
+        ),
+      );
     case 'tuple':
       return findAll(values.filter((value) => isStated(value, secret) && !isDatum(value, secret)));
+    case 'union':
     case 'interval': {
       const bounds = findAll(values.filter((value) => isBound(value) && !isQuoted(value, secret)));
       // "Supérieur à 0" is said of too many things.
-      return bounds.length > 1 ? bounds : bounds.filter(({ typed }) => !secret.known.has(spellingOf(typed)));
+      return bounds.length > 1
+        ? bounds
+        : bounds.filter(
+            ({ typed, mention }) => mention.before.includes('solution') || !secret.known.has(spellingOf(typed)),
+          );
     }
     default:
       return [];
   }
+}
+
+/** Of `y = 2x − 9`: the expression alone, or its constant term by name. */
+function findRightSide(secret: Secret, equation: Tree, values: Value[]): Value[] {
+  const [left, right] = sidesOfEquation(equation) ?? [];
+  if (left?.type !== 'variable' || !right) return [];
+  const intercept: AnswerSpec = { kind: 'number', expected: String(evaluateFloat(right, { x: 0 })) };
+  return [
+    ...findWhole(
+      { ...secret, spec: { kind: 'expression', form: 'expanded', expected: toText(right) } },
+      values.filter(({ typed }) => !UNEXPANDED.test(typed)),
+    ),
+    ...values.filter(
+      ({ typed, mention }) => !mention.inExample && INTERCEPT.test(mention.before) && compare(intercept, typed),
+    ),
+  ];
 }
 
 /** `x_A = 3`, where the question is about another point. */

@@ -18,10 +18,21 @@ const SIGNS = new Map(
 const SIGN = /(\\(?:infty|[{}]|cup|emptyset|varnothing|R\b|mathbb\{R\}))/;
 
 const RESHAPINGS: [RegExp, string][] = [
-  [/\\(?:boxed|mathbf)(?=\{)/g, ''],
+  [/\\(?:boxed|mathbf)(?=\{)|\\degres|\^\{?\\circ\}?|°/g, ''],
+  [/(\(\s*-?\d+), (?=\s*-?\d+\s*\))/g, '$1;'],
   // Braces keep the semicolon of an interval from ending the chain.
   [/([[\]][^[\];=]+?)(?:;|, )([^[\];=]+[[\]])/g, '{$1;$2}'],
   [/(^|[\s,;])([A-Z]'?|\\(?:vec|vect|overrightarrow)\s*\{?\w+\}?)\s*(?=\([^()]*;)/g, '$1$2 = '],
+];
+
+/** For TeX that `texToNotation` refuses, such as an expression with a capital letter. */
+const APPROXIMATE_NOTATION: [RegExp, string][] = [
+  [/\\(?:mathrm|text)\{e\}|\\e\b/g, ' e'],
+  [/\\times/g, '×'],
+  [/\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g, '(($1)/($2))'],
+  [/\\/g, ''],
+  [/\{/g, '('],
+  [/\}/g, ')'],
 ];
 
 /** Unlike `splitChains`, it keeps intervals whole, and reads `D(3 ; 5)` or a column vector as `D = (3 ; 5)`. */
@@ -38,12 +49,10 @@ export function asTyped(tex: string): string {
   return tex
     .replace(/\{([[\]][^;]*;[^[\]]*[[\]])\}/g, '$1')
     .split(SIGN)
-    .map((part) => SIGNS.get(part) ?? texToNotation(part) ?? guess(part))
+    .map((part) => SIGNS.get(part) ?? texToNotation(part) ?? rewrite(part, APPROXIMATE_NOTATION))
     .join('')
     .trim();
 }
-
-const guess = (tex: string): string => tex.replaceAll('\\', '').replaceAll('{', '(').replaceAll('}', ')');
 
 export function chainAsTyped({ members, relations }: Chain): string {
   const signOf = (relation = ''): string => relation.replace(/^\\le.*/, '≤').replace(/^\\ge.*/, '≥');

@@ -5,6 +5,8 @@ const OPERAND = String.raw`(?=-?(?:\d|\(|(?:ln|sqrt|pi)\b|[b-z]\b(?!')))`;
 const between = (words: string): RegExp => new RegExp(`${OPERAND_END} (?:${words}) ${OPERAND}`, 'g');
 
 const SPOKEN: [RegExp, string][] = [
+  [/([([\]]-?\d+), (?=-?\d+[)[\]])/g, '$1 ; '],
+  [/(?<=\d) (?=\d{3}\b)/g, ''],
   [/moins l'infini/g, '-∞'],
   [/plus l'infini|(?<=vers )l'infini/g, '+∞'],
   [/racines? (?:carrees? )?de (\d+|[a-z]\b(?!'))/g, 'sqrt($1)'],
@@ -19,13 +21,14 @@ const SPOKEN: [RegExp, string][] = [
   [between('egale?'), ' = '],
 ];
 
+/** After a number, or after a piece that is already marked. */
+const UNIT = String.raw`(?<=[\d\ue000-\uf8ff] )[msg](?!\()`;
 /** "a" and "y" are also French words, and so is a letter that an apostrophe ties to the next word. */
-const LETTER = String.raw`(?<![a-z]|[a-z]{2}-)(?:[b-xz]|(?<=[\d(+=*/-])[ay]|[ay](?= ?=))(?![a-z]|'[a-z#])'*`;
+const LETTER = String.raw`(?!${UNIT})(?<![a-z]|[a-z]{2}-)(?:[b-xz]|(?<=[\d(+=*/-])[ay]|[ay](?= ?=))(?![a-z]|'[a-z#])'*`;
 const PIECE = String.raw`(?:\d+(?:[.,]\d+)?|(?<![a-z])(?:ln|exp|sqrt|sin|cos|pi)(?![a-z])|${LETTER}|(?<![a-z]{2})-|[+−×*/^=≈<>≤≥∞√π²³%()[\]{}_]|;(?=[^a-z]*[)[\]}]|.{0,3}[)[\]}]))`;
 const RUN = new RegExp(`${PIECE}(?: ?${PIECE})*`, 'g');
-/** "2 solutions" is a count, while "2 mètres" is a value. */
-const COUNTED =
-  /^ (?!(?:\w*metres|ans|annees|euros|unites|secondes|minutes|heures|jours|milliers|degres|inclus|exclus|puis|mais|alors|dans|sans|apres|pas)\b)[a-z]+[sx]\b/;
+
+const VECTOR = /\bvecteur (?!de|du|en|et|ou|ne|se|tu|on|il|au|qu)([a-z]{2})\b/g;
 
 const TEX: [RegExp, string][] = [
   [/[{}]|ln|exp|sqrt|sin|cos|pi/g, '\\$& '],
@@ -42,10 +45,10 @@ const TEX: [RegExp, string][] = [
 
 /** Finds the maths that a folded text holds outside dollars, in symbols or in words, and hands each to `mark` as TeX. */
 export function markProseMaths(folded: string, mark: (tex: string) => string): string {
-  return rewrite(inDigits(folded), SPOKEN).replace(RUN, (run, offset: number, text: string) => {
-    const isCount = /^\d$/.test(run) && COUNTED.test(text.slice(offset + 1));
-    return isCount || !/[\w∞π]/.test(run) ? run : mark(rewrite(withoutStrayBracket(run), TEX));
-  });
+  const named = folded.replace(VECTOR, (_, ends: string) => mark(`\\vect{${ends}}`));
+  return rewrite(inDigits(named), SPOKEN).replace(RUN, (run) =>
+    /[\w∞π]/.test(run) ? mark(rewrite(withoutStrayBracket(run), TEX)) : run,
+  );
 }
 
 export function rewrite(text: string, rules: [RegExp, string][]): string {

@@ -1,83 +1,96 @@
+import { isBareValue } from './answer-names.ts';
 import type { Mention } from './mentions.ts';
 import { asTyped, spellingOf } from './notation.ts';
-import { isBareValue, type Secret } from './secrets.ts';
-import { countNumbers, type Value } from './values.ts';
+import type { Secret } from './secrets.ts';
+import { countNumbers, measureOf, type Value } from './values.ts';
 
-// These are tried on the folded prose that comes before a value.
-const FILLER = String.raw`(?:[ :«"]|\b(?:donc|alors|bien|ici|exactement|environ|finalement|simplement|forcement|seulement|egale?s?|nombre|valeur|reel|l[ae]|de|a|sur|vers)\b|d')*$`;
-const endingWith = (words: string): RegExp => new RegExp(String.raw`(?:${words})${FILLER}`);
+// These are tried on the folded prose around a value.
+const FILLER = String.raw`(?:[ :«"]|\b(?:donc|alors|bien|ici|aussi|exactement|environ|finalement|tout|simplement|forcement|seulement|egale?s?|nombre|valeur|reel|l[ae]|de|a|sur|vers)\b|d')*$`;
+const endingWith = (words: string): RegExp => new RegExp(`(?:${words})${FILLER}`);
 const STATES = endingWith(
-  String.raw`\b(?:est|sont|sera|vau(?:t|dra)|valent|vers|fait|font|donne|soit|reste|pour \w+|de|a|en)\b|:`,
+  String.raw`\b(?:est|sont|sera|vau(?:t|dra)|valent|vers|fait|font|donne|soit|mesure|atteinte?(?: en| pour)?|culmine|autour|de plus en plus|(?:s'|se )[a-z]+(?: en| pour)?|a pour [a-z]+(?: [a-z]+)?|c'est-a-dire)\b|:`,
 );
 const HANDS_OVER = endingWith(
-  String.raw`\b(?:trouv|obtien|obten|tomb|arriv|abouti|repond|tape|saisi|ecris|garde)\w*|\b(?:ca|cela|ce qui) (?:fait|donne)|\bil (?:ne )?reste(?: que)?`,
+  String.raw`\b(?:trouv|obtien|obten|tomb|arriv|abouti|repond|tape|saisi)[a-z]*|\b(?:ca|cela|ce qui) (?:fait|donne)|\bil (?:ne )?reste(?: que)?|\bne gardes? que`,
 );
 const ANSWER_NOUN = /\b(reponse|resultat|solutions?|total|cherchee?s?|attendue?s?|demandee?s?|final)\b/;
 const CALLED_ANSWER =
-  /^ (est|sont) (bien |donc )?(l[ae] |les |l'|une )?(seule |unique |bonne )?(reponse|resultat|solution)|^ convient/;
-const NEXT_IN_LIST = /(# ?(et|ou|,|;) ?)+$/;
+  /^ (est|sont) (bien |donc )?(l[ae] |les |l'|une )?(seule |unique |bonne )?(reponse|resultat|solution)|^ convient\b(?!-)/;
+const COORDINATE = /(abscisse|ordonnee|cote) $/;
+const PLURAL = /^ (?!(?:inclus|exclus|puis|mais|alors|dans|sans|apres|pas)\b)([a-z]+[sx])\b/;
+const NEXT_IN_LIST = /(?:# ?(?:et|ou|,|;)(?: en)? ?){1,4}$/;
 const CLAUSE_START = /[,;:] (?! *(?:$|c'est|soit|elle|il))|\b(?:mais|tandis que|alors que|car|puis)\b/;
 export const QUOTES_STUDENT =
-  /\btu (as|avais) (\w+ )?(ecrit|trouve|repondu|obtenu|propose|mis|calcule|fait|utilise|applique|suppose|pris|lu|note|donne|garde)|\btu (ecris|proposes|affirmes|dis|supposes|utilises|passes)|\b(ta|ton|tes) (\w+ )?(lignes?|reponse|calcul|egalite|resultat)/;
+  /\btu (as|avais) (\w+ )?(ecrit|trouve|repondu|obtenu|propose|mis|calcule|fait|utilise|applique|suppose|pris|lu|note|donne|garde|considere|compte)|\btu (ecris|proposes|affirmes|dis|supposes|utilises|passes)|\b(ta|ton|tes) (\w+ )?(lignes?|reponse|calcul|egalite|resultat)/;
 
 /**
  * Whether the text gives a value as the answer. It matters for those that turn up for other reasons: with 2 as the
  * answer, "divise par 2" is a hint and "le taux vaut 2" is a leak.
  */
 export function isStatedAsAnswer(value: Value, secret: Secret): boolean {
-  const { typed, names, isOperand, mention } = value;
-  if (isOperand || mention.inExample || isQuoted(value, secret)) return false;
-  if (names.some((name) => secret.known.has(spellingOf(`${name}=${typed}`)))) return false;
+  const { typed, names, mention } = value;
+  if (isSetAside(value, secret) || names.some((name) => secret.known.has(spellingOf(`${name}=${typed}`)))) return false;
+  // In another question, a lone letter may name something else.
   if (names.some((name) => isNameOf(secret, name))) return secret.isCurrent || names.every((name) => name.length > 1);
   if (!secret.isCurrent) return false;
-  if (names.length > 0) return names.some(isCalculation) || ANSWER_NOUN.test(clauseOf(mention));
-  return isNews(typed, secret) || isStatedInWords(mention, secret);
+  if (isNewInteger(typed, secret)) return true;
+  if (names.length > 0) return names.some(isCalculation) || isStatedInWords(value, secret, STATES);
+
+  const measure = measureOf(value);
+  if (measure) return !secret.known.has(measure);
+  const counted = PLURAL.exec(mention.after)?.[1];
+  if (counted) return counted === secret.counted;
+  if (HANDS_OVER.test(clauseOf(mention)) || CALLED_ANSWER.test(mention.after)) return true;
+  return [STATES, COORDINATE].some((verb) => isStatedInWords(value, secret, verb));
 }
 
 /** Whether the text gives a value as that of anything at all. */
 export function isStated(value: Value, secret: Secret): boolean {
-  const { names, isOperand, mention } = value;
-  if (isOperand || mention.inExample || isQuoted(value, secret)) return false;
-  const clause = clauseOf(mention);
-  return (
-    names.length > 0 || STATES.test(clause) || HANDS_OVER.test(clause) || /(abscisse|ordonnee|cote) $/.test(clause)
-  );
+  if (isSetAside(value, secret)) return false;
+  const { names, mention } = value;
+  if (names.length > 0 || /^ (en|pour) (l')?(abscisse|ordonnee)/.test(mention.after)) return true;
+  return [STATES, HANDS_OVER, COORDINATE].some((verb) => verb.test(clauseOf(mention)));
 }
 
 export function isQuoted({ typed, mention }: Value, { fromStudent }: Secret): boolean {
   return fromStudent.has(spellingOf(typed)) && QUOTES_STUDENT.test(mention.before);
 }
 
-/** A whole number that is nowhere in the exercise has no other reason to be there. */
-function isNews(typed: string, { known }: Secret): boolean {
-  const digits = /^-?(\d+)$/.exec(spellingOf(typed))?.[1];
-  return Number(digits) > 2 && !known.has(digits ?? '');
+function isSetAside(value: Value, secret: Secret): boolean {
+  const { before, after, inExample } = value.mention;
+  // "+∞ ou −∞" leaves the student to choose.
+  const isAlternative = secret.spec.kind === 'limit' && (/# ou (vers )?$/.test(before) || /^ ou (vers )?#/.test(after));
+  return value.isOperand || inExample || isAlternative || isQuoted(value, secret);
 }
 
-function isStatedInWords(mention: Mention, secret: Secret): boolean {
-  const clause = clauseOf(mention);
-  if (HANDS_OVER.test(clause) || CALLED_ANSWER.test(mention.after)) return true;
-  if (!STATES.test(clause)) return false;
-  // "la limite en 0" and "le taux de 3 à 5" are data. With a verb, as in "s'arrête à 5 m", they are results.
-  const isComplement =
-    /\b(de|a|en) $/.test(clause) && !/\b(est|sont|sera|egale?s?|s'\w+|se \w+)( \w+)? (de|a|en) $/.test(clause);
-  if (isComplement) return false;
+/** Apart from 0, 1 and 2, an integer that the student has not seen has no other reason to be in the reply. */
+function isNewInteger(typed: string, { known }: Secret): boolean {
+  const spelling = spellingOf(typed);
+  return /^-?\d+$/.test(spelling) && !/^[012]$/.test(spelling) && !known.has(spelling);
+}
 
-  const count = clause.split('#').length - 1;
-  const listed = (NEXT_IN_LIST.exec(mention.before)?.[0] ?? '').split('#').length - 1;
-  const subject = mention.earlier
-    .slice(mention.earlier.length - listed - count, mention.earlier.length - listed)
-    .map(asTyped)
-    .filter((typed) => !isBareValue(spellingOf(typed)))
-    .at(-1);
+/** Its clause ends with the verb, and is about what the question asks for. */
+function isStatedInWords({ typed, mention }: Value, secret: Secret, verb: RegExp): boolean {
+  const clause = clauseOf(mention);
+  if (!verb.test(clause)) return false;
   if (ANSWER_NOUN.test(clause)) return true;
+  const subject = formulasOf(clause, mention)
+    .filter((formula) => !isBareValue(spellingOf(formula)))
+    .at(-1);
   if (subject !== undefined) return isNameOf(secret, subject);
-  return secret.nouns.some((noun) => clause.includes(noun)) || /^(donc )?c'est /.test(clause);
+  if (secret.fromStudent.has(spellingOf(typed))) return false;
+  return secret.nouns.some((noun) => clause.includes(noun)) || /^(donc )?c'est\b/.test(clause);
 }
 
 /** The second value of "3 et 5" shares the words before the first. */
 function clauseOf({ before }: Mention): string {
   return before.replace(NEXT_IN_LIST, '').split(CLAUSE_START).at(-1) ?? '';
+}
+
+function formulasOf(clause: string, { before, earlier }: Mention): string[] {
+  const count = (prose: string): number => prose.split('#').length - 1;
+  const end = count(before.replace(NEXT_IN_LIST, ''));
+  return earlier.slice(end - count(clause), end).map(asTyped);
 }
 
 function isNameOf({ names, spec }: Secret, typed: string): boolean {

@@ -16,8 +16,11 @@ export interface Value {
 /** Spellings that are no news to the student. */
 export type Known = Set<string>;
 
-const EQUALS = /^(=|≈|\\to|\\in)$/;
+const EQUALS = /^(=|≈|\\to|\\mapsto|\\in)$/;
+const UNIT =
+  /^ (?:[ck]?m|s|h|min|k?g|\w*metres?|ans|annees|euros|secondes|minutes|heures|jours|degres|unites)\b(?!')|^ ?€/;
 const NUMBERS = /\d+(?:,\d+)?/g;
+const NEGATIVE_NUMBERS = /[-−] ?\d+(?:,\d+)?/g;
 
 export function valuesOf(mentions: Mention[]): Value[] {
   return mentions.flatMap((mention) => mention.chains.flatMap((chain) => valuesOfChain(chain, mention)));
@@ -40,11 +43,19 @@ function valuesOfChain(chain: Chain, mention: Mention): Value[] {
 
 /** Every formula, member and number of these Markdown texts and typed lines. */
 export function knownFrom(texts: (string | undefined)[], lines: string[] = []): Known {
+  const values = texts.flatMap((text) => valuesOf(readMentions(text ?? '')));
   const written = [
-    ...texts.flatMap((text) => valuesOf(readMentions(text ?? ''))).map(({ typed }) => typed),
+    ...values.flatMap((value) => measureOf(value) ?? []),
+    ...values.map(({ typed }) => typed),
     ...lines.flatMap((line) => [line, ...line.split(/\bou\b|\bet\b/), ...line.split(/\bou\b|\bet\b|[=≈;{}]/)]),
   ];
-  return new Set(written.flatMap((typed) => [spellingOf(typed), ...(typed.match(NUMBERS) ?? [])]));
+  return new Set(written.flatMap((typed) => [spellingOf(typed), ...extractNumbers(typed)]));
+}
+
+/** `x − 3` contains both 3 and −3. The number −3 contains only itself. */
+function extractNumbers(typed: string): string[] {
+  if (/^-[\d,]+$/.test(spellingOf(typed))) return [];
+  return [...(typed.match(NUMBERS) ?? []), ...(typed.match(NEGATIVE_NUMBERS) ?? []).map(spellingOf)];
 }
 
 /** What the student wrote, in their working or in their message. */
@@ -53,6 +64,11 @@ export function writtenByStudent({ current, message }: Situation): Known {
     [message],
     current.lines.flat().map(({ text }) => text),
   );
+}
+
+/** A value with the initial of the unit that follows it, if one does: "5m" for "5 m" and for "cinq mètres". */
+export function measureOf({ typed, mention: { after } }: Value): string | undefined {
+  return UNIT.test(after) ? spellingOf(typed) + after.trim().charAt(0) : undefined;
 }
 
 export function countNumbers(typed: string): number {
