@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Runs in the page. */
-function findOverflow(): string[] {
+export function findOverflow(): string[] {
   const width = document.documentElement.clientWidth;
   const found = document.documentElement.scrollWidth > width ? ['the page scrolls sideways'] : [];
 

@@ -82,6 +82,7 @@ export function LessonView({ document, scrollRef, ref, onComplete }: Props): Rea
   return (
     <View
       ref={lesson}
+      aria-busy={!isComplete}
       style={styles.blocks}
       onLayout={(event) => {
         top.current = event.nativeEvent.layout.y;
