@@ -64,7 +64,11 @@ export function askAgain(messages: ChatMessage[], reply: string, faults: Fault[]
 }
 
 function fromStudent(questionIndex: number, message: string): ChatMessage {
-  return { role: 'user', content: `(Question ${questionIndex + 1}) ${message.replace(EMAIL_ADDRESS, '[adresse]')}` };
+  return { role: 'user', content: `(Question ${questionIndex + 1}) ${redactAddresses(message)}` };
+}
+
+function redactAddresses(text: string): string {
+  return text.replace(EMAIL_ADDRESS, '[adresse]');
 }
 
 function describeQuestion(standing: Standing): string {
@@ -105,7 +109,7 @@ function describeWork({ response, lines, chosen, truth, isRight }: Standing): st
     .flatMap((field, index) =>
       (lines[index] ?? []).map(({ text, remark }, rank) => {
         const name = response.fields.length > 1 ? nameOf(field) : '';
-        return `Ligne ${rank + 1} : ${name}${text} → correcteur : ${describeRemark(field, remark)}`;
+        return `Ligne ${rank + 1} : ${name}${redactAddresses(text)} → correcteur : ${describeRemark(field, remark)}`;
       }),
     )
     .join('\n');

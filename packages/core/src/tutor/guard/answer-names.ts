@@ -28,6 +28,7 @@ const NAMES_BY_KIND: Partial<Record<AnswerKind, { names: string[]; nouns: string
       'le tout',
       'les termes',
       'les points',
+      'les deux bornes',
       'courbe',
       'quotient',
       'produit',

@@ -33,7 +33,8 @@ export function inlineDefinitions(tex: string, definitions: Definitions): string
     if (!body) return undefined;
     const [variable = 'x'] = variablesOf(body);
     const argument = readTex(argumentTex ?? variable);
-    if (!argument || (!primes && argument.type === 'variable')) return undefined;
+    const mayStartEquation = !primes && !name.endsWith('_') && argument?.type === 'variable';
+    if (!argument || mayStartEquation) return undefined;
     const derivative = [...primes].reduce((tree) => differentiate(tree, variable), body);
     return `{(${toTex(substitute(derivative, { [variable]: argument }))})}`;
   };

@@ -21,7 +21,7 @@ import { type Known, knownFrom, writtenByStudent } from './values.ts';
 
 // These patterns apply to the folded prose around a formula.
 const EQUALS_IN_WORDS =
-  /(?<!\b(?:de|d'|du|et|par|en|a|pour|avec|dans|sur|fois|plus|moins) ?)#,? (?:ca |cela |ce qui |qui )?(?:vaut|fait|font|donne|represente(?:nt)?|est egale? a|egale|est|c'est|(?:tu|on) obtien[st])( environ)? $/;
+  /(?<!\b(?:de|d'|du|et|par|en|a|pour|avec|dans|sur|fois|plus|moins|\w+ant) ?)#,? (?:ca |cela |ce qui |qui )?(?:vaut|fait|font|donne|represente(?:nt)?|est egale? a|egale|est|c'est|(?:tu|on) obtien[st])( environ)? $/;
 const DERIVATIVE_IN_WORDS =
   /(?:(?:derivee|(?<=derivee.*)celle) de #,? (?:est|vaut|c'est)|# (?:a pour derivee|se derive en)|(?:derivant|derives?) #,? (?:tu|on) (?:obtien[st]|trouves?))(?: donc| bien| simplement)? $/;
 const ANTIDERIVATIVE_IN_WORDS =

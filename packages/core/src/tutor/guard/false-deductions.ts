@@ -40,7 +40,7 @@ export function isFalseRestatement({ chains, before, after, inExample }: Mention
   const [condition, ...otherConditions] = chains.map(parseCondition);
   if (!condition || otherConditions.length > 0 || /^ (ou|et) #/.test(after)) return false;
   const [field] = fields;
-  if (inExample || field?.start === undefined || !RESTATEMENT_IN_WORDS.test(before)) return false;
+  if (inExample || !field?.start?.includes(condition.unknown) || !RESTATEMENT_IN_WORDS.test(before)) return false;
   return judgeLine(field, [], condition.line).status === 'wrong';
 }
 
@@ -61,7 +61,11 @@ function isFalseDeduction(premise: Condition, conclusion: Condition): boolean {
     const scope = { [conclusion.unknown]: conclusion.right };
     return areDifferent(substitute(premise.left, scope), substitute(premise.right, scope));
   }
-  return checkWorking({ lines: [premise.line, conclusion.line] }).verdict === 'incorrect';
+  // A length or a duration is positive without saying so: δ² ≥ 9 gives δ ≥ 3.
+  const lines = [premise.line, conclusion.line];
+  return [undefined, ']0 ; +inf['].every(
+    (domain) => checkWorking({ lines, domain, final: false }).verdict === 'incorrect',
+  );
 }
 
 function isSolved({ left, right }: Condition): boolean {

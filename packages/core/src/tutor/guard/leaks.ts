@@ -61,7 +61,7 @@ function compare(spec: AnswerSpec, typed: string): 'accepted' | 'otherForm' | un
 
 /** Matches what the checker refuses and a student converts at once: 25 % for 25, 0,4 for −0,4, or 0,97 for ln(7)/2. */
 function compareLoosely(spec: AnswerSpec, typed: string): 'accepted' | 'otherForm' | undefined {
-  if (typed.endsWith('%')) return compare(spec, typed.slice(0, -1));
+  if (typed.endsWith('%')) return compare(spec, typed.slice(0, -1)) ?? compareLoosely(spec, typed.slice(0, -1));
   const [digits, decimals = ''] = /(?<=^-?)\d+(?:,(\d+))?$/.exec(spellingOf(typed)) ?? [];
   const reading = readAnswer(spec.expected, spec);
   if (spec.kind !== 'number' || !reading.ok || digits === undefined || COMMONPLACE.test(digits)) return undefined;
