@@ -53,7 +53,7 @@ export function DeleteAccountScreen(): ReactNode {
     <Button label={t.signIn} onPress={() => router.push(signInHref('/delete-account'))} />
   );
   return (
-    <Screen maxWidth={sizes.form} header={<Header fallback="/settings" />} title={t.delete} footer={action}>
+    <Screen maxWidth={sizes.form} header={<Header fallback="/settings" />} title={t.delete}>
       <Text>{t.deleteWhat(user?.email)}</Text>
       <List tone="warning">
         <Cell>
@@ -81,6 +81,7 @@ export function DeleteAccountScreen(): ReactNode {
       )}
       {!online && <Notice icon={WifiOff} tone="neutral" title={t.deleteOffline} />}
       {online && deletion.isError && <Notice icon={CircleAlert} tone="wrong" title={t.deleteFailed} />}
+      {action}
     </Screen>
   );
 }

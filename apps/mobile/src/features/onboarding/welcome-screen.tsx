@@ -57,7 +57,7 @@ function Entries(): ReactNode {
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md },
-  accounts: { flexDirection: 'row', gap: space.sm },
-  account: { flex: 1, paddingHorizontal: space.sm },
+  accounts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  account: { flexGrow: 1, paddingHorizontal: space.sm },
   headline: { fontSize: 32, lineHeight: 37, marginTop: space.xl },
 });

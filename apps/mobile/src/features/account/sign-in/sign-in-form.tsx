@@ -30,16 +30,10 @@ export function SignInForm({ firstWay, onSession }: Props): ReactNode {
   const otherWay = { password: t.toSignUp, signUp: t.toSignIn, signIn: t.toPassword, reset: t.toPassword }[way];
 
   return (
-    <Screen
-      maxWidth={sizes.form}
-      header={<Header onLeave={startOver} />}
-      title={title}
-      footer={<Button label={step === 'askForCode' ? t.sendCode : action} busy={busy} onPress={submit} />}
-    >
+    <Screen maxWidth={sizes.form} header={<Header onLeave={startOver} />} title={title}>
       <Text color="soft" aria-live="polite">
         {step === 'enterCode' ? t.codeSent : intro}
       </Text>
-      {form.failure ? <Notice icon={CircleAlert} tone="wrong" title={form.failure} /> : null}
       <Form onSubmit={submit}>
         {fields.map((name, index) => {
           const next = fields[index + 1];
@@ -56,6 +50,8 @@ export function SignInForm({ firstWay, onSession }: Props): ReactNode {
           );
         })}
       </Form>
+      {form.failure ? <Notice icon={CircleAlert} tone="wrong" title={form.failure} /> : null}
+      <Button label={step === 'askForCode' ? t.sendCode : action} busy={busy} onPress={submit} />
       {step === 'password' && (
         <TextLinks>
           <TextLink label={t.forgot} disabled={busy} onPress={() => begin('reset')} />
