@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Switch } from 'react-native';
 import { pass, perform, sessionOf } from '../../../test/data-harness';
 import { erasePhone } from '../../../test/doubles/erase-phone';
 import { notificationCentre } from '../../../test/doubles/expo-notifications';
@@ -18,7 +18,8 @@ beforeAll(async () => {
 beforeEach(erasePhone);
 
 const launch = (path = '/settings') => renderApp(path, replies, { notifier: systemNotifier });
-const toggle = () => screen.getByRole('switch', { name: 'Remind me to review' });
+// The testing library cannot query Android's switch by role.
+const getToggle = () => screen.UNSAFE_getByType(Switch);
 const afterPause = () => pass(2000);
 
 async function relaunch(path?: string) {
@@ -31,7 +32,7 @@ async function turnOn() {
   await launch('/grade');
   await tap('radio', /Terminale/);
   await tap('tab', 'Settings');
-  fireEvent(toggle(), 'valueChange', true);
+  await perform(() => fireEvent(getToggle(), 'valueChange', true));
   await afterPause();
 }
 
@@ -53,7 +54,7 @@ test('Monday and Thursday get one reminder each, however often the app is launch
   for (const date of dates) expect(date).toMatch(/^(Mon|Thu) .* 07:05:00/);
   expect(notificationCentre.scheduled[0].body).toBe('Time for a quick review');
 
-  fireEvent(toggle(), 'valueChange', false);
+  fireEvent(getToggle(), 'valueChange', false);
   await afterPause();
   expect(notificationCentre.scheduled).toEqual([]);
 });
@@ -61,19 +62,19 @@ test('Monday and Thursday get one reminder each, however often the app is launch
 test('a refusal turns the toggle back off and links to the system’s settings, where it can be undone', async () => {
   notificationCentre.answer = 'DENIED';
   await turnOn();
-  expect(toggle()).not.toBeChecked();
+  expect(getToggle().props.value).toBe(false);
   expect(notificationCentre.scheduled).toEqual([]);
   await tap('button', /Open the system settings/);
   expect(Linking.openSettings).toHaveBeenCalled();
 
   notificationCentre.status = Platform.OS === 'ios' ? 'PROVISIONAL' : 'AUTHORIZED';
   await setAppState('active');
-  expect(toggle()).toBeChecked();
+  expect(getToggle().props.value).toBe(true);
   expect(notificationCentre.scheduled).toHaveLength(28);
 
   notificationCentre.status = 'DENIED';
   await setAppState('active');
-  expect(toggle()).not.toBeChecked();
+  expect(getToggle().props.value).toBe(false);
 });
 
 test('leaving the app just after a review updates the counts first', async () => {

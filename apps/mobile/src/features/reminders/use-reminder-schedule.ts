@@ -29,7 +29,9 @@ export function useReminderSchedule(): void {
   const { store } = useDevice();
   const language = useLanguage();
   const chapters = useCatalogue().data?.chapters;
-  const inputs = useDeviceFields(({ reminders, study, tier, today }) => [reminders, study.records, tier, today]);
+  const inputs = useDeviceFields(({ reminders, study, tier, today }) =>
+    reminders === 'on' ? [study.records, tier, today] : [reminders],
+  );
 
   async function rebuild(): Promise<void> {
     if (!notifier) return;
@@ -47,7 +49,7 @@ export function useReminderSchedule(): void {
   }
 
   const rebuildNow = () => void inTurn(rebuild).catch(() => showToast(reminderStrings[language].failed, 'error'));
-  const rebuildSoon = useDebouncedCallback(rebuildNow, PAUSE_MS, { leading: true, trailing: true });
+  const rebuildSoon = useDebouncedCallback(rebuildNow, PAUSE_MS);
 
   useEffect(() => void rebuildSoon(), [rebuildSoon, inputs, chapters, language]);
   useEffect(
