@@ -3,6 +3,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-community/datetimepicker', () => require('./doubles/datetimepicker'));
 jest.mock('expo-file-system', () => require('./doubles/expo-file-system'));
+jest.mock('expo-iap', () => require('./doubles/expo-iap'));
 jest.mock('expo-notifications', () => require('./doubles/expo-notifications'));
 jest.mock('expo-secure-store', () => require('./doubles/expo-secure-store'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => require('node:crypto').randomFillSync(array) }));

@@ -1,5 +1,6 @@
 import { asyncStorage } from './async-storage';
 import { disk } from './expo-file-system';
+import { phoneStore } from './expo-iap';
 import { notificationCentre } from './expo-notifications';
 import { keychain } from './expo-secure-store';
 
@@ -8,5 +9,6 @@ export function erasePhone(): void {
   asyncStorage.reset();
   disk.reset();
   keychain.clear();
+  phoneStore.reset();
   notificationCentre.reset();
 }

@@ -32,7 +32,7 @@ export async function cacheEntitlement(
 
 export function noteTimeSeen(store: DeviceStore, now: number): void {
   const { user, entitlement } = store.getState();
-  if (user && entitlement?.active && now > entitlement.latestTime + HOUR_MS) {
-    void cacheEntitlement(store, user.id, entitlement, now);
-  }
+  if (!user || !entitlement?.active) return;
+  const hasTierChanged = tierOf(entitlement, now) !== tierOf(entitlement, entitlement.latestTime);
+  if (hasTierChanged || now > entitlement.latestTime + HOUR_MS) void cacheEntitlement(store, user.id, entitlement, now);
 }

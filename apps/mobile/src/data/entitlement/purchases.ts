@@ -19,7 +19,7 @@ export type Outcome =
 
 /** Between the device's store and the server, whose word alone sets the entitlement. None of these rejects. */
 export interface Purchases {
-  /** Hands in what the store holds, and reads the entitlement. */
+  /** Submits the receipts that the store holds, and reads the entitlement. */
   reconcile: () => Promise<void>;
   /** Whether a purchase is still waiting to reach the server. */
   hasUnconfirmed: () => boolean;
@@ -61,7 +61,7 @@ export function createPurchases(store: DeviceStore, billing: Billing | undefined
   /** If it fails, the cached entitlement goes on serving. */
   const refresh = (buyer: Buyer) => ask(buyer, 'GET', '/billing/entitlement').catch(() => undefined);
 
-  async function handIn(buyer: Buyer, purchase: StorePurchase): Promise<Delivery> {
+  async function submitReceipt(buyer: Buyer, purchase: StorePurchase): Promise<Delivery> {
     const body = { store: billing?.store, receipt: purchase.receipt };
     const delivery = await ask(buyer, 'POST', '/billing/receipts', { body }).then<Delivery, Delivery>(
       () => 'recorded',
@@ -75,11 +75,17 @@ export function createPurchases(store: DeviceStore, billing: Billing | undefined
   }
 
   async function conclude(buyer: Buyer, purchases: StorePurchase[], otherwise: Outcome): Promise<Outcome> {
-    const deliveries = await Promise.all(purchases.map((purchase) => handIn(buyer, purchase)));
+    const deliveries = await Promise.all(purchases.map((purchase) => submitReceipt(buyer, purchase)));
     // The account may have subscribed through the other store.
     if (!deliveries.includes('recorded')) await refresh(buyer);
     if (store.getState().tier === 'premium') return 'active';
     return deliveries.find((delivery) => delivery === 'taken' || delivery === 'unconfirmed') ?? otherwise;
+  }
+
+  /** Submits those of `purchases` that the server has not responded to since launch. */
+  function submitOutstandingReceipts(buyer: Buyer, purchases: StorePurchase[]): Promise<Delivery[]> {
+    const outstanding = purchases.filter((purchase) => !answered.has(keyOf(buyer, purchase)));
+    return Promise.all(outstanding.map((purchase) => submitReceipt(buyer, purchase)));
   }
 
   async function reconcile(): Promise<void> {
@@ -88,12 +94,17 @@ export function createPurchases(store: DeviceStore, billing: Billing | undefined
     const [held] = await Promise.all([billing?.checkEntitlement().catch(() => undefined), refresh(buyer)]);
     if (!held) return;
     hasUnconfirmed = false;
-    for (const purchase of held) if (!answered.has(keyOf(buyer, purchase))) await handIn(buyer, purchase);
+    await submitOutstandingReceipts(buyer, held);
   }
 
   async function buy(buyer: Buyer, billing: Billing, plan: Plan): Promise<Outcome> {
     const body = { store: billing.store };
     const { billingId } = await buyer.api.request<Checkout>('POST', '/billing/checkout', { body });
+    // The checkout cannot see an unverified purchase, and Google Play would bill the other plan in addition to it.
+    const deliveries = await submitOutstandingReceipts(buyer, await billing.checkEntitlement());
+    if (store.getState().tier === 'premium') return 'active';
+    if (deliveries.includes('unconfirmed')) return 'unconfirmed';
+
     const result = await billing.purchase(plan, billingId);
     if (result.outcome === 'purchased') return conclude(buyer, [result.purchase], 'unconfirmed');
     if (result.outcome === 'alreadyOwned') return conclude(buyer, await billing.checkEntitlement(), 'failed');

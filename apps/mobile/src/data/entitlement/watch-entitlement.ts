@@ -29,7 +29,8 @@ export function watchEntitlement(store: DeviceStore, purchases: Purchases, billi
   const stops = [
     store.subscribe(follow),
     watchForeground((inFront) => inFront && reconcile()),
-    billing?.onChange(reconcile),
+    // A store event implies connectivity, so `online` is ignored: it may be stale.
+    billing?.onChange(() => void purchases.reconcile()),
   ];
   reconcile();
   return () => {

@@ -123,6 +123,8 @@ test('past the grace a pack is locked, and it is purged only once the server con
   expect(app.current.pack.data).toMatchObject({ items: [{ id: 'free-1' }], locked: [{ id: 'paid-1' }] });
   expect(diskHoldsPremium()).toBe(true);
 
+  backend.reachable = true;
+  backend.subscribers = [];
   await app.entitle('lea', false, 0);
   expect(diskHoldsPremium()).toBe(false);
   expect((await relaunchOffline(app)).current.open).toEqual(['free-1']);

@@ -10,7 +10,6 @@ import { LoadingState } from '../../ui/states';
 import { uiStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
-import { LegalLinks } from '../legal/legal-links';
 import { OutcomeNotice } from './outcome-notice';
 import { PaywallFrame } from './paywall-frame';
 import { PlanPicker } from './plan-picker';
@@ -33,32 +32,36 @@ export function Checkout({ billing, signIn }: Props): ReactNode {
   const attempt = useMutation({ mutationFn: (act: () => Promise<Outcome>) => act() });
   const start = (act: () => Promise<Outcome>) => signIn ?? (() => attempt.mutate(act));
   const offer = plans.data?.find((candidate) => candidate.plan === plan);
-  const buyLabel = offer?.trialDays ? t.startTrial : t.subscribe;
 
-  const footer = offer ? (
-    <>
-      <OutcomeNotice outcome={attempt.data} />
-      <Charge offer={offer} />
-      <Button
-        label={signIn ? t.signInFirst : buyLabel}
-        busy={attempt.isPending}
-        onPress={start(() => purchases.buy(plan))}
-      />
-    </>
-  ) : (
-    <>
-      <OutcomeNotice outcome={attempt.data ?? 'unavailable'} />
-      <Button label={retry} onPress={() => void plans.refetch()} />
-    </>
-  );
+  function renderAction(): ReactNode {
+    // Buying the other plan now would start a second subscription.
+    if (attempt.data === 'unconfirmed') return <Button label={retry} onPress={start(purchases.restore)} />;
+    if (!offer) return plans.isError && <Button label={retry} onPress={() => void plans.refetch()} />;
+    const label = offer.trialDays > 0 ? t.startTrial : t.subscribe;
+    return (
+      <>
+        <Charge offer={offer} />
+        <Button
+          label={signIn ? t.signInFirst : label}
+          busy={attempt.isPending}
+          onPress={start(() => purchases.buy(plan))}
+        />
+      </>
+    );
+  }
+
   return (
     <PaywallFrame
       trailing={<TextLink label={t.restore} disabled={attempt.isPending} onPress={start(purchases.restore)} />}
-      footer={!plans.isPending && footer}
+      footer={
+        <>
+          <OutcomeNotice outcome={attempt.data ?? (plans.isLoadingError ? 'unavailable' : undefined)} />
+          {renderAction()}
+        </>
+      }
     >
       {plans.isPending && <LoadingState />}
       {plans.data && <PlanPicker offers={plans.data} chosen={plan} disabled={attempt.isPending} onChoose={setPlan} />}
-      <LegalLinks note={t.renewal} />
     </PaywallFrame>
   );
 }

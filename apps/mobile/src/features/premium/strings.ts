@@ -16,7 +16,7 @@ export const premiumStrings = defineStrings({
       cards: ['carte à réviser', 'cartes à réviser'],
     },
     ai: (premium: number, free: number) =>
-      `Jusqu’à ${premium} questions à l’IA par jour, au lieu de ${free}. Avant 15\u00A0ans, les indices écrits la remplacent.`,
+      `${premium} questions à l’IA par jour au lieu de\u00A0${free}.\nAvant 15\u00A0ans, pas d’IA\u00A0: tu as les indices.`,
     plan: 'Formule',
     plans: { monthly: 'Mensuel', yearly: 'Annuel' },
     per: { monthly: 'par mois', yearly: 'par an' },
@@ -26,7 +26,7 @@ export const premiumStrings = defineStrings({
     signInFirst: 'Me connecter pour m’abonner',
     charge: (price: string) => `${price}, jusqu’à résiliation.`,
     chargeAfterTrial: (days: number, price: string) =>
-      `Gratuit pendant ${countFr(days, 'jour')}, puis ${price}, jusqu’à résiliation.`,
+      `Gratuit pendant ${countFr(days, 'jour')}, puis ${price}, jusqu’à\u00A0résiliation.`,
     renewal:
       'Le paiement passe par la boutique de ton téléphone. L’abonnement se renouvelle automatiquement, sauf si tu le résilies dans cette boutique au moins 24\u00A0heures avant la fin de l’essai ou de la période. Avant 18\u00A0ans, demande l’accord d’un parent.',
     restore: 'Restaurer mon achat',
@@ -87,7 +87,7 @@ export const premiumStrings = defineStrings({
       cards: ['flashcard', 'flashcards'],
     },
     ai: (premium, free) =>
-      `Up to ${premium} AI questions a day, instead of ${free}. Under 15, the written hints serve instead.`,
+      `${premium} AI questions a day instead of\u00A0${free}.\nNo AI under 15: you have the hints.`,
     plan: 'Plan',
     plans: { monthly: 'Monthly', yearly: 'Yearly' },
     per: { monthly: 'a month', yearly: 'a year' },

@@ -1,5 +1,6 @@
 import { type Entitlement, maySubscribe } from '@cahier/core/billing/entitlement';
 import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useEntitlement } from '../../data/entitlement/use-entitlement';
@@ -18,7 +19,7 @@ function describe(
   if (!plan || expiresAt === null) return active ? t.asAuthor : t.free;
 
   const date = formatDate(expiresAt, language);
-  const state = (name: keyof typeof t.states, next: string) => `${t.plans[plan]}, ${t.states[name]}. ${next}`;
+  const state = (name: keyof typeof t.states, next: string) => `${t.plans[plan]}, ${t.states[name]}.\n${next}`;
   if (paymentFailed) return state('unpaid', t.fixPayment);
   if (!active) return t.endedOn(date);
   const nextCharge = inTrial ? t.firstChargeOn(date) : t.renewsOn(date);
@@ -34,7 +35,8 @@ export function SubscriptionRows(): ReactNode {
   return (
     <>
       <Row
-        icon={Star}
+        icon={entitlement.paymentFailed ? CircleAlert : Star}
+        iconColor={entitlement.paymentFailed ? 'amber' : 'ink'}
         title={t.subscription}
         subtitle={describe(entitlement, language)}
         onPress={isFree ? openPaywall : undefined}

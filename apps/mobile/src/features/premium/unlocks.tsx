@@ -1,5 +1,6 @@
 import { countUnlocks, UNLOCK_KINDS } from '@cahier/core/billing/unlocks';
 import { GRADE_NAMES } from '@cahier/core/content/grades';
+import { TUTOR_LIMITS } from '@cahier/core/tutor/limits';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +36,7 @@ export function Unlocks(): ReactNode {
         <View style={styles.ai}>
           <Icon icon={Sparkles} size={20} color="ink" />
           <Text variant="caption" style={styles.words}>
-            {t.ai(30, 3)}
+            {t.ai(TUTOR_LIMITS.daily.premium, TUTOR_LIMITS.daily.free)}
           </Text>
         </View>
       </Card>
