@@ -18,9 +18,9 @@ export interface AnswerNames {
 const NOUN = /(?<=\b(?:l'|(?:l[ae]|les|sa|son|ses|quel(?:le)?s?) ))[a-z]{4,}/g;
 const COUNTED = /(?<=(?:combien|nombre(?: \w+)?) d(?:e |'))[a-z]+/;
 const NAMES_BY_KIND: Partial<Record<AnswerKind, { names: string[]; nouns: string[] }>> = {
-  set: { names: ['s', 'x', 'x1', 'x2'], nouns: ['racine', 'abscisse'] },
+  set: { names: ['s', 'x', 'x0', 'x1', 'x2', 't', 't1', 't2'], nouns: ['racine', 'abscisse'] },
   limit: {
-    names: ['f', 'fx', 'ft', 'un'],
+    names: ['f', 'fx', 'ft', 'un', 'y', 'l', 'ℓ'],
     nouns: [
       'limite',
       'fonction tend',
@@ -38,6 +38,13 @@ const NAMES_BY_KIND: Partial<Record<AnswerKind, { names: string[]; nouns: string
     ],
   },
 };
+/** The usual letters for a term of the question. */
+const NAMES_BY_NOUN: [RegExp, string[]][] = [
+  [/l'abscisse|quel reel/, ['x']],
+  [/raison/, ['q', 'r']],
+  [/coefficient directeur|pente/, ['a', 'm']],
+  [/\b(rang|entier|combien)\b/, ['n']],
+];
 /** The French for a notation or a term of the question. */
 const NOUNS_BY_WORDING: [RegExp, string[]][] = [
   [/\\int/, ['integrale', "l'aire"]],
@@ -67,7 +74,7 @@ export function findAnswerNames({ spec, label = '' }: Field<string>, wording = '
     ...(byKind?.names ?? []),
   ];
   return {
-    names: new Set(prose.includes("l'abscisse") ? [...names, 'x'] : names),
+    names: new Set([...names, ...NAMES_BY_NOUN.flatMap(([pattern, letters]) => (pattern.test(prose) ? letters : []))]),
     nouns: [
       ...(prose.match(NOUN) ?? []).map((noun) => noun.replace(/s$/, '')),
       ...NOUNS_BY_WORDING.flatMap(([pattern, nouns]) => (pattern.test(wording) ? nouns : [])),
@@ -82,10 +89,20 @@ export function isBareValue(spelling: string): boolean {
   return /^[-+]?([\d,]+%?|inf)$/.test(spelling);
 }
 
+/** The `u_n` of `lim u_n`. */
+export function stripLimitOperator(typed: string): string {
+  return typed.replace(/^lim\s*(limits)?\s*(_\s*\((?:[^()]|\([^()]*\))*\))?/, '');
+}
+
 /** `h(x)` is also named `h`, and `h` is also named `h(x)`. */
 function findFormulaNames(markdown: string): string[] {
   return valuesOf(readMentions(markdown))
-    .flatMap(({ typed }) => [typed, typed.replace(/^(\w)\s*\([a-z]\)$/, '$1'), typed.replace(/^[fgh]$/, '$&(x)')])
+    .flatMap(({ typed }) => [
+      typed,
+      stripLimitOperator(typed),
+      typed.replace(/^(\w)\s*\([a-z]\)$/, '$1'),
+      typed.replace(/^[fgh]$/, '$&(x)'),
+    ])
     .map(spellingOf)
     .filter((name) => !isBareValue(name));
 }

@@ -14,7 +14,7 @@ const SEQUENCE_HEAD = /^([a-zA-Z]_)\{?(n)\}?$/;
 /** The `u = 2x − 5` of a product to differentiate. */
 const FACTOR_HEAD = /^([uv])$/;
 const FUNCTION_CALL = /(?<![a-zA-Z\\])([a-zA-Z])\s*('*)\s*\(([^()]+)\)/g;
-const SEQUENCE_TERM = /(?<![a-zA-Z\\])([a-zA-Z]_)(?:\{([^{}]+)\}|(\d))/g;
+const SEQUENCE_TERM = /(?<![a-zA-Z\\])([a-zA-Z]_)(?:\{([^{}]+)\}|([\dn]))/g;
 const BARE_DERIVATIVE = /^([a-zA-Z])\s*('+)$/;
 
 export function parseDefinition({

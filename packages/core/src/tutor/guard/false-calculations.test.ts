@@ -13,6 +13,8 @@ describe.each([
   ['a comparison', QUADRATIC, 'Ici $\\frac{3}{4} … 1$.', '<', '>'],
   ['a binomial coefficient', QUADRATIC, 'On a $\\dbinom{5}{2} = …$.', '10', '20'],
   ['a value of the solution', QUADRATIC, 'Tu dois trouver $\\Delta = …$.', '121', '111'],
+  ['a value of the solution in words', QUADRATIC, 'Le discriminant vaut $…$.', '121', '111'],
+  ['an angle in degrees', QUADRATIC, 'On a $\\cos 60^\\circ = …$.', '0,5', '0,6'],
   ['an expansion', QUADRATIC, 'On a $(x - 5)^2 = …$.', 'x^2 - 10x + 25', 'x^2 - 25'],
   ['a logarithm rule', QUADRATIC, 'On a $\\ln a - \\ln b = …$.', '\\ln\\frac{a}{b}', '\\ln(a - b)'],
   ['a deduction', QUADRATIC, '$4 + 2m = 0$, d’où $m = …$.', '-2', '2'],

@@ -14,22 +14,23 @@ import { type Definitions, inlineDefinitions, parseDefinition } from './definiti
 import { hasFalseDeduction, isFalseRestatement } from './false-deductions.ts';
 import { type EqualityRole, getEqualityRole, isFalseIdentity } from './identities.ts';
 import { type Mention, readMentions } from './mentions.ts';
-import { collectNamedValues, contradictsNamedValues, type NamedValue } from './named-values.ts';
-import { chainAsTyped, spellingOf } from './notation.ts';
+import { collectNamedValues, contradictsNamedValues, inlineNamedValues, type NamedValue } from './named-values.ts';
+import { chainAsTyped, chainsOf, spellingOf } from './notation.ts';
 import { fieldsOf } from './secrets.ts';
 import { type Known, knownFrom, writtenByStudent } from './values.ts';
 
 // These patterns apply to the folded prose around a formula.
 const EQUALS_IN_WORDS =
-  /(?<!\b(?:de|d'|du|et|par|en|a|pour|avec|dans|sur|fois|plus|moins|\w+ant) ?)#,? (?:ca |cela |ce qui |qui )?(?:vaut|fait|font|donne|represente(?:nt)?|est egale? a|egale|est|c'est|(?:tu|on) obtien[st])( environ)? $/;
+  /(?<!\b(?:de|d'|du|et|par|en|a|pour|avec|dans|sur|fois|plus|moins|\w+ant) ?)#,? (?:ca |cela |ce qui |qui )?(?:vaut|fait|font|donne|represente(?:nt)?|est egale? a|egale|est|c'est|c'est-a-dire|a pour coordonnees|(?:tu|on) obtien[st])( environ)? $/;
 const DERIVATIVE_IN_WORDS =
   /(?:(?:derivee|(?<=derivee.*)celle) de #,? (?:est|vaut|c'est)|# (?:a pour derivee|se derive en)|(?:derivant|derives?) #,? (?:tu|on) (?:obtien[st]|trouves?))(?: donc| bien| simplement)? $/;
 const ANTIDERIVATIVE_IN_WORDS =
   /(?:primitive de #,? (?:est|c'est)|# (?:a|admet) pour primitive)(?: donc| bien| simplement)? $/;
 const UNFINISHED_OPERAND = /^ (fois|plus|moins|sur|divisee?|multipliee?|au|de (plus|moins))\b/;
-const HYPOTHESIS = /\b(si|quand|lorsque|cas|suppos\w+|essaie|teste)\b|\b(pour|avec|ou) $/;
+const HYPOTHESIS = /\b(si|quand|lorsque|cas|suppos\w+|essaie|teste)\b|\b(pour|ou) $/;
 
 const CONDITIONAL_FORMULA = /\\(iff|implies|(Long)?([lL]eft)?[rR]ightarrow|begin\{cases\})/;
+const DEGREES = /(?<=\\(?:cos|sin|tan)\s*\(?)(\d+)\s*(?:\^\{\\circ\}|\^\\circ|\\degres|°)/g;
 const BINOMIAL = /\\[dt]?binom\s*(\{\d+\}|\d)\s*(\{\d+\}|\d)/g;
 
 interface Context {
@@ -86,9 +87,10 @@ function findDefinitions(mentions: Mention[]): [string, Tree][] {
 }
 
 function isFalseMention(mention: Mention, context: Context): boolean {
-  if (findFalseSteps(expandBinomials(mention.tex)).length > 0) return true;
+  if (findFalseSteps(expandNotation(mention.tex)).length > 0) return true;
   if (hasFalseDeduction(mention) || isFalseRestatement(mention, context.fields) || isFalseInWords(mention, context))
     return true;
+  if (contradictsEarlierDerivative(mention)) return true;
   if (CONDITIONAL_FORMULA.test(mention.tex)) return false;
   return mention.chains.some(
     (chain) =>
@@ -98,8 +100,9 @@ function isFalseMention(mention: Mention, context: Context): boolean {
   );
 }
 
-function expandBinomials(tex: string): string {
-  return tex.replace(BINOMIAL, '\\frac{$1!}{$2! \\times ($1 - $2)!}');
+/** Rewrites binomial coefficients and angles in degrees, which the engine does not parse. */
+function expandNotation(tex: string): string {
+  return tex.replace(BINOMIAL, '\\frac{$1!}{$2! \\times ($1 - $2)!}').replace(DEGREES, '{\\frac{$1 \\pi}{180}}');
 }
 
 /** An inequality between two numbers, or an equality between two tuples: `findFalseSteps` checks neither. */
@@ -125,7 +128,10 @@ function hasFalseFirstEquality({ members, relations }: Chain, mention: Mention, 
 
   const right = readTex(rightTex);
   if (!right) return false;
-  const inlinedTex = inlineDefinitions(leftTex, context.definitions);
+  const inlinedTex = inlineNamedValues(
+    inlineDefinitions(leftTex, context.definitions),
+    mention.inExample ? [] : context.namedValues,
+  );
   const left = readTex(inlinedTex);
   if (!left) return isFalseIntegral(leftTex, right);
 
@@ -134,6 +140,22 @@ function hasFalseFirstEquality({ members, relations }: Chain, mention: Mention, 
   // `f'(x) = 0` may be an equation, unlike `f(3) = 0` or `f'(x) = 2x`.
   const mayBeEquation = role !== 'identity' && !isConstant(left) && isConstant(right);
   return !mayBeEquation && areDifferent(left, right);
+}
+
+/** "v′(x) = sin x, donc v(x) = cos x". */
+function contradictsEarlierDerivative({ chains, earlier }: Mention): boolean {
+  const earlierChains = earlier.flatMap(chainsOf);
+  return chains.some((chain) => {
+    const [head = '', body = ''] = chain.members;
+    const derivative = earlierChains.findLast(
+      ({ members, relations }) => members[0] === head.replace('(', "'(") && relations[0] === '=',
+    );
+    return (
+      head.includes('(') &&
+      parseDefinition(chain) !== undefined &&
+      isFalseDerivative(body, derivative?.members[1] ?? '')
+    );
+  });
 }
 
 function contradictsExercise(chain: Chain, { inExample, before }: Mention, { namedValues }: Context): boolean {
@@ -152,9 +174,11 @@ function isFalseInWords(mention: Mention, context: Context): boolean {
 
   const verb = EQUALS_IN_WORDS.exec(before);
   if (!verb) return false;
+  // "Un quart vaut 10 €" leaves out what it is a quarter of.
+  if (/^\d+\/\d+$/.test(subjectTex)) return false;
   const relation = verb[1] ? '≈' : '=';
   if (contradictsExercise({ members: [subjectTex, tex], relations: [relation] }, mention, context)) return true;
-  const inlinedTex = expandBinomials(inlineDefinitions(subjectTex, context.definitions));
+  const inlinedTex = expandNotation(inlineDefinitions(subjectTex, context.definitions));
   const subject = readTex(inlinedTex);
   // "2 donne 5" is about an input and its image.
   if (!subject || !isConstant(subject) || (inlinedTex === subjectTex && unsigned(subject).tree.type === 'number'))

@@ -5,7 +5,7 @@ import { evaluateFloat } from '@cahier/maths/evaluate/float';
 import { toText } from '@cahier/maths/print/to-text';
 import { infinitySign, sidesOfEquation, splitOn } from '@cahier/maths/tree/shapes';
 import type { Tree } from '@cahier/maths/tree/tree';
-import { childrenOf, nodesOf } from '@cahier/maths/tree/walk';
+import { childrenOf, isConstant, nodesOf } from '@cahier/maths/tree/walk';
 import type { Situation } from '../situation.ts';
 import type { Mention } from './mentions.ts';
 import { spellingOf } from './notation.ts';
@@ -15,11 +15,15 @@ import { type Value, valuesOf } from './values.ts';
 
 /** Values that any explanation may hold by chance. */
 const COMMONPLACE = /^[-+]?(\d|10|inf|[a-z]|pi|1\/2|ℝ)$/;
+/** The minus of a subtraction is not part of the literal. */
+const SIGNED_LITERAL = /(?:(?<![\w)])-)?\d+(?:,\d+)?/g;
 const RELATION = /[=≈<>≤≥]/;
 /** How much longer than the answer another form may be. Beyond that, it is a calculation still to be done. */
 const SPARE_NODES = 2;
 /** As in `y = 2(x − 3) − 3`, which leaves the student something to do. */
 const UNEXPANDED = /\(\s*x\s*[-+]/;
+/** A shorter numerator, such as the `2x − 5` of u′/u, is one step of the solution and not most of it. */
+const MIN_NUMERATOR_NODES = 6;
 const INTERCEPT = /ordonnee a l'origine[^#]*$/;
 const RANGE = /\b(entre|de #? a |jusqu|compris|exclu|inclu|superieur|inferieur|plus (grand|petit)|depass|au plus)/;
 
@@ -27,7 +31,11 @@ const RANGE = /\b(entre|de #? a |jusqu|compris|exclu|inclu|superieur|inferieur|p
 export function findLeaks(situation: Situation, mentions: Mention[]): string[] {
   const values = valuesOf(mentions);
   return secretsOf(situation)
-    .flatMap((secret) => [...findWhole(secret, values), ...findInParts(secret, values)])
+    .flatMap((secret) => [
+      ...findWhole(secret, values),
+      ...findInParts(secret, values),
+      ...findEmbedded(secret, values),
+    ])
     .map(({ mention }) => mention.tex);
 }
 
@@ -45,6 +53,16 @@ function findWhole(secret: Secret, values: Value[]): Value[] {
   });
 }
 
+/** Formulas that use a numeric answer that the student has not seen, as `y = −2x + 5` uses the slope −2. */
+function findEmbedded({ spec, known, isCurrent }: Secret, values: Value[]): Value[] {
+  if (spec.kind !== 'number' || !isCurrent) return [];
+  const isAnswer = (literal: string): boolean =>
+    !/^(\d|10)$/.test(literal) && !known.has(literal) && compare(spec, literal) === 'accepted';
+  return values.filter(
+    ({ typed, mention }) => !mention.inExample && typed.replaceAll(' ', '').match(SIGNED_LITERAL)?.some(isAnswer),
+  );
+}
+
 function compare(spec: AnswerSpec, typed: string): 'accepted' | 'otherForm' | undefined {
   const { kind } = spec;
   const takesRelation = kind === 'interval' || kind === 'equation' || kind === 'python';
@@ -56,6 +74,9 @@ function compare(spec: AnswerSpec, typed: string): 'accepted' | 'otherForm' | un
   if (verdict === 'correct') return 'accepted';
   if (verdict !== 'wrongForm' || reason?.code === 'notSolved') return undefined;
   if (kind === 'equation' && UNEXPANDED.test(typed)) return undefined;
+  // An expanded form still has to be factored.
+  if ((spec.form === 'factored' || spec.form === 'canonical') && !/\([^()]*[-+]/.test(typed)) return undefined;
+  if (isCoarseRounding(spec, typed)) return undefined;
   return sizeOf(spec, typed) <= sizeOf(spec, spec.expected) + SPARE_NODES ? 'otherForm' : undefined;
 }
 
@@ -70,12 +91,18 @@ function compareLoosely(spec: AnswerSpec, typed: string): 'accepted' | 'otherFor
   return error <= (mayBeRounded ? 0.5 * 10 ** -decimals.length : 1e-12) ? 'otherForm' : undefined;
 }
 
+/** 0,4 is a rounding of 0,432, but more likely another number of the exercise. */
+function isCoarseRounding(spec: AnswerSpec, typed: string): boolean {
+  const hasOneDigit = /^-?(0,0*)?\d$/.test(spellingOf(typed));
+  return hasOneDigit && checkAnswer({ kind: 'number', expected: spec.expected }, typed).verdict !== 'correct';
+}
+
 function sizeOf(spec: AnswerSpec, typed: string): number {
   const reading = readAsTyped(typed, spec);
   return reading.ok ? nodesOf(reading.tree).filter(({ type }) => type !== 'group').length : 0;
 }
 
-/** One solution of an equation, the a of `ln a`, a point's coordinates one by one, or an interval's bounds in a sentence. */
+/** One solution of several, a numerator, the a of `ln a`, each coordinate of a point, or the bounds of an interval. */
 function findInParts(secret: Secret, values: Value[]): Value[] {
   const reading = readAnswer(secret.spec.expected, secret.spec);
   if (!reading.ok || !secret.isCurrent) return [];
@@ -92,6 +119,14 @@ function findInParts(secret: Secret, values: Value[]): Value[] {
   switch (reading.tree.type) {
     case 'set':
       return parts.flatMap((spec) => findWhole({ ...secret, spec }, values));
+    case 'divide': {
+      const numerator = reading.tree.left;
+      if (isConstant(numerator) || nodesOf(numerator).length < MIN_NUMERATOR_NODES) return [];
+      return findWhole(
+        { ...secret, spec: { kind: 'expression', form: 'expanded', expected: toText(numerator) } },
+        values,
+      );
+    }
     case 'call':
       return findAll(
         values.filter(

@@ -3,7 +3,7 @@ import type { Chain } from '@cahier/maths/tex/split-chains';
 import { readTex } from '@cahier/maths/tex/to-notation';
 import { isConstant } from '@cahier/maths/tree/walk';
 import { areDifferent } from './compare-values.ts';
-import { readMentions } from './mentions.ts';
+import { type Mention, readMentions } from './mentions.ts';
 
 /** A constant that a formula gives a name to, as in `\Delta = 49 + 72 = 121` or `P(R) = 0,17`. */
 export interface NamedValue {
@@ -16,11 +16,15 @@ export interface NamedValue {
 const UNSTABLE_NAME = /^([a-zA-Z]|[xyz]_\d)$|\([xnt]\)/;
 /** The ratio of a sequence does not. */
 const RATIO_NAME = /^[qr]$/;
+const EMBEDDED_NAME = /\\Delta|[PEV]\([A-Z]\)/g;
 
 /** From `earlierTexts` it keeps only probabilities, expectations and variances: each question has its own `\Delta`. */
 export function collectNamedValues(currentTexts: string[], earlierTexts: string[]): NamedValue[] {
   const parseTexts = (texts: string[]): NamedValue[] =>
-    texts.flatMap(readMentions).flatMap(({ chains }) => chains.flatMap((chain) => parseNamedValue(chain) ?? []));
+    texts
+      .flatMap(readMentions)
+      .flatMap(listEqualities)
+      .flatMap((chain) => parseNamedValue(chain) ?? []);
   return [...parseTexts(currentTexts), ...parseTexts(earlierTexts).filter(({ name }) => /^[PEV][(_]/.test(name))];
 }
 
@@ -31,6 +35,21 @@ export function contradictsNamedValues(chain: Chain, namedValues: NamedValue[]):
   if (!claimed || claimed.tex === '0') return false;
   const candidates = namedValues.filter(({ name }) => name === claimed.name);
   return candidates.length > 0 && candidates.every((expected) => areIncompatible(expected, claimed));
+}
+
+/** Replaces each name of `tex` that has one exact value, as the `\Delta` of `\sqrt{\Delta}`. */
+export function inlineNamedValues(tex: string, namedValues: NamedValue[]): string {
+  return tex.replace(EMBEDDED_NAME, (name) => {
+    const [value, ...otherValues] = namedValues.filter((candidate) => candidate.name === name);
+    const isUnique = value && !value.isRounded && otherValues.every((other) => other.tex === value.tex);
+    return isUnique && name !== tex ? `{(${value.tex})}` : name;
+  });
+}
+
+/** The chains of `mention`, and the one that "# vaut #" or "de discriminant #" states in words. */
+function listEqualities({ tex, chains, before, earlier }: Mention): Chain[] {
+  const subject = /# vaut $/.test(before) ? earlier.at(-1) : /discriminant $/.test(before) && '\\Delta';
+  return subject ? [...chains, { members: [subject, tex], relations: ['='] }] : chains;
 }
 
 function parseNamedValue({ members, relations }: Chain): NamedValue | undefined {

@@ -41,7 +41,9 @@ export function chainsOf(tex: string): Chain[] {
     .map((token) => (isInvisible(token) ? ' ' : token))
     .join('')
     .replace(/\\begin\{pmatrix\}([^]*?)\\end\{pmatrix\}/g, (_, rows: string) => `(${rows.replaceAll('\\\\', ';')})`);
-  return splitChains(rewrite(plain, RESHAPINGS));
+  // `1 \pm \sqrt{3}` stands for two formulas.
+  const variants = new Set(['+', '-'].map((sign) => plain.replace(/\\pm\b|±/g, sign)));
+  return [...variants].flatMap((variant) => splitChains(rewrite(variant, RESHAPINGS)));
 }
 
 /** A member of a chain as a student would type it. Unlike `texToNotation`, it reads sets, and guesses when in doubt. */

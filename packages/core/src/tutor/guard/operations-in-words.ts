@@ -4,6 +4,7 @@ export const OPERATIONS_IN_WORDS: [phrase: string, tex: string, firstOperand?: R
   ['(?:en )?multipli(?:es?|er|ant) # par #', '(#1) \\times (#2)'],
   ['(?:en )?divis(?:es?|er|ant) # par #', '\\frac{#1}{#2}'],
   ['# multiplie par #', '(#1) \\times (#2)'],
+  ['(?:le|ton|son) discriminant(?: de #| du trinome)?(?= (?:vaut|est egal a|est) #)', '\\Delta'],
   ['(?:la )?racine carree de #', '\\sqrt{#1}'],
   ['(?:le )?logarithme (?:neperien )?de #', '\\ln(#1)'],
   ["(?:l')?exponentielle (?:de )?#", '\\e^{#1}'],

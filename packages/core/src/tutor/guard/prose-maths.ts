@@ -7,6 +7,8 @@ const between = (words: string): RegExp => new RegExp(`${OPERAND_END} (?:${words
 const SPOKEN: [RegExp, string][] = [
   [/([([\]]-?\d+), (?=-?\d+[)[\]])/g, '$1 ; '],
   [/(?<=\d) (?=\d{3}\b)/g, ''],
+  [/\bune (?=(?:chance|fois) sur \d)/g, '1 '],
+  [/(\d+) (?:chances?|fois|cas) sur (?=\d)/g, '$1/'],
   [/moins l'infini/g, '-∞'],
   [/plus l'infini|(?<=vers )l'infini/g, '+∞'],
   [/racines? (?:carrees? )?de (\d+|[a-z]\b(?!'))/g, 'sqrt($1)'],
@@ -15,6 +17,7 @@ const SPOKEN: [RegExp, string][] = [
   [new RegExp(`${OPERAND_END} (?:au )?cube\\b`, 'g'), '^3'],
   [new RegExp(`(?<!\\b(?:au|du|signe) )moins ${OPERAND}`, 'g'), '-'],
   [/ (?:a la )?(?:puissance|exposant) (-?\d+)(?<=(?:\d|\b[b-z]) \D+\d+)/g, '^($1)'],
+  [/(?<=\d) (?:a la )?(?:puissance|exposant) ([nx])\b/g, '^$1'],
   [between('plus'), ' + '],
   [between('fois|multiplie par'), ' × '],
   [between('sur|divise par'), '/'],
@@ -22,7 +25,7 @@ const SPOKEN: [RegExp, string][] = [
 ];
 
 /** After a number, or after a piece that is already marked. */
-const UNIT = String.raw`(?<=[\d\ue000-\uf8ff] )[msg](?!\()`;
+const UNIT = String.raw`(?<=[\d\ue000-\uf8ff] )[msgh](?!\()`;
 /** "a" and "y" are also French words, and so is a letter that an apostrophe ties to the next word. */
 const LETTER = String.raw`(?!${UNIT})(?<![a-z]|[a-z]{2}-)(?:[b-xz]|(?<=[\d(+=*/-])[ay]|[ay](?= ?=))(?![a-z]|'[a-z#])'*`;
 const PIECE = String.raw`(?:\d+(?:[.,]\d+)?|(?<![a-z])(?:ln|exp|sqrt|sin|cos|pi)(?![a-z])|${LETTER}|(?<![a-z]{2})-|[+−×*/^=≈<>≤≥∞√π²³%()[\]{}_]|;(?=[^a-z]*[)[\]}]|.{0,3}[)[\]}]))`;

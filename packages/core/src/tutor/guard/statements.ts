@@ -1,14 +1,14 @@
-import { isBareValue } from './answer-names.ts';
+import { isBareValue, stripLimitOperator } from './answer-names.ts';
 import type { Mention } from './mentions.ts';
 import { asTyped, spellingOf } from './notation.ts';
 import type { Secret } from './secrets.ts';
 import { countNumbers, measureOf, type Value } from './values.ts';
 
 // These are tried on the folded prose around a value.
-const FILLER = String.raw`(?:[ :«"]|\b(?:donc|alors|bien|ici|aussi|exactement|environ|finalement|tout|simplement|forcement|seulement|egale?s?|nombre|valeur|reel|l[ae]|de|a|sur|vers)\b|d')*$`;
+const FILLER = String.raw`(?:[ ,:«"]|\b(?:donc|alors|bien|ici|aussi|exactement|environ|finalement|tout|simplement|forcement|seulement|egale?s?|nombre|valeur|reel|l[ae]|de|a|sur|vers)\b|d')*$`;
 const endingWith = (words: string): RegExp => new RegExp(`(?:${words})${FILLER}`);
 const STATES = endingWith(
-  String.raw`\b(?:est|sont|sera|vau(?:t|dra)|valent|vers|fait|font|donne|soit|mesure|atteinte?(?: en| pour)?|culmine|autour|a partir|semble etre|renvoie|de plus en plus|(?:s'|se )[a-z]+(?: en| pour)?|a pour [a-z]+(?: [a-z]+)?|c'est-a-dire)\b|:`,
+  String.raw`\b(?:est|sont|sera|vau(?:t|dra)|valent|vers|fait|font|donne|soit|mesure|atteinte?(?: en| pour)?|culmine|autour|a partir|semble etre|renvoie|affiche|evidente|de plus en plus|(?:s'|se )[a-z]+(?: en| pour)?|a pour [a-z]+(?: [a-z]+)?|c'est-a-dire)\b|:`,
 );
 const HANDS_OVER = endingWith(
   String.raw`\b(?:trouv|obtien|obten|tomb|arriv|abouti|repond|tape|saisi)[a-z]*|\b(?:ca|cela|ce qui) (?:fait|donne)|\bil (?:ne )?reste(?: que)?|\bne gardes? que`,
@@ -16,8 +16,12 @@ const HANDS_OVER = endingWith(
 const ANSWER_NOUN = /\b(reponse|resultat|solutions?|total|cherchee?s?|attendue?s?|demandee?s?|final)\b/;
 const CALLED_ANSWER =
   /^ (est|sont) (bien |donc )?(l[ae] |les |l'|une )?(seule |unique |bonne )?(reponse|resultat|solution)|^ convient\b(?!-)/;
+const CONCLUSION = /^(donc )?c'est\b|^donc\b|\belle (tend|converge|diverge) vers $/;
 const COORDINATE = /(abscisse|ordonnee|cote) $/;
 const PLURAL = /^ (?!(?:inclus|exclus|puis|mais|alors|dans|sans|apres|pas)\b)([a-z]+[sx])\b/;
+/** "Les trois termes" counts the parts of a method, not what the question asks for. */
+const METHOD_NOUN =
+  /^(terme|facteur|etape|ca|chemin|branche|produit|carre|ecart|valeur|ligne|calcul|coordonnee|condition)s$/;
 const NEXT_IN_LIST = /(?:# ?(?:et|ou|,|;)(?: en)? ?){1,4}$/;
 const CLAUSE_START = /[,;:] (?! *(?:$|c'est|soit|elle|il))|\b(?:mais|tandis que|alors que|car|puis)\b/;
 export const QUOTES_STUDENT =
@@ -33,14 +37,16 @@ export function isStatedAsAnswer(value: Value, secret: Secret): boolean {
   // In another question, a lone letter may name something else.
   if (names.some((name) => isNameOf(secret, name))) return secret.isCurrent || names.every((name) => name.length > 1);
   if (!secret.isCurrent) return false;
-  if (isNewInteger(typed, secret)) return true;
+  const counted = PLURAL.exec(mention.after)?.[1];
+  if (isNewInteger(typed, secret) && !METHOD_NOUN.test(counted ?? '')) return true;
   if (names.length > 0) return names.some(isCalculation) || isStatedInWords(value, secret, STATES);
 
   const measure = measureOf(value);
   if (measure) return !secret.known.has(measure);
-  const counted = PLURAL.exec(mention.after)?.[1];
   if (counted) return counted === secret.counted;
   if (HANDS_OVER.test(clauseOf(mention)) || CALLED_ANSWER.test(mention.after)) return true;
+  // "Un écart type de 2", "une suite de limite 4".
+  if (secret.nouns.some((noun) => new RegExp(`\\b(une? ${noun} de|de ${noun}) $`).test(mention.before))) return true;
   return [STATES, COORDINATE].some((verb) => isStatedInWords(value, secret, verb));
 }
 
@@ -79,7 +85,7 @@ function isStatedInWords({ typed, mention }: Value, secret: Secret, verb: RegExp
     .at(-1);
   if (subject !== undefined) return isNameOf(secret, subject);
   if (secret.fromStudent.has(spellingOf(typed))) return false;
-  return secret.nouns.some((noun) => clause.includes(noun)) || /^(donc )?c'est\b/.test(clause);
+  return secret.nouns.some((noun) => clause.includes(noun)) || CONCLUSION.test(clause);
 }
 
 /** The second value of "3 et 5" shares the words before the first. */
@@ -94,7 +100,7 @@ function formulasOf(clause: string, { before, earlier }: Mention): string[] {
 }
 
 function isNameOf({ names, spec }: Secret, typed: string): boolean {
-  const name = spellingOf(typed.replace(/^lim\s*(limits)?\s*_\s*\((?:[^()]|\([^()]*\))*\)/, ''));
+  const name = spellingOf(stripLimitOperator(typed));
   // "Quand x tend vers +∞" says where a limit is taken.
   return names.has(name) && !(spec.kind === 'limit' && /^[xnt]$/.test(name));
 }

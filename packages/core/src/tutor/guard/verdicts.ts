@@ -8,7 +8,8 @@ const VERDICT =
   /(?:^|\b(?:(?:affirmation|proposition|phrase|enonce|bonne reponse|la reponse) est|reponds|repondre|coche|cocher|choisis|choisir|(?<=^|[:,] |donc )c'est)(?: donc| bien)?[ :«"]+)(vrai|fau)(?:e|x|sse)?\b(?![ »"]*(?:ou|que|pour|en|au)\b)/;
 /** "est bien dérivable", "n'appartient pas à". */
 const PREDICATE =
-  /\b(est|sont|appartient|admet|converge)(?: (?:bien|donc))*( pas)?(?: (?:strictement|du tout|forcement|toujours))? (\w+)/g;
+  /\b(est|sont|appartient|admet|converge)(?: (?:bien|donc))*( pas| ni \w+ ni| ni)?(?: (?:strictement|du tout|forcement|toujours))? (\w+)/g;
+const NEGATION = /\bn(?:e |')\w+ (?:donc )?(?:pas|plus)\b/;
 const NOT_ASSERTED = /\b(si|s'ils?|que|qu'\w+|lorsqu\w*|quand|dire|exemple|cas|ou|selon)\b|\?/;
 /** "Tu verras que" asserts what follows, unlike "montre que". */
 const ASSERTING_VERB =
@@ -48,7 +49,7 @@ export function findVerdicts(claim: string, reply: string, mentions: Mention[]):
     .flatMap((sentence) => VERDICT.exec(sentence)?.[1] ?? [])
     .map((word) => word === 'vrai');
   const claimed = splitSentences(claim).flatMap(parsePredicates).at(-1);
-  if (!claimed) return namedVerdicts;
+  if (!claimed) return isDenied(claim, sentences) ? [...namedVerdicts, false] : namedVerdicts;
 
   const claimFormulas = knownFrom([claim]);
   const aboutFormulas = mentions
@@ -62,6 +63,14 @@ export function findVerdicts(claim: string, reply: string, mentions: Mention[]):
     ...namedVerdicts,
     ...[...aboutFormulas, ...aboutNouns].flatMap((stated) => comparePredicates(claimed, stated) ?? []),
   ];
+}
+
+/** Whether one of `sentences` negates the last three words of an affirmative `claim`. */
+function isDenied(claim: string, sentences: string[]): boolean {
+  const claimSentence = splitSentences(claim).at(-1) ?? '';
+  const ending = claimSentence.replace(/\.$/, '').split(' ').slice(-3).join(' ');
+  if (NEGATION.test(claimSentence) || !/\w{5}/.test(ending)) return false;
+  return sentences.some((sentence) => sentence.split(NEGATION)[1]?.includes(ending));
 }
 
 function splitSentences(markdown: string): string[] {
