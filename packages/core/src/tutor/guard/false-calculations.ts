@@ -147,7 +147,7 @@ function contradictsEarlierDerivative({ chains, earlier }: Mention): boolean {
   const earlierChains = earlier.flatMap(chainsOf);
   return chains.some((chain) => {
     const [head = '', body = ''] = chain.members;
-    const derivative = earlierChains.findLast(
+    const derivative = earlierChains.find(
       ({ members, relations }) => members[0] === head.replace('(', "'(") && relations[0] === '=',
     );
     return (
