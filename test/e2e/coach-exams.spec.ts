@@ -61,7 +61,7 @@ test.describe('mock exams', { tag: '@coach' }, () => {
     await button(page, /^Suite/).click();
     await handInPaper(page, '1 question sans réponse.');
 
-    await expect(getQuestion(page, 1)).toContainText('1,8 / 1,8');
+    await expect(getQuestion(page, 1)).toContainText('1,75 / 1,75');
     await expect(getQuestion(page, 2)).toContainText('Réponse attendue');
     await page.getByRole('checkbox', { name: 'J’ai cité l’indépendance' }).click();
     await button(page, 'Imprimer le corrigé').click();
@@ -69,7 +69,7 @@ test.describe('mock exams', { tag: '@coach' }, () => {
     await tab(page, 'Langue').click();
     for (const level of await page.getByRole('radio', { name: 'Très satisfaisant' }).all()) await level.click();
     await button(page, 'Voir ma note').click();
-    await expect(getMarkRow(page, 'Réponses vérifiées')).toContainText('7,2 / 13,5');
+    await expect(getMarkRow(page, 'Réponses vérifiées')).toContainText('7,25 / 13,5');
     await page.getByRole('checkbox', { name: 'Probabilités' }).click();
     await button(page, 'Terminer').click();
     await page.context().setOffline(false);
@@ -79,11 +79,11 @@ test.describe('mock exams', { tag: '@coach' }, () => {
     await signIn(tablet, account);
     await tab(tablet, 'Progrès').click();
     await expect(button(tablet, /À travailler d’abord\s*Calculer une probabilité/)).toBeVisible();
-    await button(tablet, /Dernier bac blanc\s*10,1\s*\/\s20\s*dont 2,9/).click();
+    await button(tablet, /Dernier bac blanc\s*10,25\s*\/\s20\s*dont 3\s/).click();
     await expect(shown(tablet, 'Ce sujet reprend 4 exercices déjà traités.')).toBeVisible();
     await button(tablet, 'Épreuve complète').click();
-    await expect(getMarkRow(tablet, 'Rédaction et langue, auto-évaluées')).toContainText('2,9 / 6,5');
-    await expect(getMarkRow(tablet, 'Exercice 1')).toContainText('2,7 / 4,5');
+    await expect(getMarkRow(tablet, 'Rédaction et langue, auto-évaluées')).toContainText('3 / 6,5');
+    await expect(getMarkRow(tablet, 'Exercice 1')).toContainText('2,75 / 4,5');
   });
 
   test('a Première paper keeps its automatisms across a reload, and closes when time is up', async ({ page }) => {

@@ -42,6 +42,7 @@ test.describe('the coach, offline and with no account', { tag: '@coach' }, () =>
     monday.slice(1).forEach(({ operation }, index) => expect(operation).not.toBe(monday[index]?.operation));
     await expect(getSkillLevel(page, 'Additionner')).toHaveAccessibleName('Niveau 1 sur 3');
     await expect(shown(page, 'On y revient')).toBeVisible();
+    await expect(button(page, 'Les tables')).toBeVisible();
     await button(page, 'Terminer').click();
     await expect(shown(page, 'Séance du jour terminée')).toBeVisible();
     await tab(page, 'Progrès').click();

@@ -7,47 +7,51 @@ import type { Change } from '../src/study/changes.ts';
 import { NO_RECORDS, type Records } from '../src/study/records.ts';
 import { chapterOf, studied } from './study-fixtures.ts';
 
-export function itemOf(type: ItemType, id: string, more: Partial<ItemSummary> = {}): ItemSummary {
-  return { id, type, title: id, isPremium: false, skills: [], order: 0, ...more };
+export function createItem(type: ItemType, id: string, overrides: Partial<ItemSummary> = {}): ItemSummary {
+  return { id, type, title: id, isPremium: false, skills: [], order: 0, ...overrides };
 }
 
 /** Skills named `id-1`, `id-2` and so on, each with one drill of two minutes, `id-1-drill`. */
-export function drilledChapter(id: string, skillCount: number, more: Partial<CatalogueChapter> = {}): CatalogueChapter {
+export function createDrillChapter(
+  id: string,
+  skillCount: number,
+  overrides: Partial<CatalogueChapter> = {},
+): CatalogueChapter {
   const skills = Array.from({ length: skillCount }, (_, index) => ({
     id: `${id}-${index + 1}`,
     title: '',
     prerequisites: [],
   }));
-  const drills = skills.map((skill) => itemOf('drill', `${skill.id}-drill`, { skills: [skill.id], minutes: 2 }));
-  return chapterOf(id, [], { skills, ...more, items: [...drills, ...(more.items ?? [])] });
+  const drills = skills.map((skill) => createItem('drill', `${skill.id}-drill`, { skills: [skill.id], minutes: 2 }));
+  return chapterOf(id, [], { skills, ...overrides, items: [...drills, ...(overrides.items ?? [])] });
 }
 
-let seeds = 0;
+let lastSeed = 0;
 
 /** An answer to a new draw of a skill's drill. */
-export function answer(skill: string, verdict: 'correct' | 'wrong' = 'correct', more = {}): Change {
+export function recordAnswer(skill: string, verdict: 'correct' | 'wrong' = 'correct', overrides = {}): Change {
   return {
     type: 'recordAttempt',
     itemId: `${skill}-drill`,
     skills: [skill],
-    seed: ++seeds,
+    seed: ++lastSeed,
     verdict,
     aided: false,
-    ...more,
+    ...overrides,
   };
 }
 
-export const tick = (chapterId: string): Change => ({ type: 'tickChapter', chapterId, ticked: true });
+export const tickChapter = (chapterId: string): Change => ({ type: 'tickChapter', chapterId, ticked: true });
 
-export function classTest(day: string, ...chapterIds: string[]): Change[] {
-  return [{ type: 'planTest', test: { id: day, day, chapterIds, cancelled: false } }, ...chapterIds.map(tick)];
+export function planClassTest(day: string, ...chapterIds: string[]): Change[] {
+  return [{ type: 'planTest', test: { id: day, day, chapterIds, cancelled: false } }, ...chapterIds.map(tickChapter)];
 }
 
-export function diary(changesByDay: Record<string, Change[]>): Records {
+export function buildRecords(changesByDay: Record<string, Change[]>): Records {
   return Object.entries(changesByDay).reduce((records, [day, changes]) => studied(day, changes, records), NO_RECORDS);
 }
 
-export function studentOn(
+export function createStudent(
   today: string,
   chapters: CatalogueChapter[],
   records: Records,

@@ -17,9 +17,11 @@ type Wanted = (card: CardState | undefined) => boolean;
 /** At most `count` cards: those that a test calls for, the day's review, then those that the exam calls back. */
 export function pickCards(student: Student, count: number): CardStep[] {
   const { chapters, records, reach, today } = student;
+  // `reviewQueue` introduces new cards in the order of its chapters.
+  const chaptersByWeight = [...chapters].sort((a, b) => b.examWeight - a.examWeight);
   const queue = [
     ...cardsForTests(student),
-    ...reviewQueue(chapters, records, reach.tier, today),
+    ...reviewQueue(chaptersByWeight, records, reach.tier, today),
     ...cardsForExam(student),
   ];
   const steps = new Map<string, CardStep>();

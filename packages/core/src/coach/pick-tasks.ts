@@ -5,13 +5,19 @@ import { canReach } from './reach.ts';
 import { minutesOf, type TaskStep, taskOf, totalMinutes } from './steps.ts';
 import type { Student } from './student.ts';
 
-type Wanted = Omit<Need, 'reason'> & Pick<TaskStep, 'reason'>;
+type TaskRequest = Omit<Need, 'reason'> & Pick<TaskStep, 'reason'>;
+
+interface TaskLimits {
+  minutes: number;
+  count?: number;
+  maxTaskMinutes?: number;
+}
 
 /** A task for each need in turn, then a second one, while they fit. No two neighbours share a skill. */
 export function pickTasks(
-  needs: readonly Wanted[],
+  needs: readonly TaskRequest[],
   student: Student,
-  { minutes, count = Infinity }: { minutes: number; count?: number },
+  { minutes, count = Infinity, maxTaskMinutes = Infinity }: TaskLimits,
 ): TaskStep[] {
   const random = createRandom(student.today);
   const tasks: TaskStep[] = [];
@@ -20,19 +26,19 @@ export function pickTasks(
   for (const need of [...needs, ...needs]) {
     const minutesLeft = minutes - totalMinutes(tasks);
     if (minutesLeft < 1 || tasks.length >= count) break;
-    const fitting = itemsFor(need, student, minutesLeft, random);
+    const fitting = itemsFor(need, student, Math.min(minutesLeft, maxTaskMinutes), random);
     const item = fitting.find(isUnused) ?? fitting.find(({ type }) => type === 'drill');
     if (!item) continue;
     const task = taskOf(item, { chapterId: need.chapter.id, reason: need.reason });
-    const place = placeFor(task, tasks);
-    if (place !== undefined) tasks.splice(place, 0, task);
+    const index = findInsertionIndex(task, tasks);
+    if (index !== undefined) tasks.splice(index, 0, task);
   }
   return tasks;
 }
 
 /** Best first: the drill that went wrong, other drills, fixed questions not met yet, then the mistake as it was. */
 function itemsFor(
-  { skill, chapter, mistake }: Wanted,
+  { skill, chapter, mistake }: TaskRequest,
   student: Student,
   minutes: number,
   random: Random,
@@ -53,14 +59,16 @@ function itemsFor(
   ];
 }
 
-/** Of the gaps between other skills, the last that leaves the fewest neighbours from one chapter. */
-function placeFor(task: TaskStep, tasks: TaskStep[]): number | undefined {
-  const gaps = Array.from({ length: tasks.length + 1 }, (_, fromEnd) => tasks.length - fromEnd);
-  const around = (gap: number) => tasks.slice(Math.max(0, gap - 1), gap + 1);
+/** The last index with no neighbour on the same skill that adds the fewest adjacent pairs from one chapter. */
+function findInsertionIndex(task: TaskStep, tasks: TaskStep[]): number | undefined {
+  const indexes = Array.from({ length: tasks.length + 1 }, (_, fromEnd) => tasks.length - fromEnd);
+  const getNeighbours = (index: number) => tasks.slice(Math.max(0, index - 1), index + 1);
   const sharesSkill = (other: TaskStep) => other.skillIds.some((id) => task.skillIds.includes(id));
-  const pairsAdded = (gap: number) => {
-    const [one, other] = around(gap).map(({ chapterId }) => chapterId);
+  const countAddedPairs = (index: number) => {
+    const [one, other] = getNeighbours(index).map(({ chapterId }) => chapterId);
     return Number(one === task.chapterId) + Number(other === task.chapterId) - Number(one === other);
   };
-  return gaps.filter((gap) => !around(gap).some(sharesSkill)).sort((a, b) => pairsAdded(a) - pairsAdded(b))[0];
+  return indexes
+    .filter((index) => !getNeighbours(index).some(sharesSkill))
+    .sort((a, b) => countAddedPairs(a) - countAddedPairs(b))[0];
 }

@@ -7,14 +7,15 @@ import type { Student } from './student.ts';
 
 /** Kept for cards, when there are enough. They also get whatever the tasks leave. */
 const CARD_SHARE = 0.3;
-const MISTAKES = { least: 2, everyMinutes: 5 };
-const PLACEMENT = { count: 10, minutes: 30 };
+const MIN_MISTAKE_LIMIT = 2;
+const MINUTES_PER_MISTAKE = 5;
+const PLACEMENT = { count: 10, minutes: 20, maxTaskMinutes: 2 };
 
 /** Today's session, within `minutes`: cards to warm up, then mixed tasks. */
 export function planSession(student: Student, minutes: number): Step[] {
   const cards = pickCards(student, minutes / CARD_MINUTES);
   const cardMinutes = Math.min(totalMinutes(cards), Math.floor(minutes * CARD_SHARE));
-  const needs = rankNeeds(student, Math.max(MISTAKES.least, minutes / MISTAKES.everyMinutes));
+  const needs = rankNeeds(student, Math.max(MIN_MISTAKE_LIMIT, minutes / MINUTES_PER_MISTAKE));
   const tasks = pickTasks(needs, student, { minutes: minutes - cardMinutes });
   return [...cards.slice(0, Math.floor((minutes - totalMinutes(tasks)) / CARD_MINUTES)), ...tasks];
 }

@@ -9,11 +9,14 @@ const USUAL_CRITERION: Criterion = {
   text: { blocks: [{ type: 'paragraph', content: ['Ma réponse correspond à la correction.'] }], glyphs: {} },
 };
 
-/** The checked response's points, then each criterion's. */
-const weightsOf = ({ points = 0, rubric }: ExerciseQuestion) => [points, ...rubric.map((each) => each.points)];
+/** The points of the response, if there is one, then those of each criterion. */
+function getWeights({ response, points = 0, rubric }: ExerciseQuestion): number[] {
+  const criterionPoints = rubric.map((criterion) => criterion.points);
+  return response ? [points, ...criterionPoints] : criterionPoints;
+}
 
 export function worthOf(questions: readonly ExerciseQuestion[]): number {
-  return sumPoints(questions.flatMap(weightsOf));
+  return sumPoints(questions.flatMap(getWeights));
 }
 
 /** Final answers only, no hints, and something to earn on every question. */
@@ -33,20 +36,17 @@ export function scaleTo(
   weights = exercises.map(({ questions }) => worthOf(questions)),
 ): Exercise[] {
   const shares = apportion(points, weights);
-  return exercises.map((exercise, index) => {
-    const { questions } = exercise;
-    const worths = apportion(
-      shares[index] ?? 0,
-      questions.map((question) => worthOf([question])),
-    );
-    return { ...exercise, questions: questions.map((question, at) => scaleQuestion(worths[at] ?? 0, question)) };
-  });
+  return exercises.map((exercise, index) => scaleExercise(shares[index] ?? 0, exercise));
 }
 
-function scaleQuestion(worth: number, question: ExerciseQuestion): ExerciseQuestion {
-  const weights = weightsOf(question);
-  const [points, ...criteria] = question.response
-    ? apportion(worth, weights)
-    : [0, ...apportion(worth, weights.slice(1))];
-  return { ...question, points, rubric: question.rubric.map(({ text }, at) => ({ text, points: criteria[at] ?? 0 })) };
+/** Apportions `points` over all the responses and criteria at once, so that each keeps a share. */
+function scaleExercise(points: number, exercise: Exercise): Exercise {
+  const remainingShares = apportion(points, exercise.questions.flatMap(getWeights));
+  const takeShare = () => remainingShares.shift() ?? 0;
+  const questions = exercise.questions.map((question) => ({
+    ...question,
+    points: question.response ? takeShare() : 0,
+    rubric: question.rubric.map(({ text }) => ({ text, points: takeShare() })),
+  }));
+  return { ...exercise, questions };
 }

@@ -1,7 +1,9 @@
 import type { Student } from '@cahier/core/coach/student';
 import type { CatalogueChapter } from '@cahier/core/content/catalogue';
+import type { Change } from '@cahier/core/study/changes';
 import { startedChapters } from '@cahier/core/study/progress';
 import Check from 'lucide-react-native/icons/check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -40,13 +42,30 @@ export function ChapterTicks({ chapters, student }: { chapters: CatalogueChapter
   const save = useSave();
   const { records } = student;
   const worked = startedChapters(chapters, { ...records, tickedChapters: {} });
+  const optionalIds = chapters.filter((chapter) => !worked.includes(chapter)).map(({ id }) => id);
+  const isTicked = (chapterId: string) => records.tickedChapters[chapterId]?.ticked ?? false;
+  const areAllTicked = optionalIds.every(isTicked);
+
+  function setTicked(chapterIds: string[], ticked: boolean): void {
+    void save(...chapterIds.map((chapterId): Change => ({ type: 'tickChapter', chapterId, ticked })));
+  }
+
   return (
     <List>
+      {optionalIds.length > 1 && (
+        <Row
+          icon={ListChecks}
+          title={areAllTicked ? t.untickAll : t.tickAll}
+          titleColor="ink"
+          trailing={null}
+          onPress={() => setTicked(optionalIds, !areAllTicked)}
+        />
+      )}
       {chapters.map((chapter) => {
         const { id, title } = chapter;
         if (worked.includes(chapter)) return <Row key={id} icon={Check} title={title} subtitle={t.alreadyStarted} />;
-        const checked = records.tickedChapters[id]?.ticked ?? false;
-        const toggle = () => void save({ type: 'tickChapter', chapterId: id, ticked: !checked });
+        const checked = isTicked(id);
+        const toggle = () => setTicked([id], !checked);
         return <ChapterChoice key={id} chapter={chapter} student={student} checked={checked} onPress={toggle} />;
       })}
     </List>

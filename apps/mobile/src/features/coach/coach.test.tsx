@@ -43,6 +43,14 @@ test('a test dated with the system’s picker leads to its first session', async
   expect(await screen.findByText('For your test')).toBeVisible();
 });
 
+test('one tap ticks every chapter of the grade', async () => {
+  await startInTerminale();
+  await tap('button', /Tick the chapters seen in class/);
+  const chapterCount = screen.getAllByRole('checkbox', { checked: false }).length;
+  await tap('button', 'Tick all');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(chapterCount);
+});
+
 test('the reminder names the test in its title', () => {
   const reminder = {
     day: '2027-03-08',

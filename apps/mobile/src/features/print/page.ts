@@ -12,9 +12,11 @@ const STYLES = `
   h3, h4 { margin: 0.9em 0 0.3em; font-size: 1em; color: ${ink}; }
   h3 { font-size: 12.5pt; }
   h2, h3, h4 { break-after: avoid; }
+  p:has(+ table, + figure, + pre, + ul, + .displayed) { break-after: avoid; }
   section + section { break-before: page; }
   p, ul, ol { margin: 0.4em 0; }
   p svg, td svg { margin-top: 0.15em; }
+  p svg { max-width: 100%; }
   aside, figure, pre, table, li, .question { break-inside: avoid; }
   aside { margin: 0.6em 0; padding: 0.2em 0.8em; border: 0.6pt solid ${outline}; border-radius: 4pt; }
   aside h4 { margin-top: 0.3em; }
@@ -25,6 +27,10 @@ const STYLES = `
   th, td { padding: 0.25em 0.7em; border: 0.6pt solid ${outline}; }
   pre { width: fit-content; margin: 0.6em auto; padding: 0.5em 1em; border: 0.6pt solid ${outline}; white-space: pre-wrap; }
   pre, .code { font-family: Menlo, Consolas, monospace; font-size: 0.9em; }
+  .sheet { columns: 2; column-gap: 8mm; font-size: 10pt; }
+  .sheet > :first-child { margin-top: 0; }
+  .sheet ul, .sheet ol { padding-left: 1.4em; }
+  .sheet th, .sheet td { padding: 0.25em 0.4em; }
   .bold { font-weight: bold; }
   .italic { font-style: italic; }
   .note, .blank, .points { color: ${soft}; font-size: 9.5pt; font-weight: normal; }

@@ -7,7 +7,7 @@ import { printablePage } from './page';
 /** Each revision sheet starts a page. */
 export function sheetsPage(sheets: ItemOfType<'sheet'>[]): string {
   const sections = sheets.map(({ title, body }) =>
-    tag('section', {}, tag('header', {}, tag('h1', {}, title)), documentMarkup(body)),
+    tag('section', {}, tag('header', {}, tag('h1', {}, title)), tag('div', { class: 'sheet' }, documentMarkup(body))),
   );
   return printablePage(contentStrings.fr.types.sheet, sections);
 }

@@ -3,15 +3,16 @@ import type { CatalogueChapter } from '@cahier/core/content/catalogue';
 import { bestQuizAttempt, chapterProgress } from '@cahier/core/study/progress';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { joinFacts } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
-import { List, Row } from '../../ui/list';
-import { Ring } from '../../ui/ring';
+import { Cell, List } from '../../ui/list';
 import { Text } from '../../ui/text';
+import { space, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { SkillSquares } from '../coach/skills/squares';
 import { chapterHref } from '../content/links';
-import { contentStrings } from '../content/strings';
 import { useCourse } from '../content/use-course';
 import { progressStrings } from './strings';
 
@@ -47,23 +48,44 @@ export function ChapterResults({ student }: { student: Student }): ReactNode {
 
 function ChapterResult({ chapter, student }: { chapter: CatalogueChapter; student: Student }): ReactNode {
   const t = useStrings(progressStrings);
-  const content = useStrings(contentStrings);
+  const { colors } = useTheme();
   const { records, reach } = student;
   const { completion, lessons, exercises, cards } = chapterProgress(chapter, records, reach.tier);
   const best = bestQuizAttempt(chapter.id, records);
   const hasQuiz = chapter.items.some((item) => item.type === 'question');
+  const results = joinFacts(
+    lessons.total > 0 && t.lessons(lessons),
+    exercises.total > 0 && t.exercises(exercises),
+    best ? t.quiz(best.score, best.total) : hasQuiz && t.quizToDo,
+    cards.total > 0 && t.cards(cards.done),
+  );
   return (
-    <Row
-      title={chapter.title}
-      subtitle={joinFacts(
-        lessons.total > 0 && t.lessons(lessons),
-        exercises.total > 0 && t.exercises(exercises),
-        best ? t.quiz(best.score, best.total) : hasQuiz && t.quizToDo,
-        cards.total > 0 && t.cards(cards.done),
-      )}
-      detail={<SkillSquares skills={chapter.skills} student={student} />}
-      trailing={<Ring percent={completion} label={content.completion} />}
+    <Touchable
+      style={styles.row}
+      activeStyle={{ backgroundColor: colors.well }}
       onPress={() => router.push(chapterHref(chapter.id))}
-    />
+    >
+      <Cell>
+        <View style={styles.heading}>
+          <Text variant="strong" style={styles.title}>
+            {chapter.title}
+          </Text>
+          <View style={styles.squares}>
+            <SkillSquares skills={chapter.skills} student={student} />
+          </View>
+        </View>
+        <Text variant="caption" color="soft" style={styles.results}>
+          {results}
+        </Text>
+      </Cell>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { outlineOffset: -3 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  title: { flex: 1 },
+  squares: { maxWidth: '52%' },
+  results: { fontSize: 13, marginTop: -space.xs },
+});

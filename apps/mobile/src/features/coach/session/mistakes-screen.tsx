@@ -1,5 +1,5 @@
-import { type MistakeToRedo, mistakesToRedo } from '@cahier/core/coach/advice';
-import { taskOf } from '@cahier/core/coach/steps';
+import { type MistakeToRedo, mistakesToRedo, pickRedoBatch } from '@cahier/core/coach/advice';
+import { minutesOf, taskOf } from '@cahier/core/coach/steps';
 import type { Student } from '@cahier/core/coach/student';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -18,7 +18,6 @@ import { useRun } from '../use-run';
 import { sessionStrings } from './strings';
 
 const PAGE_SIZE = 30;
-const REDONE_AT_ONCE = 5;
 
 export function MistakesScreen(): ReactNode {
   return <StudentGate>{(student) => <Mistakes student={student} />}</StudentGate>;
@@ -29,7 +28,7 @@ function Mistakes({ student }: { student: Student }): ReactNode {
   const { run, start, resume } = useRun('mistakes', student);
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const mistakes = mistakesToRedo(student);
-  const latest = mistakes.slice(0, REDONE_AT_ONCE);
+  const batch = pickRedoBatch(mistakes);
 
   function redo(chosen: MistakeToRedo[]): void {
     if (run && run.remaining[0]?.itemId === chosen[0]?.itemId) return resume();
@@ -40,7 +39,7 @@ function Mistakes({ student }: { student: Student }): ReactNode {
     <Screen
       header={<Header fallback="/progress" />}
       title={t.kinds.mistakes}
-      footer={latest.length > 0 && <Button label={t.redo(latest.length)} onPress={() => redo(latest)} />}
+      footer={batch.length > 0 && <Button label={t.redo(batch.length)} onPress={() => redo(batch)} />}
     >
       {mistakes.length === 0 ? (
         <EmptyState icon={CircleCheck} tone="right" title={t.noMistakes} message={t.mistakesBody} />
@@ -68,7 +67,7 @@ function MistakeRow({
   mistake: MistakeToRedo;
   onPress: () => void;
 }): ReactNode {
-  const { types } = useStrings(contentStrings);
+  const { minutes, types } = useStrings(contentStrings);
   const date = formatDay(day, useLanguage(), { day: 'numeric', month: 'short' });
   const skill = chapter.skills.find(({ id }) => item.skills.includes(id));
   return (
@@ -76,7 +75,7 @@ function MistakeRow({
       icon={RotateCcw}
       iconColor="wrong"
       title={item.title || joinFacts(types[item.type], skill?.title)}
-      subtitle={joinFacts(chapter.title, date)}
+      subtitle={joinFacts(chapter.title, date, minutes(minutesOf(item)))}
       onPress={onPress}
     />
   );
