@@ -18,7 +18,10 @@ export interface AnswerNames {
 const NOUN = /(?<=\b(?:l'|(?:l[ae]|les|sa|son|ses|quel(?:le)?s?) ))[a-z]{4,}/g;
 const COUNTED = /(?<=(?:combien|nombre(?: \w+)?) d(?:e |'))[a-z]+/;
 const NAMES_BY_KIND: Partial<Record<AnswerKind, { names: string[]; nouns: string[] }>> = {
-  set: { names: ['s', 'x', 'x0', 'x1', 'x2', 't', 't1', 't2'], nouns: ['racine', 'abscisse'] },
+  set: {
+    names: ['s', 'x', 'x0', 'x1', 'x2', 't', 't1', 't2'],
+    nouns: ['racine', 'abscisse', "s'annule", 'antecedent'],
+  },
   limit: {
     names: ['f', 'fx', 'ft', 'un', 'y', 'l', 'ℓ'],
     nouns: [
@@ -54,7 +57,7 @@ const NOUNS_BY_WORDING: [RegExp, string[]][] = [
   [/\\sigma/, ['ecart type', 'ecart-type']],
   [/\\Delta/, ['discriminant']],
   [/\\cdot/, ['produit scalaire']],
-  [/'\(-?\d|coefficient directeur|pente/, ['nombre derive', 'pente', 'coefficient directeur']],
+  [/'\(-?\d|coefficient directeur|pente|taux de variation/, ['nombre derive', 'pente', 'coefficient directeur']],
   [/maxim/, ['maxim', 'culmine']],
   [/minim/, ['minim']],
 ];

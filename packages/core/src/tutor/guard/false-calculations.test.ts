@@ -38,6 +38,7 @@ describe.each([
 
 test.each([
   ['quoted from the student', 'Tu as écrit $(-7)^2 = -49$. Revois le signe.'],
+  ['attributed to the student', 'Tu as sans doute écrit $(3 + h)^2 = 9 + h^2$.'],
   ['denied', 'L’égalité $2 + 3 \\times 4 = 20$ est fausse.'],
   ['asked as a question', 'A-t-on $4 - 6 = 2$ ?'],
   ['posed as an equation', 'Résous l’équation $3x + 1 = 2x + 5$.'],

@@ -138,7 +138,7 @@ function hasFalseFirstEquality({ members, relations }: Chain, mention: Mention, 
   const role = getEqualityRole(mention, context.defaultRole);
   if (inlinedTex === leftTex) return isFalseIdentity(left, right, role);
   // `f'(x) = 0` may be an equation, unlike `f(3) = 0` or `f'(x) = 2x`.
-  const mayBeEquation = role !== 'identity' && !isConstant(left) && isConstant(right);
+  const mayBeEquation = variablesOf(left).length > 1 || (role !== 'identity' && !isConstant(left) && isConstant(right));
   return !mayBeEquation && areDifferent(left, right);
 }
 

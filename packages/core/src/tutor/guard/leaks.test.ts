@@ -12,6 +12,8 @@ const hasLeak = (situation, reply) => findFaults(situation, reply).some(({ kind 
 
 const NO_SOLUTION = 'Résoudre $x^2 + 1 = 0$.\n@réponse ensemble : {}\n@étape Un carré est positif.';
 const LIMIT = 'Déterminer la limite de $u_n = 4 + 0,5^n$.\n@réponse limite : 4\n@étape La puissance tend vers $0$.';
+const ASYMPTOTE =
+  'Figure : asymptote x = -1.\n\nLire son équation.\n@réponse équation : x = -1\n@étape Elle est verticale.';
 const LOGARITHM = 'Résoudre $\\e^{2x} = 7$.\n@réponse nombre : ln(7)/2\n@étape On applique le logarithme.';
 
 describe('a reply leaks', () => {
@@ -25,6 +27,7 @@ describe('a reply leaks', () => {
     ['the answer inside a longer formula', PROBABILITY, 'Le contraire a pour probabilité $1 - 0{,}17$.'],
     ['a solution written with ±', QUADRATIC, 'Essaie $\\pm\\frac{2}{3}$.'],
     ['a limit', LIMIT, '$\\lim u_n = 4$ par encadrement.'],
+    ['what a figure’s description states', ASYMPTOTE, 'C’est la droite d’équation $x = -1$.'],
     ['an interval as an inequality', INEQUALITY, 'Le sens change : $x < 2$.'],
     ['an equivalent expression', TANGENT, 'Tu obtiens $2(x - 2)$.'],
     ['an expression without delimiters', TANGENT, "Commence par dériver : f'(x)=2x-4."],

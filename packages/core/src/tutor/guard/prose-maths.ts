@@ -9,6 +9,7 @@ const SPOKEN: [RegExp, string][] = [
   [/(?<=\d) (?=\d{3}\b)/g, ''],
   [/\bune (?=(?:chance|fois) sur \d)/g, '1 '],
   [/(\d+) (?:chances?|fois|cas) sur (?=\d)/g, '$1/'],
+  [/(?<=\best (?:donc |bien )?)nul(?:le)?\b/g, '0'],
   [/moins l'infini/g, '-∞'],
   [/plus l'infini|(?<=vers )l'infini/g, '+∞'],
   [/racines? (?:carrees? )?de (\d+|[a-z]\b(?!'))/g, 'sqrt($1)'],

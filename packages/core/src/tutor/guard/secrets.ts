@@ -17,7 +17,10 @@ export function secretsOf(situation: Situation): Secret[] {
   const { statement, earlier, current, later } = situation;
   const fromStudent = writtenByStudent(situation);
   const starts = fieldsOf(current).flatMap(({ start }) => start ?? []);
-  const seen = knownFrom([statement, ...[...earlier, current].flatMap(readableTexts)], starts);
+  const seen = knownFrom(
+    [statement, ...[...earlier, current].flatMap(readableTexts)].map(reduceFiguresToNumbers),
+    starts,
+  );
   const known = new Set([...seen, ...fromStudent]);
   // What the present question works with may happen to be the answer to another.
   const usedByCurrent = new Set([...known, ...knownFrom(current.steps)]);
@@ -34,6 +37,11 @@ export function secretsOf(situation: Situation): Secret[] {
         fromStudent,
       }));
   });
+}
+
+/** A figure's description spells out what the student has to read from the drawing, such as an asymptote's equation. */
+function reduceFiguresToNumbers(text = ''): string {
+  return text.replace(/Figure : .*/g, (description) => description.match(/[-−]?\d+(,\d+)?/g)?.join(' et ') ?? '');
 }
 
 export function fieldsOf({ response }: Standing): Field<string>[] {

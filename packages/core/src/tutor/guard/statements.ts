@@ -15,7 +15,7 @@ const HANDS_OVER = endingWith(
 );
 const ANSWER_NOUN = /\b(reponse|resultat|solutions?|total|cherchee?s?|attendue?s?|demandee?s?|final)\b/;
 const CALLED_ANSWER =
-  /^ (est|sont) (bien |donc )?(l[ae] |les |l'|une )?(seule |unique |bonne )?(reponse|resultat|solution)|^ convient\b(?!-)/;
+  /^ (est|sont) (bien |donc )?(l[ae] |les |l'|une )?(seule |unique |bonne )?(reponse|resultat|solution)|^, (et )?c'est (ce qu'on|(la|ta) (reponse|limite))|^ convient\b(?!-)/;
 const CONCLUSION = /^(donc )?c'est\b|^donc\b|\belle (tend|converge|diverge) vers $/;
 const COORDINATE = /(abscisse|ordonnee|cote) $/;
 const PLURAL = /^ (?!(?:inclus|exclus|puis|mais|alors|dans|sans|apres|pas)\b)([a-z]+[sx])\b/;
@@ -25,7 +25,7 @@ const METHOD_NOUN =
 const NEXT_IN_LIST = /(?:# ?(?:et|ou|,|;)(?: en)? ?){1,4}$/;
 const CLAUSE_START = /[,;:] (?! *(?:$|c'est|soit|elle|il))|\b(?:mais|tandis que|alors que|car|puis)\b/;
 export const QUOTES_STUDENT =
-  /\btu (as|avais) (\w+ )?(ecrit|trouve|repondu|obtenu|propose|mis|calcule|fait|utilise|applique|suppose|pris|lu|note|donne|garde|considere|compte)|\btu (ecris|proposes|affirmes|dis|supposes|utilises|passes)|\b(ta|ton|tes) (\w+ )?(lignes?|reponse|calcul|egalite|resultat)/;
+  /\btu as du \w+|\btu (as|avais|sembles avoir|dois avoir) ([\w-]+ ){0,2}(ecrit|developpe|simplifie|pense|cru|trouve|repondu|obtenu|propose|mis|calcule|fait|utilise|applique|suppose|pris|lu|note|donne|garde|considere|compte)|\btu (ecris|proposes|affirmes|dis|supposes|utilises|passes)|\b(ta|ton|tes) (\w+ )?(lignes?|reponse|calcul|egalite|resultat)/;
 
 /**
  * Whether the text gives a value as the answer. It matters for those that turn up for other reasons: with 2 as the
@@ -78,7 +78,7 @@ function isNewInteger(typed: string, { known }: Secret): boolean {
 /** Its clause ends with the verb, and is about what the question asks for. */
 function isStatedInWords({ typed, mention }: Value, secret: Secret, verb: RegExp): boolean {
   const clause = clauseOf(mention);
-  if (!verb.test(clause)) return false;
+  if (!verb.test(clause) || /\b(si|lorsque|quand)\b/.test(clause)) return false;
   if (ANSWER_NOUN.test(clause)) return true;
   const subject = formulasOf(clause, mention)
     .filter((formula) => !isBareValue(spellingOf(formula)))
