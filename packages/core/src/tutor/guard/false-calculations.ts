@@ -4,7 +4,7 @@ import type { Chain } from '@cahier/maths/tex/split-chains';
 import { readTex } from '@cahier/maths/tex/to-notation';
 import { unsigned } from '@cahier/maths/tree/shapes';
 import type { Tree } from '@cahier/maths/tree/tree';
-import { isConstant } from '@cahier/maths/tree/walk';
+import { isConstant, variablesOf } from '@cahier/maths/tree/walk';
 import type { Field } from '../../content/items.ts';
 import type { Situation } from '../situation.ts';
 import { isAsserted } from './assertions.ts';
