@@ -55,8 +55,8 @@ secretrecto
 @chaîne secretchaine
 `;
 
-const markersIn = (text: string) => [...new Set(text.match(/secret[a-z]{3,}|\b7340\d\b/g))].sort();
-const MARKERS = markersIn(PREMIUM_ITEMS);
+const findMarkers = (text: string) => [...new Set(text.match(/secret[a-z]{3,}|\b7340\d\b/g))].sort();
+const MARKERS = findMarkers(PREMIUM_ITEMS);
 const PACK = '/api/chapters/ln/pack';
 /** What is put in every parameter and field of every route. */
 const PROBES = ['ln', 'lesson', 'sheet', 'exercise', 'drill', 'question', 'card', 'video', 'secret', 'seuil'];
@@ -66,10 +66,10 @@ const server = useTestServer();
 /** Has a subscriber read everything, which fills the server's caches. Gives the premium pack's ETag. */
 async function readAsSubscriber(as) {
   const pack = await server.request('GET', PACK, { as });
-  expect(markersIn(pack.body)).toEqual(MARKERS);
+  expect(findMarkers(pack.body)).toEqual(MARKERS);
   expect(pack.headers['cache-control']).toBe('private, no-store');
   const search = await server.request('GET', '/api/search?q=secret', { as });
-  expect(markersIn(search.body)).not.toEqual([]);
+  expect(findMarkers(search.body)).not.toEqual([]);
   expect(search.headers['cache-control']).toBe('no-store');
   return pack.headers.etag;
 }
@@ -79,28 +79,28 @@ beforeAll(async () => {
   expect(await ship(server, files)).toMatchObject({ published: 8, problems: [] });
 });
 
-test.each(['guest', 'free', 'lapsed', 'unpaid'])('no reply to a %s user holds premium content', async (who) => {
-  async function arrive() {
+test.each(['guest', 'free', 'lapsed', 'unpaid'])('no reply to a %s user holds premium content', async (userKind) => {
+  async function createCaller() {
     const subscriber = await server.signIn({ premium: true });
     const etag = await readAsSubscriber(subscriber);
-    if (who === 'guest') return { etag };
-    if (who === 'free') return { etag, as: await server.signIn() };
-    await switchSubscription(server.services, subscriber.user.id, who);
+    if (userKind === 'guest') return { etag };
+    if (userKind === 'free') return { etag, as: await server.signIn() };
+    await switchSubscription(server.services, subscriber.user.id, userKind);
     return { etag, as: subscriber };
   }
 
-  const { as, etag } = await arrive();
+  const { as, etag } = await createCaller();
   for (const path of [PACK, ...[...PROBES, ...MARKERS].map((words) => `/api/search?q=${words}`)]) {
     const reply = await server.request('GET', path, { as, headers: { 'if-none-match': etag } });
-    expect([path, reply.statusCode, markersIn(reply.body)]).toEqual([path, 200, []]);
+    expect([path, reply.statusCode, findMarkers(reply.body)]).toEqual([path, 200, []]);
   }
 
   const endsSession = ({ name }) => ['POST /api/auth/sign-out', 'DELETE /api/account'].includes(name);
   for (const route of everyRouteOf(server)) {
-    const caller = endsSession(route) ? (await arrive()).as : as;
+    const caller = endsSession(route) ? (await createCaller()).as : as;
     for (const probe of PROBES) {
       const { body } = await callRoute(server, route, caller, probe);
-      expect([route.name, markersIn(body)]).toEqual([route.name, []]);
+      expect([route.name, findMarkers(body)]).toEqual([route.name, []]);
     }
   }
 });

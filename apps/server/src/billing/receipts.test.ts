@@ -1,13 +1,24 @@
 import { useStore } from '../../test/stores/use-store.ts';
 
 describe.each(['apple', 'google'])('a receipt from %s', (name) => {
-  const { server, store, setUpVerifier, checkout, send, handIn, pay, subscribe, notify, entitlement, tier } =
-    useStore(name);
+  const {
+    server,
+    store,
+    setUpVerifier,
+    requestCheckout,
+    submitReceipt,
+    submitSale,
+    createPurchase,
+    createSubscription,
+    notifyChange,
+    getEntitlement,
+    getTier,
+  } = useStore(name);
 
-  test('opens Premium, however often it is handed in', async () => {
-    const { student, sale } = await pay();
-    expect(await tier(student)).toBe('free');
-    for (const reply of await Promise.all([handIn(student, sale), handIn(student, sale)])) {
+  test('opens Premium, however often it is submitted', async () => {
+    const { student, sale } = await createPurchase();
+    expect(await getTier(student)).toBe('free');
+    for (const reply of await Promise.all([submitSale(student, sale), submitSale(student, sale)])) {
       expect(reply.json().entitlement).toEqual({
         active: true,
         plan: 'monthly',
@@ -18,16 +29,16 @@ describe.each(['apple', 'google'])('a receipt from %s', (name) => {
         paymentFailed: false,
       });
     }
-    expect(await tier(student)).toBe('premium');
-    expect((await checkout(student)).json().error).toBe('already_subscribed');
+    expect(await getTier(student)).toBe('premium');
+    expect((await requestCheckout(student)).json().error).toBe('already_subscribed');
   });
 
-  test('from the sandbox is taken, and marked as a test', async () => {
-    const { student, sale } = await subscribe({ isTest: true });
+  test('from the sandbox is accepted, and marked as a test', async () => {
+    const { student, sale } = await createSubscription({ isTest: true });
     const { data } = (await server.request('GET', '/api/account/export', { as: student })).json();
     expect(data.subscriptions).toMatchObject([{ isTest: true }]);
-    await notify(sale, { state: 'refunded' });
-    expect(await tier(student)).toBe('free');
+    await notifyChange(sale, { state: 'refunded' });
+    expect(await getTier(student)).toBe('free');
   });
 
   test.each([
@@ -38,65 +49,65 @@ describe.each(['apple', 'google'])('a receipt from %s', (name) => {
     ['for another app', { appId: 'com.example.other' }, 400],
     ['for another product', { productId: 'tip_jar' }, 400],
   ])('%s grants nothing', async (_what, terms, status) => {
-    const { student, sale } = await pay(terms);
-    expect((await handIn(student, sale)).statusCode).toBe(status);
-    expect(await tier(student)).toBe('free');
+    const { student, sale } = await createPurchase(terms);
+    expect((await submitSale(student, sale)).statusCode).toBe(status);
+    expect(await getTier(student)).toBe('free');
   });
 
   test('kept from before a refund grants nothing', async () => {
-    const { student, sale } = await pay();
-    const receipt = await store.receiptOf(sale);
+    const { student, sale } = await createPurchase();
+    const receipt = await store.createReceipt(sale);
     sale.state = 'refunded';
-    expect((await send(student, receipt)).json().entitlement.active).toBe(false);
+    expect((await submitReceipt(student, receipt)).json().entitlement.active).toBe(false);
   });
 
   test.each(['made-up', 'a.b.c', '..', '../tokens/2000000000', 'a\0b'])('that reads %j is refused', async (receipt) => {
-    expect((await send(await server.signIn(), receipt)).json().error).toBe('invalid_receipt');
+    expect((await submitReceipt(await server.signIn(), receipt)).json().error).toBe('invalid_receipt');
   });
 
   test('is refused to another account until its buyer is deleted, even if that account comes first', async () => {
-    const { student, sale } = await pay();
+    const { student, sale } = await createPurchase();
     const other = await server.signIn();
-    expect((await handIn(other, sale)).json().error).toBe('receipt_taken');
-    expect([await tier(student), await tier(other)]).toEqual(['premium', 'free']);
+    expect((await submitSale(other, sale)).json().error).toBe('receipt_taken');
+    expect([await getTier(student), await getTier(other)]).toEqual(['premium', 'free']);
 
     await server.request('DELETE', '/api/account', { as: student });
-    expect((await notify(sale)).statusCode).toBe(200);
-    await handIn(other, sale);
-    await notify(sale, { state: 'cancelled' });
-    expect(await entitlement(other)).toMatchObject({ active: true, willRenew: false });
+    expect((await notifyChange(sale)).statusCode).toBe(200);
+    await submitSale(other, sale);
+    await notifyChange(sale, { state: 'cancelled' });
+    expect(await getEntitlement(other)).toMatchObject({ active: true, willRenew: false });
   });
 
   test('that names no buyer goes to one of thirty accounts that claim it at once', async () => {
-    const sale = store.sell();
+    const sale = store.createSale();
     const students = await Promise.all(Array.from({ length: 30 }, () => server.signIn()));
-    const replies = await Promise.all(students.map((student) => handIn(student, sale)));
+    const replies = await Promise.all(students.map((student) => submitSale(student, sale)));
     expect(replies.map((reply) => reply.statusCode).sort()).toEqual([200, ...Array(29).fill(409)]);
-    expect((await Promise.all(students.map(tier))).filter((each) => each === 'premium')).toHaveLength(1);
+    expect((await Promise.all(students.map(getTier))).filter((each) => each === 'premium')).toHaveLength(1);
   });
 
-  test.each([401, 429, 500])('can be handed in again after the store has answered %i', async (status) => {
-    const { student, sale } = await pay();
-    store.failWith(status);
-    expect((await handIn(student, sale)).json().error).toBe('store_unavailable');
-    store.failWith();
-    await handIn(student, sale);
-    expect(await tier(student)).toBe('premium');
+  test.each([401, 429, 500])('can be submitted again after the store has answered %i', async (status) => {
+    const { student, sale } = await createPurchase();
+    store.setFailureStatus(status);
+    expect((await submitSale(student, sale)).json().error).toBe('store_unavailable');
+    store.setFailureStatus();
+    await submitSale(student, sale);
+    expect(await getTier(student)).toBe('premium');
   });
 
-  test('does not wait for a silent store', async () => {
-    const { student, sale } = await pay();
+  test('times out when the store does not respond', async () => {
+    const { student, sale } = await createPurchase();
     setUpVerifier({ timeoutMs: 1000 });
     const held = store.holdNextReply();
-    expect((await handIn(student, sale)).json().error).toBe('store_unavailable');
+    expect((await submitSale(student, sale)).json().error).toBe('store_unavailable');
     void held.then((release) => release());
   });
 
-  test('grants nothing once the store is no longer set up, and no purchase can start', async () => {
-    const { student, sale } = await subscribe();
+  test('grants nothing once the store is no longer configured, and no purchase can start', async () => {
+    const { student, sale } = await createSubscription();
     delete server.services.receipts[name];
-    expect(await tier(student)).toBe('free');
-    for (const reply of [await checkout(student), await handIn(student, sale), await notify(sale)]) {
+    expect(await getTier(student)).toBe('free');
+    for (const reply of [await requestCheckout(student), await submitSale(student, sale), await notifyChange(sale)]) {
       expect(reply.json().error).toBe('store_unavailable');
     }
   });

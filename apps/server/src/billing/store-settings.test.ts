@@ -2,33 +2,33 @@ import { generateKeyPairSync } from 'node:crypto';
 import { systemClock } from '../clock.ts';
 import { createReceiptVerifiers } from './store-settings.ts';
 
-const pemOf = ({ privateKey }) => privateKey.export({ type: 'pkcs8', format: 'pem' });
+const exportPem = ({ privateKey }) => privateKey.export({ type: 'pkcs8', format: 'pem' });
 
 const APPLE = {
   APPLE_BUNDLE_ID: 'fr.cahierdemaths.app',
   APPLE_APP_ID: '6740000001',
   APPLE_ISSUER_ID: 'issuer',
   APPLE_KEY_ID: 'key',
-  APPLE_PRIVATE_KEY: pemOf(generateKeyPairSync('ec', { namedCurve: 'prime256v1' })),
+  APPLE_PRIVATE_KEY: exportPem(generateKeyPairSync('ec', { namedCurve: 'prime256v1' })),
 };
 const PLAY = {
   PLAY_PACKAGE_NAME: 'fr.cahierdemaths.app',
   PLAY_CLIENT_EMAIL: 'play@cahier.example.com',
-  PLAY_PRIVATE_KEY: pemOf(generateKeyPairSync('rsa', { modulusLength: 2048 })).replaceAll('\n', '\\n'),
+  PLAY_PRIVATE_KEY: exportPem(generateKeyPairSync('rsa', { modulusLength: 2048 })).replaceAll('\n', '\\n'),
   PLAY_PUSH_EMAIL: 'push@cahier.example.com',
   PLAY_PUSH_AUDIENCE: 'cahier',
 };
 
 // These verifiers hold the real stores' addresses, so they are built and never called.
-const storesOn = (environment: object) =>
+const listEnabledStores = (environment: object) =>
   Object.entries(createReceiptVerifiers(environment, systemClock)).flatMap(([name, verifier]) =>
     verifier ? name : [],
   );
 
 test('each store is on only when its settings are given', () => {
-  expect(storesOn({ APPLE_KEY_ID: ' ' })).toEqual([]);
-  expect(storesOn(APPLE)).toEqual(['apple']);
-  expect(storesOn({ ...APPLE, ...PLAY })).toEqual(['apple', 'google']);
+  expect(listEnabledStores({ APPLE_KEY_ID: ' ' })).toEqual([]);
+  expect(listEnabledStores(APPLE)).toEqual(['apple']);
+  expect(listEnabledStores({ ...APPLE, ...PLAY })).toEqual(['apple', 'google']);
 });
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
   ['PLAY_PRIVATE_KEY', APPLE.APPLE_PRIVATE_KEY],
   ['PLAY_PUSH_EMAIL', undefined],
 ])('a bad %s stops the server with a sentence that quotes no value', (name, value) => {
-  expect(() => storesOn({ ...APPLE, ...PLAY, [name]: value })).toThrow(
+  expect(() => listEnabledStores({ ...APPLE, ...PLAY, [name]: value })).toThrow(
     new RegExp(`^Set ${name} to the (?!.*(hunter2|BEGIN)).+\\.$`),
   );
 });

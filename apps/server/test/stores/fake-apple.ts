@@ -20,22 +20,22 @@ const EVENTS = {
   refunded: 'REFUND',
 };
 
-const environmentOf = (sale: Sale) => (sale.isTest ? 'Sandbox' : 'Production');
+const getEnvironment = (sale: Sale) => (sale.isTest ? 'Sandbox' : 'Production');
 
 export async function startFakeApple(clock: Clock) {
   const store = createFakeStore(clock);
   const chain = createCertificateChain();
   const key = generateKeyPairSync('ec', { namedCurve: 'prime256v1' });
   const sign = (payload: object) => chain.sign({ ...payload, signedDate: clock.now().getTime() });
-  const common = (sale: Sale) => ({
+  const buildCommonFields = (sale: Sale) => ({
     originalTransactionId: sale.id,
     productId: sale.productId,
-    environment: environmentOf(sale),
+    environment: getEnvironment(sale),
   });
 
-  const receiptOf = (sale: Sale) =>
+  const createReceipt = (sale: Sale) =>
     sign({
-      ...common(sale),
+      ...buildCommonFields(sale),
       transactionId: `${sale.id}1`,
       bundleId: sale.appId,
       type: 'Auto-Renewable Subscription',
@@ -47,19 +47,19 @@ export async function startFakeApple(clock: Clock) {
       ...sale.extra,
     });
 
-  const statusOf = async (sale: Sale) => ({
+  const buildStatus = async (sale: Sale) => ({
     status: STATUSES[sale.state],
-    signedTransactionInfo: await receiptOf(sale),
+    signedTransactionInfo: await createReceipt(sale),
     signedRenewalInfo: await sign({
-      ...common(sale),
+      ...buildCommonFields(sale),
       autoRenewStatus: Number(['active', 'grace', 'onHold'].includes(sale.state)),
       ...(sale.state === 'grace' && { gracePeriodExpiresDate: sale.expiresAt }),
     }),
   });
 
   // The sandbox gives no Apple ID.
-  const appOf = (sale: Sale) => ({
-    environment: environmentOf(sale),
+  const buildAppFields = (sale: Sale) => ({
+    environment: getEnvironment(sale),
     bundleId: sale.appId,
     appAppleId: sale.isTest ? undefined : APP_APPLE_ID,
   });
@@ -71,11 +71,11 @@ export async function startFakeApple(clock: Clock) {
     );
     if (!caller) return reply.code(401).send();
     const sale = store.sales.get(params.id);
-    if (sale?.appId !== caller.payload.bid || environmentOf(sale) !== params.environment) {
+    if (sale?.appId !== caller.payload.bid || getEnvironment(sale) !== params.environment) {
       return reply.code(404).send({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });
     }
-    const lastTransactions = [{ originalTransactionId: sale.id, ...(await statusOf(sale)) }];
-    return { ...appOf(sale), data: [{ subscriptionGroupIdentifier: '21000001', lastTransactions }] };
+    const lastTransactions = [{ originalTransactionId: sale.id, ...(await buildStatus(sale)) }];
+    return { ...buildAppFields(sale), data: [{ subscriptionGroupIdentifier: '21000001', lastTransactions }] };
   });
 
   const url = await store.listen();
@@ -90,16 +90,16 @@ export async function startFakeApple(clock: Clock) {
     apiUrls: { Production: `${url}/Production`, Sandbox: `${url}/Sandbox` },
     timeoutMs: 30_000,
   };
-  const notification = async (notificationType: string, data: object) => ({
+  const signNotification = async (notificationType: string, data: object) => ({
     body: { signedPayload: await sign({ notificationType, notificationUUID: randomUUID(), version: '2.0', data }) },
   });
 
   return {
     ...store,
     createVerifier: (changes = {}) => createAppleVerifier({ ...options, ...changes }),
-    receiptOf,
-    notificationOf: async (sale: Sale, changes = {}) =>
-      notification(EVENTS[sale.state], { ...appOf(sale), ...(await statusOf(sale)), ...changes }),
-    testNotification: () => notification('TEST', { environment: 'Sandbox', bundleId: APP_ID }),
+    createReceipt,
+    createNotification: async (sale: Sale, changes = {}) =>
+      signNotification(EVENTS[sale.state], { ...buildAppFields(sale), ...(await buildStatus(sale)), ...changes }),
+    createTestNotification: () => signNotification('TEST', { environment: 'Sandbox', bundleId: APP_ID }),
   };
 }

@@ -23,10 +23,10 @@ export async function startFakeGoogle(clock: Clock) {
   const store = createFakeStore(clock);
   const accountKey = generateKeyPairSync('rsa', { modulusLength: 2048 });
   const googleKey = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const tokenEnds = new Map<string, Date>();
+  const tokenExpiries = new Map<string, Date>();
   const acknowledged: string[] = [];
 
-  const purchaseOf = (sale: Sale) => ({
+  const buildPurchase = (sale: Sale) => ({
     kind: 'androidpublisher#subscriptionPurchaseV2',
     regionCode: 'FR',
     subscriptionState: `SUBSCRIPTION_STATE_${STATES[sale.state]}`,
@@ -59,27 +59,27 @@ export async function startFakeGoogle(clock: Clock) {
       body.get('grant_type') === 'urn:ietf:params:oauth:grant-type:jwt-bearer';
     if (!isGranted) return reply.code(400).send({ error: 'invalid_grant' });
     const token = randomUUID();
-    tokenEnds.set(`Bearer ${token}`, later(clock.now(), HOUR_MS));
+    tokenExpiries.set(`Bearer ${token}`, later(clock.now(), HOUR_MS));
     return { access_token: token, expires_in: 3599, token_type: 'Bearer' };
   });
   store.http.get('/certs', () => ({
     keys: [{ ...googleKey.publicKey.export({ format: 'jwk' }), kid: 'google', alg: 'RS256', use: 'sig' }],
   }));
 
-  const aboutSale =
-    (answer: (sale: Sale, params) => unknown) =>
+  const createSaleHandler =
+    (buildReply: (sale: Sale, params) => unknown) =>
     async ({ params, headers }, reply) => {
-      const refuse = (code: number) => reply.code(code).send({ error: { code } });
+      const sendError = (code: number) => reply.code(code).send({ error: { code } });
       const sale = store.sales.get(params.token.replace(':acknowledge', ''));
-      if (!(tokenEnds.get(headers.authorization) > clock.now())) return refuse(401);
-      if (!sale) return refuse(404);
+      if (!(tokenExpiries.get(headers.authorization) > clock.now())) return sendError(401);
+      if (!sale) return sendError(404);
       const isMismatched = sale.appId !== params.appId || (params.productId ?? sale.productId) !== sale.productId;
-      return isMismatched ? refuse(400) : reply.send(answer(sale, params));
+      return isMismatched ? sendError(400) : reply.send(buildReply(sale, params));
     };
-  store.http.get(`${PURCHASES}/subscriptionsv2/tokens/:token`, aboutSale(purchaseOf));
+  store.http.get(`${PURCHASES}/subscriptionsv2/tokens/:token`, createSaleHandler(buildPurchase));
   store.http.post(
     `${PURCHASES}/subscriptions/:productId/tokens/:token`,
-    aboutSale((sale, { token }) => {
+    createSaleHandler((sale, { token }) => {
       if (token.endsWith(':acknowledge')) acknowledged.push(sale.id);
     }),
   );
@@ -95,7 +95,7 @@ export async function startFakeGoogle(clock: Clock) {
     timeoutMs: 30_000,
   };
 
-  async function push(event: object, claims = {}, key = googleKey.privateKey) {
+  async function buildPushRequest(event: object, claims = {}, key = googleKey.privateKey) {
     const exp = later(clock.now(), HOUR_MS).getTime() / 1000;
     const token = await new SignJWT({
       ...PUSH,
@@ -113,7 +113,7 @@ export async function startFakeGoogle(clock: Clock) {
     };
   }
 
-  const eventOf = ({ id: purchaseToken, state }: Sale) =>
+  const buildEvent = ({ id: purchaseToken, state }: Sale) =>
     state === 'refunded'
       ? { voidedPurchaseNotification: { purchaseToken, productType: 1, refundType: 1 } }
       : { subscriptionNotification: { purchaseToken, version: '1.0', notificationType: EVENTS[state] } };
@@ -122,8 +122,9 @@ export async function startFakeGoogle(clock: Clock) {
     ...store,
     acknowledged,
     createVerifier: (changes = {}) => createGoogleVerifier({ ...options, ...changes }, clock),
-    receiptOf: async (sale: Sale) => sale.id,
-    notificationOf: (sale: Sale, claims?, key?) => push({ packageName: sale.appId, ...eventOf(sale) }, claims, key),
-    testNotification: () => push({ packageName: APP_ID, testNotification: { version: '1.0' } }),
+    createReceipt: async (sale: Sale) => sale.id,
+    createNotification: (sale: Sale, claims?, key?) =>
+      buildPushRequest({ packageName: sale.appId, ...buildEvent(sale) }, claims, key),
+    createTestNotification: () => buildPushRequest({ packageName: APP_ID, createTestNotification: { version: '1.0' } }),
   };
 }

@@ -3,7 +3,7 @@ import { type Clock, DAY_MS } from '../../src/clock.ts';
 
 export const APP_ID = 'fr.cahierdemaths.app';
 
-/** A subscription in words that suit both stores. A test changes it in place, as the store would. */
+/** A subscription in store-independent terms. A test changes it in place, as the store would. */
 export interface Sale {
   id: string;
   appId: string;
@@ -39,15 +39,15 @@ export function createFakeStore(clock: Clock) {
     http,
     sales,
     listen: () => http.listen({ host: '127.0.0.1', port: 0 }),
-    sell(terms: Partial<Sale> = {}): Sale {
+    createSale(terms: Partial<Sale> = {}): Sale {
       const id = String(2_000_000_000 + sales.size);
       const expiresAt = clock.now().getTime() + 30 * DAY_MS;
       const usual = { appId: APP_ID, productId: 'premium_monthly', state: 'active', inTrial: false, isTest: false };
       return sales.set(id, { id, ...usual, expiresAt, ...terms }).get(id);
     },
-    /** Answers with that status from now on, wherever the address holds `path`. With no status, works again. */
-    failWith: (status?: number, path = '') => Object.assign(faults, { status, path }),
-    /** Resolves once the next look-up's reply is ready, to the way to let it go. */
+    /** Responds with `status` to every URL that contains `path`. An undefined `status` clears the failure. */
+    setFailureStatus: (status?: number, path = '') => Object.assign(faults, { status, path }),
+    /** Delays the next look-up's reply. Resolves to a callback that releases it. */
     holdNextReply: () => new Promise<() => void>((resolve) => (onNextReply = resolve)),
   };
 }

@@ -14,41 +14,41 @@ export function useStore(name: keyof typeof FAKES) {
   const setUpVerifier = (changes = {}) => void (receipts[name] = store.createVerifier(changes));
   beforeAll(async () => void Object.assign(store, await FAKES[name](server.clock)));
   beforeEach(() => {
-    store.failWith();
+    store.setFailureStatus();
     setUpVerifier();
   });
   afterAll(() => store.http.close());
 
-  const checkout = (as) => server.request('POST', '/api/billing/checkout', { as, body: { store: name } });
-  const send = (as, receipt: string) =>
+  const requestCheckout = (as) => server.request('POST', '/api/billing/checkout', { as, body: { store: name } });
+  const submitReceipt = (as, receipt: string) =>
     server.request('POST', '/api/billing/receipts', { as, body: { store: name, receipt } });
-  const handIn = async (as, sale: Sale) => send(as, await store.receiptOf(sale));
-  const deliver = (notification) => server.request('POST', `/api/billing/notifications/${name}`, notification);
+  const submitSale = async (as, sale: Sale) => submitReceipt(as, await store.createReceipt(sale));
+  const postNotification = (notification) => server.request('POST', `/api/billing/notifications/${name}`, notification);
 
-  /** A new student pays the store. The server has not heard of it yet. */
-  async function pay(terms: Partial<Sale> = {}) {
+  /** A new student pays the store. The server has no record of the sale yet. */
+  async function createPurchase(terms: Partial<Sale> = {}) {
     const student = await server.signIn();
-    return { student, sale: store.sell({ ...(await checkout(student)).json(), ...terms }) };
+    return { student, sale: store.createSale({ ...(await requestCheckout(student)).json(), ...terms }) };
   }
 
   return {
     server,
     store,
     setUpVerifier,
-    checkout,
-    send,
-    handIn,
-    deliver,
-    pay,
-    async subscribe(terms?: Partial<Sale>) {
-      const paid = await pay(terms);
-      expect((await handIn(paid.student, paid.sale)).json()).toMatchObject({ entitlement: { active: true } });
+    requestCheckout,
+    submitReceipt,
+    submitSale,
+    postNotification,
+    createPurchase,
+    async createSubscription(terms?: Partial<Sale>) {
+      const paid = await createPurchase(terms);
+      expect((await submitSale(paid.student, paid.sale)).json()).toMatchObject({ entitlement: { active: true } });
       return paid;
     },
     /** Changes the sale, and tells the server as the store would. */
-    notify: async (sale: Sale, changes: Partial<Sale> = {}) =>
-      deliver(await store.notificationOf(Object.assign(sale, changes))),
-    entitlement: async (as) => (await server.request('GET', '/api/billing/entitlement', { as })).json().entitlement,
-    tier: (as) => tierOf(server.services, as.user),
+    notifyChange: async (sale: Sale, changes: Partial<Sale> = {}) =>
+      postNotification(await store.createNotification(Object.assign(sale, changes))),
+    getEntitlement: async (as) => (await server.request('GET', '/api/billing/entitlement', { as })).json().entitlement,
+    getTier: (as) => tierOf(server.services, as.user),
   };
 }
