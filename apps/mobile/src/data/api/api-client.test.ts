@@ -45,3 +45,13 @@ test('a 410 that is not ours does not count as a deleted account', async () => {
   await expect(api.request('POST', '/sync')).rejects.toMatchObject({ status: 410 });
   expect(onTokenRefused).not.toHaveBeenCalled();
 });
+
+test.each([
+  [undefined, 2],
+  [false, 1],
+])('a GET with a refused token and retryAsGuest=%s makes %i requests', async (retryAsGuest, expectedCount) => {
+  answerWith(401, '{"error":"unauthenticated"}');
+  const api = createApiClient({ apiUrl: '', token: () => 'token' });
+  await expect(api.request('GET', '/catalogue', { retryAsGuest })).rejects.toMatchObject({ status: 401 });
+  expect(fetch).toHaveBeenCalledTimes(expectedCount);
+});

@@ -24,6 +24,8 @@ interface RequestOptions {
   /** For the whole exchange, the reply's body included. */
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Whether to repeat the request without a token that the server refused. Defaults to true for GET. */
+  retryAsGuest?: boolean;
 }
 
 export interface ApiClient {
@@ -85,7 +87,7 @@ export function createApiClient({ apiUrl, token, lifetime, onReachable, onTokenR
     if (bearer && (isDeleted || status === 401)) {
       onTokenRefused?.(isDeleted ? 'deleted' : 'expired', bearer);
       // What a guest may read stays readable.
-      if (method === 'GET') return send(method, path, options);
+      if (options.retryAsGuest ?? method === 'GET') return send(method, path, options);
     }
     throw new ApiError(status, reply?.error ?? 'unknown', reply?.message ?? `The server answered ${status}.`, reply);
   }

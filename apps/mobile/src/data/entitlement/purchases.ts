@@ -53,13 +53,16 @@ export function createPurchases(store: DeviceStore, billing: Billing | undefined
   /** In turn, or a slow "not subscribed" could land on top of the purchase that followed it. */
   function ask({ userId, api }: Buyer, ...request: Parameters<ApiClient['request']>): Promise<void> {
     return inTurn(async () => {
+      if (presentBuyer()?.userId !== userId)
+        throw new Error(`The session of user ${userId} ended while the request was queued.`);
       const { entitlement, serverTime } = await api.request<EntitlementReply>(...request);
       await cacheEntitlement(store, userId, entitlement, serverTime);
     });
   }
 
   /** If it fails, the cached entitlement goes on serving. */
-  const refresh = (buyer: Buyer) => ask(buyer, 'GET', '/billing/entitlement').catch(() => undefined);
+  const refresh = (buyer: Buyer) =>
+    ask(buyer, 'GET', '/billing/entitlement', { retryAsGuest: false }).catch(() => undefined);
 
   async function submitReceipt(buyer: Buyer, purchase: StorePurchase): Promise<Delivery> {
     const body = { store: billing?.store, receipt: purchase.receipt };
