@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useCatalogue } from '../../data/catalogue/use-catalogue';
@@ -36,5 +37,9 @@ export function WholeYear(): ReactNode {
   if (year.length === 0) return null;
   if (missing.length === 0) return <Notice icon={CircleCheck} tone="right" title={t.yearDone} />;
   if (!online) return <Notice icon={WifiOff} tone="warning" title={t.needsConnection} />;
-  return <Button icon={Download} label={t.wholeYear} onPress={() => void download(missing)} />;
+
+  const startDownload = () => void download(missing);
+  const isUpdateOnly = missing.every((id) => packs.some((pack) => pack.chapterId === id));
+  if (isUpdateOnly) return <Button icon={RefreshCw} label={t.updateYear} onPress={startDownload} />;
+  return <Button icon={Download} label={t.wholeYear} onPress={startDownload} />;
 }

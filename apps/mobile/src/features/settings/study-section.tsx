@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { type ReactNode, useState } from 'react';
+import { useDownloads } from '../../data/packs/use-downloads';
 import { useSetting } from '../../data/records/use-records';
+import { joinFacts } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { List, Row } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
@@ -43,8 +45,8 @@ function GradeRow(): ReactNode {
 }
 
 function DownloadsRow(): ReactNode {
-  const { title } = useStrings(downloadStrings);
-  return (
-    <Row icon={Download} title={title} subtitle={useDownloadsSummary()} onPress={() => router.push('/downloads')} />
-  );
+  const { title, updateAvailable } = useStrings(downloadStrings);
+  const hasUpdate = useDownloads().packs.some((pack) => pack.updateAvailable);
+  const subtitle = joinFacts(useDownloadsSummary(), hasUpdate && updateAvailable);
+  return <Row icon={Download} title={title} subtitle={subtitle} onPress={() => router.push('/downloads')} />;
 }
