@@ -34,6 +34,7 @@ export function createPaper(
   const choice = {
     blueprint: getBlueprint(id),
     seed,
+    newPaperCount: 1,
     problems: compileItems('exercise', problems),
     drills: compileItems('drill', drills),
   };

@@ -38,6 +38,13 @@ test.each([
   expect(choosePaper(id, 99, { tier: 'premium' }, records).problems[0].timesSat).toBe(1);
 });
 
+test('the count of new papers is limited by the slot with the fewest new problems', () => {
+  const parts = [{ itemId: 'terminale-suite-0' }, { itemId: 'terminale-suite-1' }];
+  const records = studied('2027-03-01', [{ type: 'markExam', attempt: { id: 'attempt', parts } }]);
+  expect(choosePaper('terminale', 1, { tier: 'premium' }, records).newPaperCount).toBe(4);
+  expect(choosePaper('terminale-exercise', 1, { tier: 'premium' }, records).newPaperCount).toBe(22);
+});
+
 test('the free paper fills every slot, in order', () => {
   const ids = choosePaper('terminale', 1, { tier: 'free' }).problems.map(({ id }) => id);
   expect(ids).toEqual(getBlueprint('terminale').slots.map((slot) => `terminale-${slot}-0`));

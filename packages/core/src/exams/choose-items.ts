@@ -13,6 +13,8 @@ export interface PaperChoice {
   blueprint: Blueprint;
   seed: number;
   problems: ChosenItem[];
+  /** How many successive papers, this one included, can be made of problems never sat. */
+  newPaperCount: number;
   /** More than the paper needs, best first: only drawing a drill tells whether its answer is typed. */
   drills: ChosenItem[];
 }
@@ -40,13 +42,29 @@ export function chooseItems(
     return shuffle(items, random).sort((a, b) => a.timesSat - b.timesSat);
   }
 
-  const placeOf = ({ slot = '' }: ItemSummary) => slots.indexOf(fold(slot));
-  const problems = freshestFirst('exercise', (chapter) => chapter.role === 'exam' && chapter.grade === grade)
-    .filter((item, _, all) => placeOf(item) >= 0 && item === all.find((other) => placeOf(other) === placeOf(item)))
+  const getSlotIndex = ({ slot = '' }: ItemSummary) => slots.indexOf(fold(slot));
+  const candidates = freshestFirst('exercise', (chapter) => chapter.role === 'exam' && chapter.grade === grade);
+  const problems = candidates
+    .filter(
+      (item, _, all) =>
+        getSlotIndex(item) >= 0 && item === all.find((other) => getSlotIndex(other) === getSlotIndex(item)),
+    )
     .slice(0, blueprint.problems.most)
-    .sort((a, b) => placeOf(a) - placeOf(b));
+    .sort((a, b) => getSlotIndex(a) - getSlotIndex(b));
   const drills = freshestFirst('drill', ({ id }) => automatisms?.chapterIds.includes(id) ?? false);
 
   if (problems.length < blueprint.problems.least || (automatisms && drills.length === 0)) return undefined;
-  return { blueprint, seed, problems, drills };
+  const newCountsBySlot = slots.map(
+    (_, index) => candidates.filter((item) => item.timesSat === 0 && getSlotIndex(item) === index).length,
+  );
+  return { blueprint, seed, problems, drills, newPaperCount: countPapers(newCountsBySlot, problems.length) };
+}
+
+/** A paper takes at most one problem per slot, so a slot supplies at most `paperCount` problems in all. */
+function countPapers(problemCountsBySlot: number[], problemsPerPaper: number): number {
+  const canFill = (paperCount: number) =>
+    problemCountsBySlot.reduce((sum, count) => sum + Math.min(count, paperCount), 0) >= paperCount * problemsPerPaper;
+  let paperCount = 0;
+  while (canFill(paperCount + 1)) paperCount++;
+  return paperCount;
 }

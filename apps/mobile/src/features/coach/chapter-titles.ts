@@ -1,9 +1,14 @@
 import type { CatalogueChapter } from '@cahier/core/content/catalogue';
+import { joinFacts } from '../../i18n/format';
 
-const MOST_TITLES = 3;
+/** About two lines on a phone. */
+const MAX_LENGTH = 64;
 
-/** "Suites, Logarithme népérien". Repeated ids count once. */
+/** "Suites · Logarithme népérien · +2". Repeated ids count once, and the first title is kept whatever its length. */
 export function chapterTitles(ids: readonly string[], chapters: readonly CatalogueChapter[]): string {
   const titles = [...new Set(ids)].flatMap((id) => chapters.find((chapter) => chapter.id === id)?.title ?? []);
-  return titles.slice(0, MOST_TITLES).join(', ') + (titles.length > MOST_TITLES ? '…' : '');
+  let shownCount = titles.length;
+  while (shownCount > 1 && joinFacts(...titles.slice(0, shownCount)).length > MAX_LENGTH) shownCount--;
+  const hiddenCount = titles.length - shownCount;
+  return joinFacts(...titles.slice(0, shownCount), hiddenCount > 0 && `+${hiddenCount}`);
 }

@@ -51,6 +51,11 @@ export function PaperCard({ blueprint, student, isMain }: Props): ReactNode {
           t.calculator(blueprint.allowsCalculator),
         )}
       </Text>
+      {choice && choice.newPaperCount > 0 && (
+        <Text variant="caption" color="soft">
+          {t.newPapers(choice.newPaperCount)}
+        </Text>
+      )}
       {remark && (
         <Text variant="caption" color="amber">
           {remark}

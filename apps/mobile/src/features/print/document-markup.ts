@@ -3,6 +3,10 @@ import type { Block, CodeSpan, Document, Inline } from '@cahier/richtext/documen
 import { figureMarkup, formulaMarkup } from './drawings';
 import { type Content, tag } from './markup';
 
+type InlineFormula = Extract<Inline, { type: 'formula' }>;
+
+const LEADING_PUNCTUATION = /^[\u00A0\u202F.,;:!?)»]*/;
+
 /** On paper nothing folds: proofs and the answers of questions are printed open. */
 export function documentMarkup(document: Document | undefined): Content {
   return document?.blocks.map((block) => blockMarkup(block, document));
@@ -10,7 +14,7 @@ export function documentMarkup(document: Document | undefined): Content {
 
 function blockMarkup(block: Block, document: Document): Content {
   const blocks = (inner: Block[]) => documentMarkup({ ...document, blocks: inner });
-  const inlines = (content: Inline[]) => content.map((inline) => inlineMarkup(inline, document));
+  const inlines = (content: Inline[]) => renderInlines(content, document);
   switch (block.type) {
     case 'paragraph':
       return tag('p', {}, inlines(block.content));
@@ -46,9 +50,25 @@ function blockMarkup(block: Block, document: Document): Content {
   }
 }
 
-function inlineMarkup(inline: Inline, { glyphs }: Document): Content {
+/** Browsers may break a line after any drawing, so the punctuation that follows a formula is moved into it. */
+function renderInlines(inlines: Inline[], { glyphs }: Document): Content {
+  return inlines.map((inline, index) => {
+    if (isFormula(inline)) return formulaMarkup(inline.formula, glyphs, getLeadingPunctuation(inlines[index + 1]));
+    if (typeof inline === 'string' && isFormula(inlines[index - 1])) return inline.replace(LEADING_PUNCTUATION, '');
+    return inlineMarkup(inline);
+  });
+}
+
+function isFormula(inline: Inline | undefined): inline is InlineFormula {
+  return typeof inline === 'object' && inline.type === 'formula';
+}
+
+function getLeadingPunctuation(inline: Inline | undefined): string | undefined {
+  return typeof inline === 'string' ? LEADING_PUNCTUATION.exec(inline)?.[0] : undefined;
+}
+
+function inlineMarkup(inline: Exclude<Inline, InlineFormula>): Content {
   if (typeof inline === 'string' || inline.type === 'blank') return codeMarkup(inline);
-  if (inline.type === 'formula') return formulaMarkup(inline.formula, glyphs);
   if (inline.type === 'break') return tag('br', {});
   const styles = (['bold', 'italic', 'code'] as const).filter((style) => inline[style]);
   return tag('span', { class: styles.join(' ') }, inline.text);

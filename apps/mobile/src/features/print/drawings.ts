@@ -9,9 +9,11 @@ const { colors } = themes.light;
 
 const em = (units: number) => `${units / UNITS_PER_EM}em`;
 
-/** A drawing for each piece, so that the browser can break the line between two. */
-export function formulaMarkup({ pieces, speech }: Formula, glyphs: Glyphs): Markup {
-  return tag('span', { role: 'img', ariaLabel: speech }, ...pieces.map((piece) => pieceMarkup(piece, glyphs)));
+/** A drawing for each piece, so that the browser can break the line between two. `suffix` stays with the last. */
+export function formulaMarkup({ pieces, speech }: Formula, glyphs: Glyphs, suffix = ''): Markup {
+  const drawings = pieces.map((piece) => pieceMarkup(piece, glyphs));
+  const ending = tag('span', { class: 'no-wrap' }, drawings.at(-1), suffix);
+  return tag('span', { role: 'img', ariaLabel: speech }, drawings.slice(0, -1), ending);
 }
 
 function pieceMarkup(piece: Piece, glyphs: Glyphs): Markup {

@@ -11,13 +11,13 @@ const STYLES = `
   h2 { margin: 0 0 0.6em; font-size: 14pt; }
   h3, h4 { margin: 0.9em 0 0.3em; font-size: 1em; color: ${ink}; }
   h3 { font-size: 12.5pt; }
-  h2, h3, h4 { break-after: avoid; }
+  h2, h3, h4, .lead > :first-child, .question:has(+ blockquote) { break-after: avoid; }
   p:has(+ table, + figure, + pre, + ul, + .displayed) { break-after: avoid; }
   section + section { break-before: page; }
   p, ul, ol { margin: 0.4em 0; }
   p svg, td svg { margin-top: 0.15em; }
   p svg { max-width: 100%; }
-  aside, figure, pre, table, li, .question { break-inside: avoid; }
+  aside, figure, pre, table, li, .question, .note { break-inside: avoid; }
   aside { margin: 0.6em 0; padding: 0.2em 0.8em; border: 0.6pt solid ${outline}; border-radius: 4pt; }
   aside h4 { margin-top: 0.3em; }
   blockquote { margin: 0.4em 0; padding-left: 0.8em; border-left: 2pt solid ${ink}; }
@@ -27,7 +27,7 @@ const STYLES = `
   th, td { padding: 0.25em 0.7em; border: 0.6pt solid ${outline}; }
   pre { width: fit-content; margin: 0.6em auto; padding: 0.5em 1em; border: 0.6pt solid ${outline}; white-space: pre-wrap; }
   pre, .code { font-family: Menlo, Consolas, monospace; font-size: 0.9em; }
-  .sheet { columns: 2; column-gap: 8mm; font-size: 10pt; }
+  .sheet { columns: 2; column-gap: 8mm; font-size: 10.5pt; }
   .sheet > :first-child { margin-top: 0; }
   .sheet ul, .sheet ol { padding-left: 1.4em; }
   .sheet th, .sheet td { padding: 0.25em 0.4em; }
@@ -38,7 +38,8 @@ const STYLES = `
   .row { display: flex; align-items: baseline; gap: 0.6em; }
   .row > div { flex: 1; min-width: 0; }
   .row .row p { margin: 0.15em 0; }
-  .points { white-space: nowrap; }
+  .lead { margin-top: 0.9em; break-after: avoid; }
+  .points, .no-wrap { white-space: nowrap; }
 `;
 
 /** A whole page that needs no script, font or connection. Like the course, it is in French. */

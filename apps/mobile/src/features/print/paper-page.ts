@@ -54,7 +54,8 @@ function exerciseMarkup(exercise: Exercise, section: PaperSection, side: Side): 
     ];
     const number = tag('b', {}, `${firstNumberOf(exercise, section) + index}.`);
     const content = [tag('div', { class: 'question' }, asked), side === 'solutions' && solutionMarkup(question)];
-    return [documentMarkup(question.lead), row(number, content, points(worthOf([question])))];
+    const lead = question.lead && tag('div', { class: 'lead' }, documentMarkup(question.lead));
+    return [lead, row(number, content, points(worthOf([question])))];
   });
   return [isProblem && statement, questions];
 }

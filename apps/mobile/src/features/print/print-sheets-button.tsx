@@ -13,13 +13,15 @@ import { usePrint } from './use-print';
 export function PrintSheetsButton({ chapterIds }: { chapterIds: string[] }): ReactNode {
   const t = useStrings(printStrings);
   const print = usePrint();
-  const sheets = usePacks(chapterIds).packs.flatMap(({ items }) => items.filter((item) => item.type === 'sheet'));
+  const { packs, loading } = usePacks(chapterIds);
+  const sheets = packs.flatMap(({ items }) => items.filter((item) => item.type === 'sheet'));
   if (sheets.length === 0) return null;
   return (
     <Button
       variant="secondary"
       icon={Printer}
       label={t.sheets(sheets.length)}
+      busy={loading}
       onPress={() => print(sheetsPage(sheets))}
     />
   );

@@ -75,7 +75,7 @@ function MistakeRow({
       icon={RotateCcw}
       iconColor="wrong"
       title={item.title || joinFacts(types[item.type], skill?.title)}
-      subtitle={joinFacts(chapter.title, date, minutes(minutesOf(item)))}
+      subtitle={joinFacts(chapter.title, date, item.type === 'exercise' && minutes(minutesOf(item)))}
       onPress={onPress}
     />
   );
