@@ -32,7 +32,12 @@ export class AppleClient extends AppStoreServerAPIClient {
 
   protected override makeFetchRequest(...[path, query, method, body, headers]: Parameters<Fetch>): ReturnType<Fetch> {
     const signal = AbortSignal.timeout(this.#timeoutMs);
-    const response = fetch(`${this.#url}${path}?${query}`, { method, body: body?.toString(), headers, signal });
+    const response = fetch(`${this.#url}${path}?${query.toString()}`, {
+      method,
+      body: body?.toString(),
+      headers,
+      signal,
+    });
     // It is typed with node-fetch's response, of which it reads only `ok`, `status` and `json`.
     return response as unknown as ReturnType<Fetch>;
   }

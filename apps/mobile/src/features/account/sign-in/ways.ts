@@ -21,7 +21,11 @@ interface Steps {
   body: (typed: Credentials) => PasswordSignIn | CodeSignIn | NewPassword;
 }
 
-const withNewPassword = ({ email, code, newPassword }: Credentials) => ({ email, code, password: newPassword });
+const withNewPassword = ({ email, code, newPassword }: Credentials): NewPassword => ({
+  email,
+  code,
+  password: newPassword,
+});
 
 // The address stays in the second step, so that a password manager knows whose password it is saving.
 export const WAYS: Record<Way, Steps> = {
