@@ -12,6 +12,8 @@ const STUDENTS_WORDS = {
 export const readNotation = (text: string): Term => readTerm(text, STUDENTS_WORDS);
 
 export function readAnswer({ kind, expected, unit }: AnswerSpec): Term {
+  // `+` and `-` become 1 and -1, the values of the claim `signe(…)`.
+  if (kind === 'sign' && expected !== '0') return readNotation(`${expected}1`);
   const term = readNotation(unit && expected.endsWith(unit) ? expected.slice(0, -unit.length) : expected);
   if (kind === 'line') return call('droite', ...(isCall(term, 'tuple', 'set') ? term.args : [term]));
   if (kind === 'interval' || kind === 'set') {

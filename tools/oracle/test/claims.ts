@@ -71,6 +71,8 @@ export const CLAIMS: [string, string, string, string][] = [
   ['minimum(|x - 1/3| + 2)', 'nombre', '2', '1/3'],
   ['argmin(x^2 - x)', 'nombre', '1/2', '-1/4'],
   ['argmax(x(30 - 2x)^2 ; [0 ; 15])', 'nombre', '5', '15'],
+  ['signe(image(x - 4 ; 0))', 'signe', '-', '+'],
+  ['signe(image(x - 4 ; 5))', 'signe', '+', '0'],
   ['limite(ln(x)/x ; +inf)', 'limite', '0', '1'],
   ['limite(ln(x)^3/sqrt(x) ; +inf)', 'limite', '0', '+inf'],
   ['limite((ln(x) + 1)/(2ln(x) - 1) ; +inf)', 'limite', '1/2', '0,51'],
