@@ -67,6 +67,12 @@ describe('printing', () => {
     const body = draw([...VALUES, '@si a < 0', ...listing.map((line) => `    ${line}`), '@fin']);
     expect(body).toBe(listing.filter((line) => !line.startsWith('@')).join('\n'));
   });
+
+  test('an unindented listing inside an indented block keeps its indentation', () => {
+    const listing = [`${FENCE}python`, 'for k in L:', '    s = s + k', FENCE];
+    const body = draw([...VALUES, '@si a < 0', '  Exécuter :', ...listing, '@fin']);
+    expect(body).toBe(['Exécuter :', ...listing].join('\n'));
+  });
 });
 
 describe('drawing', () => {

@@ -37,7 +37,8 @@ export function readTemplate(template: string, problems: Problem[]): Statement[]
       const directive = directiveNamed(keyword);
       // Inside a listing or a tree, indentation has a meaning.
       const margin = fenceMargin ?? block.margin ?? 0;
-      if (text.startsWith('```', indent)) fenceMargin = fenceMargin === undefined ? margin : undefined;
+      if (text.startsWith('```', indent))
+        fenceMargin = fenceMargin === undefined ? Math.min(margin, indent) : undefined;
 
       atLine(line, problems, () => {
         if (directive) readDirective(directive, rest, line, block, open);
