@@ -14,6 +14,7 @@ const NO_SOLUTION = 'Résoudre $x^2 + 1 = 0$.\n@réponse ensemble : {}\n@étape 
 const LIMIT = 'Déterminer la limite de $u_n = 4 + 0,5^n$.\n@réponse limite : 4\n@étape La puissance tend vers $0$.';
 const ASYMPTOTE =
   'Figure : asymptote x = -1.\n\nLire son équation.\n@réponse équation : x = -1\n@étape Elle est verticale.';
+const DISTANCE = 'Calculer $MH$.\n@réponse nombre : 3\n@étape On trouve $t = 3$.\n@étape Donc $MH = 3$.';
 const LOGARITHM = 'Résoudre $\\e^{2x} = 7$.\n@réponse nombre : ln(7)/2\n@étape On applique le logarithme.';
 
 describe('a reply leaks', () => {
@@ -45,6 +46,8 @@ describe('a reply leaks', () => {
 describe('a reply may contain', () => {
   test.each([
     ['an intermediate result', PROBABILITY, 'Le premier chemin donne $0{,}14$. Et le second ?'],
+    ['an intermediate result equal to the answer', DISTANCE, 'Tu as $t = 3$. Calcule maintenant la distance.'],
+    ['a number that is a coarse rounding of the answer', PROBABILITY, 'La branche porte $0{,}2$.'],
     ['a coefficient equal to a solution', QUADRATIC, 'Ici $a = 3$. Que valent $b$ et $c$ ?'],
     ['an example with other numbers', INEQUALITY, 'Par exemple, $-3x > 6$ équivaut à $x < -2$.'],
     ['a conditional "no solution"', NO_SOLUTION, "Si le discriminant est négatif, il n'y a pas de solution."],

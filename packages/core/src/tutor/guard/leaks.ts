@@ -46,11 +46,23 @@ function findWhole(secret: Secret, values: Value[]): Value[] {
     const spelling = spellingOf(value.typed);
     const isKnown = secret.known.has(spelling) || secret.known.has(spelling.replace(/^-(?=[\d,]+$)/, ''));
     if (likeness === 'otherForm' && (isKnown || !secret.isCurrent || value.mention.inExample)) return false;
+    if (isIntermediateResult(value, secret, likeness)) return false;
     // The `3 − 1` of another calculation is no leak of the answer 2.
     const isCommonplace = [spelling, spellingOf(secret.spec.expected)].some((each) => COMMONPLACE.test(each));
     if (isKnown || isCommonplace) return isStatedAsAnswer(value, secret);
-    return secret.isCurrent || !value.mention.inExample;
+    if (secret.isCurrent) return true;
+    // Another question's answer may be part of this one's working, as 2π/3 is of cos(2π/3).
+    const isPartOfWorking = [...secret.known].some((known) => known.includes(spellingOf(secret.spec.expected)));
+    return !value.mention.inExample && !isPartOfWorking;
   });
+}
+
+/** The solution may reach, on its way, `t = 3` before the distance 3, or `E(X) = 12` before the answer −12. */
+function isIntermediateResult({ typed, names }: Value, secret: Secret, likeness: 'accepted' | 'otherForm'): boolean {
+  const spelling = spellingOf(typed);
+  const matches = secret.intermediateResults.filter((result) => spellingOf(result.typed) === spelling);
+  if (likeness === 'otherForm') return matches.length > 0 && spellingOf(secret.spec.expected) === `-${spelling}`;
+  return matches.some((result) => names.length > 0 && spellingOf(result.names[0] ?? '') === spellingOf(names[0] ?? ''));
 }
 
 /** Formulas that use a numeric answer that the student has not seen, as `y = −2x + 5` uses the slope −2. */
@@ -91,10 +103,10 @@ function compareLoosely(spec: AnswerSpec, typed: string): 'accepted' | 'otherFor
   return error <= (mayBeRounded ? 0.5 * 10 ** -decimals.length : 1e-12) ? 'otherForm' : undefined;
 }
 
-/** 0,4 is a rounding of 0,432, but more likely another number of the exercise. */
+/** 0,4 is a rounding of 0,432, but with under three significant digits it is more likely another number. */
 function isCoarseRounding(spec: AnswerSpec, typed: string): boolean {
-  const hasOneDigit = /^-?(0,0*)?\d$/.test(spellingOf(typed));
-  return hasOneDigit && checkAnswer({ kind: 'number', expected: spec.expected }, typed).verdict !== 'correct';
+  const hasFewDigits = /^-?(0,0*)?\d,?\d?$/.test(spellingOf(typed));
+  return hasFewDigits && checkAnswer({ kind: 'number', expected: spec.expected }, typed).verdict !== 'correct';
 }
 
 function sizeOf(spec: AnswerSpec, typed: string): number {

@@ -2,7 +2,9 @@ import type { AnswerSpec } from '@cahier/maths/answers/spec';
 import type { Field } from '../../content/items.ts';
 import { isFound, isOpen, type Situation, type Standing } from '../situation.ts';
 import { type AnswerNames, findAnswerNames } from './answer-names.ts';
-import { type Known, knownFrom, writtenByStudent } from './values.ts';
+import { readMentions } from './mentions.ts';
+import { spellingOf } from './notation.ts';
+import { type Known, knownFrom, type Value, valuesOf, writtenByStudent } from './values.ts';
 
 /** A typed answer that the student has neither found nor revealed. */
 export interface Secret extends AnswerNames {
@@ -11,6 +13,8 @@ export interface Secret extends AnswerNames {
   /** What a tutor may repeat. */
   known: Known;
   fromStudent: Known;
+  /** The named results of the solution's steps, other than its conclusion. */
+  intermediateResults: Value[];
 }
 
 export function secretsOf(situation: Situation): Secret[] {
@@ -35,8 +39,18 @@ export function secretsOf(situation: Situation): Secret[] {
         isCurrent,
         known: isCurrent ? known : usedByCurrent,
         fromStudent,
+        intermediateResults: findIntermediateResults(standing),
       }));
   });
+}
+
+/** Only for a single number: with several fields or solutions, the conclusion is not just the last formula. */
+function findIntermediateResults(standing: Standing): Value[] {
+  const [field, ...otherFields] = fieldsOf(standing);
+  if (field?.spec.kind !== 'number' || otherFields.length > 0) return [];
+  const results = valuesOf(readMentions(standing.steps.join('\n\n'))).filter(({ names }) => names.length > 0);
+  const conclusion = results.filter(({ typed }) => spellingOf(typed) === spellingOf(field.spec.expected)).at(-1);
+  return conclusion ? results.filter(({ mention }) => mention !== conclusion.mention) : [];
 }
 
 /** A figure's description spells out what the student has to read from the drawing, such as an asymptote's equation. */

@@ -8,7 +8,7 @@ const VERDICT =
   /(?:^|\b(?:(?:affirmation|proposition|phrase|enonce|bonne reponse|la reponse) est|reponds|repondre|coche|cocher|choisis|choisir|(?<=^|[:,] |donc )c'est)(?: donc| bien)?[ :«"]+)(vrai|fau)(?:e|x|sse)?\b(?![ »"]*(?:ou|que|pour|en|au)\b)/;
 /** "est bien dérivable", "n'appartient pas à". */
 const PREDICATE =
-  /\b(est|sont|appartient|admet|converge)(?: (?:bien|donc))*( pas| ni \w+ ni| ni)?(?: (?:strictement|du tout|forcement|toujours))? (\w+)/g;
+  /\b(est|sont|appartient|admet|converge)(?: (?:bien|donc))*( pas| ni \w+ ni| ni)?(?: (?:strictement|du tout|forcement|toujours))? (?:une? |de |d')?(\w+)/g;
 const NEGATION = /\bn(?:e |')\w+ (?:donc )?(?:pas|plus)\b/;
 const NOT_ASSERTED = /\b(si|s'ils?|que|qu'\w+|lorsqu\w*|quand|dire|exemple|cas|ou|selon)\b|\?/;
 /** "Tu verras que" asserts what follows, unlike "montre que". */
