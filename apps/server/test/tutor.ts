@@ -1,5 +1,7 @@
+import { createAnswerer } from '../src/tutor/model-settings.ts';
 import { chapterFiles, ship } from './course.ts';
-import type { TestServer } from './test-server.ts';
+import { buildModelEnvironment, useFakeModelServer } from './fake-model-server.ts';
+import { startTestServer, type TestServer } from './test-server.ts';
 
 const THRESHOLD = String.raw`=== exercice ln-seuil : Trouver un seuil
 @gratuit
@@ -38,6 +40,19 @@ export async function shipExercises(server: TestServer) {
   expect(problems).toEqual([]);
 }
 
+/** A server with the exercises above, whose production answerer calls a fake model server. */
+export function useTutorServer(overrides = {}) {
+  const model = useFakeModelServer();
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    const answerer = createAnswerer(buildModelEnvironment(model.baseUrl));
+    Object.assign(server, await startTestServer({ answerer, ...overrides }));
+    await shipExercises(server);
+  });
+  afterAll(() => server.stop?.());
+  return { server, model, ...tutorClient(server) };
+}
+
 export function tutorClient(server: TestServer) {
   const consent = (as, body = {}) =>
     server.request('PUT', '/api/ai/consent', {
@@ -47,7 +62,7 @@ export function tutorClient(server: TestServer) {
   return {
     consent,
     /** A new account that has consented. */
-    async newStudent(account = {}) {
+    async createStudent(account = {}) {
       const student = await server.signIn(account);
       await consent(student);
       return student;
@@ -57,8 +72,8 @@ export function tutorClient(server: TestServer) {
         as,
         body: { exerciseId: 'ln-seuil', question: 'Par où commencer ?', ...body },
       }),
-    status: async (as) => (await server.request('GET', '/api/ai/status', { as })).json(),
-    stored: ({ user }) =>
+    getStatus: async (as) => (await server.request('GET', '/api/ai/status', { as })).json(),
+    loadRequests: ({ user }) =>
       server.db.selectFrom('aiRequests').selectAll().where('userId', '=', user.id).orderBy('rank').execute(),
   };
 }
