@@ -20,6 +20,9 @@ export async function bundleServer(output: string): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
+    // V8 keeps a script's source in memory, in each thread that loads it.
+    minifyWhitespace: true,
+    legalComments: 'linked',
     external: [...INSTALLED],
     // CommonJS libraries still `require` Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },

@@ -1,5 +1,6 @@
 import { cp, rm } from 'node:fs/promises';
 import { constants } from 'node:zlib';
+import { bundleCourse } from './bundle-course.ts';
 import { bundleServer } from './bundle-server.ts';
 import { exportWeb } from './export-web.ts';
 
@@ -7,9 +8,12 @@ const WEB_EXPORT = 'apps/mobile/dist';
 
 await rm('dist', { recursive: true, force: true });
 
-console.log('Bundling the server and the course…');
+console.log('Bundling the server…');
 await bundleServer('dist');
-await cp('content', 'dist/content', { recursive: true });
+
+console.log('Compiling the course…');
+const { itemCount, compiledCount } = await bundleCourse('content', 'dist');
+console.log(`${compiledCount} of ${itemCount} items passed their checks.`);
 
 console.log('Exporting the web app…');
 await exportWeb('apps/mobile', WEB_EXPORT, constants.BROTLI_MAX_QUALITY);

@@ -4,6 +4,7 @@ import { createReceiptVerifiers } from './billing/store-settings.ts';
 import { describeProblem, readCourse } from './catalogue/read-course.ts';
 import { systemClock } from './clock.ts';
 import { createCompilerPool } from './compiler/compiler-pool.ts';
+import { withPrecompiledItems } from './compiler/precompiled.ts';
 import { createServer } from './create-server.ts';
 import { migrate } from './database/migrate.ts';
 import { reachDatabase } from './database/reach-database.ts';
@@ -17,17 +18,18 @@ import { readSettings, type Settings, serverSettings } from './settings.ts';
 import { exitWith } from './startup-error.ts';
 import { createAnswerer } from './tutor/model-settings.ts';
 
-// The production entry point. The build puts worker.js, content/ and web/ beside its bundle.
+// The production entry point. The build puts worker.js, content/, compiled/ and web/ beside its bundle.
 
 async function createServices(settings: Settings): Promise<Services> {
   const { SMTP_URL, MAIL_FROM } = settings;
   const receipts = createReceiptVerifiers(process.env, systemClock);
   const answerer = createAnswerer(process.env);
+  const pool = createCompilerPool(new URL('./worker.js', import.meta.url), { threads: settings.COMPILER_THREADS });
   return {
     db: await reachDatabase(settings.DATABASE_URL),
     clock: systemClock,
     secret: settings.SESSION_SECRET,
-    compiler: createCompilerPool(new URL('./worker.js', import.meta.url)),
+    compiler: withPrecompiledItems(pool, join(import.meta.dirname, 'compiled')),
     receipts,
     answerer,
     freeAiCap: settings.AI_FREE_DAILY_CAP,

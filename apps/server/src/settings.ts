@@ -23,6 +23,7 @@ export const serverSettings = databaseSettings
     PORT: z.coerce.number('a port number').int().min(0).max(65535).default(3000),
     TRUST_PROXY: z.string().refine(isAddressList, 'the proxies’ addresses or subnets, with commas').optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'error, warn or info').default('info'),
+    COMPILER_THREADS: z.coerce.number('a number of threads, from 1 to 8').int().min(1).max(8).default(1),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'an address such as smtps://user:password@host' }).optional(),
     MAIL_FROM: z.string().optional(),
     AI_FREE_DAILY_CAP: z.coerce.number('a number of questions').int().nonnegative().optional(),

@@ -16,3 +16,12 @@ test('a worker that cannot load fails the task with the cause', async () => {
   });
   await pool.close();
 });
+
+test('a tutor task waits only for the check in progress, not for those queued behind it', async () => {
+  const pool = createCompilerPool(new URL('../../test/spinning-worker.js', import.meta.url), { threads: 1 });
+  const completed = [];
+  const tasks = [pool.run('check', 'first'), pool.run('check', 'second'), pool.run('briefTutor', 'tutor')];
+  await Promise.all(tasks.map(async (task) => completed.push(await task)));
+  await pool.close();
+  expect(completed.at(-1)).toBe('second');
+});

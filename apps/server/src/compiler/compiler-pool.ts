@@ -19,6 +19,8 @@ const MAX_THREADS = 8;
 const IDLE_MS = 30_000;
 /** Includes starting a thread. */
 const DEADLINE_MS = 30_000;
+/** V8 lets garbage accumulate in proportion to these limits, which default to gigabytes. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 };
 
 export interface PoolOptions {
   threads?: number;
@@ -28,21 +30,25 @@ export interface PoolOptions {
 /** Compiles off the main thread, so that no text can hold up other requests. */
 export function createCompilerPool(workerFile: URL, options: PoolOptions = {}): CompilerPool {
   const { threads = Math.min(availableParallelism(), MAX_THREADS), deadlineMs = DEADLINE_MS } = options;
-  const pool = new Piscina({ minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
+  const pool = new Piscina({ minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS, resourceLimits: HEAP_LIMITS });
   // A thread that dies fails its own task and is replaced. Unheard, this event would end the process too.
   pool.on('error', () => {});
   // Tasks queue here, not in the pool, so that waiting for a thread does not count against the deadline.
-  const inTurn = pLimit(threads);
+  const limitTasks = pLimit(threads);
+  // Checks arrive by the hundred. They enter that queue one for each thread, so a student's task overtakes the rest.
+  const limitChecks = pLimit(threads);
+
+  const runTask: CompilerPool['run'] = (name, task) =>
+    limitTasks(() => {
+      const signal = AbortSignal.timeout(deadlineMs);
+      // With the file named here, a worker that cannot load fails the task at once, and says why.
+      return pool.run({ name, task }, { filename: workerFile.href, signal }).catch((error: unknown) => {
+        throw signal.aborted ? new DeadlineError(`${name} took more than ${deadlineMs} ms.`) : error;
+      });
+    });
 
   return {
-    run: (name, task) =>
-      inTurn(() => {
-        const signal = AbortSignal.timeout(deadlineMs);
-        // With the file named here, a worker that cannot load fails the task at once, and says why.
-        return pool.run({ name, task }, { filename: workerFile.href, signal }).catch((error: unknown) => {
-          throw signal.aborted ? new DeadlineError(`${name} took more than ${deadlineMs} ms.`) : error;
-        });
-      }),
+    run: (name, task) => (name === 'check' ? limitChecks(() => runTask(name, task)) : runTask(name, task)),
     close: () => pool.destroy(),
   };
 }

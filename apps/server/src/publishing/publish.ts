@@ -11,7 +11,7 @@ import { hashSource } from './shipped.ts';
 type Origin = 'author' | 'course';
 
 /** Draws of each drill. The shipped ones have had many more, from the content check. */
-const SEEDS: Record<Origin, number> = { author: 50, course: 1 };
+export const SEEDS: Record<Origin, number> = { author: 50, course: 1 };
 
 export interface Edit<Source> {
   source: Source;
