@@ -27,8 +27,8 @@ const REASONS: Record<SkillStatus, NeedReason> = {
 const REST_DAYS = [7, 14, 21, 30] as const;
 const NEW_SKILL_NEED = 2;
 /**
- * For a new skill that is the first of an untested chapter, or a prerequisite of a weak skill. It outranks the other new
- * skills whatever the exam weights.
+ * For a new skill that is the first of an untested chapter, or a prerequisite of a weak skill. Its ratio to
+ * `NEW_SKILL_NEED` offsets the largest ratio between two chapter weights.
  */
 const DIAGNOSTIC_NEED = 6;
 const PREREQUISITE_FACTOR = 2;

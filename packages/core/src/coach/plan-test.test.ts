@@ -4,7 +4,6 @@ import {
   buildRecords,
   createDrillChapter,
   createStudent,
-  tickChapter,
 } from '../../test/coach-fixtures.ts';
 import { itemsOf, rate, studied } from '../../test/study-fixtures.ts';
 import { planReminders } from '../reminders/plan-reminders.ts';

@@ -50,7 +50,7 @@ function ChapterResult({ chapter, student }: { chapter: CatalogueChapter; studen
   const t = useStrings(progressStrings);
   const { colors } = useTheme();
   const { records, reach } = student;
-  const { completion, lessons, exercises, cards } = chapterProgress(chapter, records, reach.tier);
+  const { lessons, exercises, cards } = chapterProgress(chapter, records, reach.tier);
   const best = bestQuizAttempt(chapter.id, records);
   const hasQuiz = chapter.items.some((item) => item.type === 'question');
   const results = joinFacts(
