@@ -12,7 +12,7 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
   const { colors } = useTheme();
   const scroll = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
-  const start = starts[value] ?? 0;
+  const start = value === undefined ? 0 : (starts[value] ?? 0);
   useEffect(() => {
     scroll.current?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED) });
   }, [start]);
