@@ -25,3 +25,8 @@ export function strokes(figure: Figure, matches: (shape: PathShape) => unknown):
     .flatMap((shape) => (shape.type === 'path' && matches(shape) ? shape.d.split('M').slice(1) : []))
     .map((stroke) => stroke.match(/-?[\d.]+/g)?.map(Number) ?? []);
 }
+
+/** The labels drawn as plain text, such as the numbers of an axis. */
+export function listTexts(figure: Figure): string[] {
+  return figure.shapes.flatMap((shape) => (shape.type === 'text' ? shape.text : []));
+}

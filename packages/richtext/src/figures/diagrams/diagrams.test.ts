@@ -1,4 +1,4 @@
-import { draw, strokes } from '../../../test/figures.ts';
+import { draw, listTexts, strokes } from '../../../test/figures.ts';
 
 test('a tree follows its indentation, in spaces or tabs', () => {
   const figure = draw('arbre', 'A : 0,3', '    B : 0,6', '    C', 'D');
@@ -17,6 +17,16 @@ test.each([
 ])('the brackets of %s face the way they are written', (interval, facings) => {
   const brackets = strokes(draw('droite-graduée', `intervalle ${interval}`), ({ width }) => width === 2);
   expect(brackets.map(([tip = 0, , stem = 0]) => Math.sign(tip - stem))).toEqual(facings);
+});
+
+test('a number line in thirds labels only its integers', () => {
+  expect(listTexts(draw('droite-graduée', 'x de -2 à 2, pas 1/3'))).toEqual(['−2', '−1', '0', '1', '2']);
+});
+
+test('a number line in thirds with a single integer labels its other ticks as fractions', () => {
+  const figure = draw('droite-graduée', 'x de 1/3 à 5/3, pas 1/3');
+  expect(listTexts(figure)).toEqual(['1']);
+  expect(figure.shapes.filter(({ type }) => type === 'formula')).toHaveLength(4);
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { atLine, refuse } from '../read/fault.ts';
 import type { Line } from '../read/line.ts';
 import { type Range, readRange, span } from '../read/ranges.ts';
 import { type Label, type Labels, SMALL } from './labels.ts';
-import { formatNumber, formatPi, isWhole } from './numbers.ts';
+import { findDenominator, formatFraction, formatNumber, formatPi, isWhole } from './numbers.ts';
 
 const MAX_TICKS = 120;
 const LEAST_TICK_GAP = 19;
@@ -51,14 +51,19 @@ export function ticksOf(axis: Axis, length: number, extent: 'width' | 'height', 
   const first = Math.ceil(axis.min / axis.step - 1e-6);
   const count = Math.floor(axis.max / axis.step + 1e-6) - first + 1;
   const inPi = formatPi(axis.step) !== undefined;
-  const ticks = Array.from({ length: Math.min(count, MAX_TICKS + 3) }, (_, index) => {
-    const value = (first + index) * axis.step;
-    const multiple = inPi && formatPi(value);
-    return { value, label: multiple ? labels.value(multiple, SMALL) : labels.text(formatNumber(value), SMALL) };
+  const values = Array.from({ length: Math.min(count, MAX_TICKS + 3) }, (_, index) => (first + index) * axis.step);
+  // A step such as 1/3 has no decimal form. Only integers are labelled, or fractions if there are under two integers.
+  const denominator = isWhole(axis.step * 1e6) ? 1 : (findDenominator(axis.step) ?? 1);
+  const inFractions = denominator > 1 && values.filter(isWhole).length < 2;
+  const ticks = values.map((value) => {
+    const exact = inPi ? formatPi(value) : inFractions && formatFraction(value);
+    return { value, label: exact ? labels.value(exact, SMALL) : labels.text(formatNumber(value), SMALL) };
   });
   const needed = Math.max(...ticks.map(({ label }) => label[extent])) + (extent === 'width' ? 8 : 7);
   const gap = (length * axis.step) / span(axis);
-  const fitting = [1, 2, 4, 5, 10, 20, 25, 50].filter((every) => every * gap >= needed);
+  const fitting = [1, 2, 4, 5, 10, 20, 25, 50]
+    .map((every) => (inFractions ? every : every * denominator))
+    .filter((every) => every * gap >= needed);
   const isRound = (every: number) => every === 1 || inPi || isWhole(roundStep(every * axis.step) / (every * axis.step));
   const every = fitting.find(isRound) ?? fitting[0] ?? MAX_TICKS;
   return ticks.map((tick, index) => ((first + index) % every === 0 ? tick : { value: tick.value }));

@@ -29,6 +29,8 @@ export class Frame {
   readonly toY: (y: number) => number;
   readonly xTicks: Tick[];
   readonly yTicks: Tick[];
+  /** The values that a guide already labels on each axis, which `graduate` does not label again. */
+  readonly guideValues = { x: [] as number[], y: [] as number[] };
 
   constructor(x: Axis, y: Axis, width: number, height: number, labels: Labels) {
     this.x = x;
@@ -89,6 +91,7 @@ export class Frame {
       if (!label || (skipZero && value === 0)) continue;
       const at = axis === 'x' ? vec(this.toX(value), this.crossing.y) : vec(this.crossing.x, this.toY(value));
       this.canvas.tick(at, outwards, 2.5, RULE);
+      if (this.guideValues[axis].some((other) => Math.abs(other - value) < this[axis].step * 1e-6)) continue;
       const usual = beside(label, at, outwards, 6);
       const nudges = axis === 'x' ? [0, -4, 4, -7, 7] : [0, 4, -4];
       const spots = inOrder(

@@ -28,6 +28,17 @@ export function isWhole(value: number): boolean {
   return Math.abs(value - Math.round(value)) < 1e-7;
 }
 
+/** The least denominator, up to 60, with which `value` is a fraction. */
+export function findDenominator(value: number): number | undefined {
+  return Array.from({ length: 60 }, (_, index) => index + 1).find((denominator) => isWhole(value * denominator));
+}
+
+/** `−4/3`, if `value` is a simple fraction other than an integer. */
+export function formatFraction(value: number): string | undefined {
+  const denominator = findDenominator(value) ?? 1;
+  return denominator > 1 ? `${formatNumber(value * denominator, 0)}/${denominator}` : undefined;
+}
+
 /** `3π/4`, if the value is a simple multiple of π other than 0. */
 export function formatPi(value: number): string | undefined {
   const denominator = [1, 2, 3, 4, 5, 6, 8, 10, 12].find((candidate) => isWhole((value * candidate) / Math.PI));

@@ -1,4 +1,4 @@
-import { draw, strokes } from '../../../test/figures.ts';
+import { draw, listTexts, strokes } from '../../../test/figures.ts';
 
 const curveOf = (...lines: string[]) =>
   strokes(draw('courbe', ...lines), ({ stroke, fill }) => stroke === 'blue' && !fill);
@@ -96,4 +96,10 @@ describe('a slider', () => {
     const { slider } = draw('courbe', 'curseur a de -1 à 1, pas 1', 'f(x) = abs(x)', "affiche f'(a)");
     expect(slider?.readouts[0]?.values).toEqual(['= −1', 'n’existe pas', '= 1']);
   });
+});
+
+test.each([2, -2])('a guide’s label replaces the tick label of its value, for a point at y = %i', (y) => {
+  const figure = draw('courbe', 'x de -1 à 8', 'y de -3 à 3', `point (7 ; ${y}), guides $7$ ; $b$`);
+  expect(listTexts(figure)).toContain('6');
+  expect(listTexts(figure)).not.toContain('7');
 });

@@ -82,7 +82,10 @@ function readGuidedPoints(line: Line, scene: PlaneScene): void {
     for (const point of points) {
       const isInSight = contains(box, project(point));
       if (!isInSight && !hasSlider) refuse(`Le point ${formatPoint(point)} sort de la fenêtre.`);
-      if (isInSight && guides) drawGuides(canvas, project(point), frame.crossing, guides);
+      if (!isInSight || !guides) continue;
+      drawGuides(canvas, project(point), frame.crossing, guides);
+      if (guides[0]) frame.guideValues.x.push(point.x);
+      if (guides[1]) frame.guideValues.y.push(point.y);
     }
   });
 }
