@@ -7,6 +7,7 @@ import { reachDatabase } from '@cahier/server/database/reach-database';
 import { type RawBuilder, sql } from 'kysely';
 
 const NO_SUCH_DATABASE = '3D000';
+const EMPTY_TEMPLATE = 'template0';
 
 /** A database on the server of DATABASE_URL, or else on that of the PG* variables, which pg reads itself. */
 export function databaseUrl(name: string): string {
@@ -23,8 +24,8 @@ async function administer(statement: RawBuilder<unknown>): Promise<void> {
   await statement.execute(db.withoutPlugins()).finally(() => db.destroy());
 }
 
-const createDatabase = (name: string): Promise<void> =>
-  administer(sql`create database ${sql.id(name)} template template0 encoding 'UTF8'`);
+const createDatabase = (name: string, template = EMPTY_TEMPLATE): Promise<void> =>
+  administer(sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`);
 
 export function dropDatabase(name: string): Promise<void> {
   return administer(sql`drop database if exists ${sql.id(name)} with (force)`);
@@ -46,10 +47,13 @@ export interface ScratchDatabase {
   drop: () => Promise<void>;
 }
 
-/** A throw-away database for a test or a benchmark. */
-export async function createScratchDatabase({ migrated = true } = {}): Promise<ScratchDatabase> {
+/** A throw-away database for a test or a benchmark. It starts as a copy of `template`. */
+export async function createScratchDatabase({
+  migrated = true,
+  template = EMPTY_TEMPLATE,
+} = {}): Promise<ScratchDatabase> {
   const name = `cahier_scratch_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
+  await createDatabase(name, template);
   const url = databaseUrl(name);
   const db = openDatabase(url);
   if (migrated) await migrate(db);
