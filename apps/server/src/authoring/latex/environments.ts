@@ -7,8 +7,11 @@ import { boxNamed, LAYOUT_ENVIRONMENTS } from './vocabulary.ts';
 
 export function convertEnvironment(environment: Environment, context: Context): string {
   const name = printRaw(environment.env);
-  const box = boxNamed(context.theorems.get(name) ?? name);
+  const theoremName = context.theorems.get(name);
+  const box = boxNamed(theoremName ?? name);
   if (box) return asBlock(convertBox(box, environment, context));
+  if (theoremName) return asBlock(`**${theoremName}** ${context.convert(environment.content)}`);
+  if (/^(bclogo|tcolorbox|mdframed)$/.test(name)) return asBlock(convertFrame(environment, context));
   if (/^(itemize|enumerate|description)/.test(name)) return asBlock(convertList(environment, context));
   if (/^(tabular|longtable)/.test(name)) return asBlock(convertTable(environment, context));
   if (/^(lstlisting|minted|python)$/.test(name)) return convertListing('python', environment, context);
@@ -36,8 +39,23 @@ function convertBox(kind: string, environment: Environment, context: Context): s
       title = content.splice(0, content.findIndex((node) => isString(node, ']')) + 1).slice(1, -1);
     else if (first.type === 'group') title = content.splice(0, content[1]?.type === 'group' ? 2 : 1).slice(0, 1);
   }
-  const opening = `::: ${kind} ${trimText(context.convert(title))}`.trim();
-  return [opening, trimText(context.convert(content)), ':::'].join('\n');
+  return writeBox(kind, trimText(context.convert(title)), trimText(context.convert(content)));
+}
+
+/** A decorative frame gives its kind in its title, such as « Définition : limite ». Any other becomes a remark. */
+function convertFrame(environment: Environment, context: Context): string {
+  const titleOption = splitAt(argumentOf(environment, 0), (node) => isString(node, ',')).find((option) =>
+    /^\s*(frame)?title\s*=/.test(printRaw(option)),
+  );
+  const titleNodes = titleOption?.slice(titleOption.findIndex((node) => isString(node, '=')) + 1);
+  const title = trimText(context.convert(titleNodes ?? argumentOf(environment, 1))).replaceAll('**', '');
+  const [, firstWord = '', subtitle = ''] = /^(\p{L}+)[\s:.–—-]*(.*)$/u.exec(title) ?? [];
+  const kind = boxNamed(firstWord);
+  return writeBox(kind ?? 'remarque', kind ? subtitle : title, trimText(context.convert(environment.content)));
+}
+
+function writeBox(kind: string, title: string, text: string): string {
+  return [`::: ${kind} ${title}`.trim(), text, ':::'].join('\n');
 }
 
 function convertList({ env, content }: Environment, context: Context): string {

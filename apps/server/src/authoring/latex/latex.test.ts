@@ -35,6 +35,27 @@ test.each([
     '```python\nif a % 2:\n    b = 1\n```',
   ],
   ['\\documentclass[a4paper]{article}\\usepackage[T1]{fontenc}\\begin{document}\\noindent Oui\\end{document}', 'Oui'],
+  [
+    tex`\geometry{margin=2cm}\lhead{Lycée}\newtheorem{df}{Définition}\begin{document}\begin{df}Oui\end{df}\end{document}`,
+    '::: définition\nOui\n:::',
+  ],
+  [
+    tex`\newcommand{\ssi}{si et seulement si}\def\mot#1{\textbf{#1}}\mot{Pair} \ssi{} $2|n$`,
+    '**Pair** si et seulement si $2|n$',
+  ],
+  [
+    tex`\newcommand{\Vn}{\ensuremath{(v)}\xspace}\newcommand{\Cg}{$\mathcal{C}$}\Vn et \Cg.`,
+    '$(v)$ et $\\mathcal{C}$.',
+  ],
+  [tex`\begin{eqnarray*}a&=&b\end{eqnarray*}`, '$$\\begin{array}{rcl}a&=&b\\end{array}$$'],
+  [tex`\begin{tabularx}{\linewidth}{|l|X|}a & b \\ 1 & 2\end{tabularx}`, '| a | b |\n| --- | --- |\n| 1 | 2 |'],
+  [tex`\begin{bclogo}[logo=\bccrayon]{Théorème}Vrai.\end{bclogo}`, '::: théorème\nVrai.\n:::'],
+  [
+    tex`\begin{tcolorbox}[colback=red!5, title={Méthode : isoler}]Ainsi.\end{tcolorbox}`,
+    '::: méthode isoler\nAinsi.\n:::',
+  ],
+  [tex`\begin{tcolorbox}[title=À retenir]Ceci.\end{tcolorbox}`, '::: remarque À retenir\nCeci.\n:::'],
+  [tex`\parbox{0.9\linewidth}{Un}\vskip 3mm \rule{2cm}{1pt}Deux\footnote{Ou trois.}.`, 'Un\n\nDeux (Ou trois).'],
 ])('converts %s', (latex, text) => {
   expect(convert(latex)).toEqual({ text, problems: [] });
   expect(createCompiler()(text).problems).toEqual([]);
@@ -57,6 +78,40 @@ test('lists what it could not convert, each at its line', () => {
     })),
   );
   expect(convert(latex, { proba: 'P(#1)' }).problems).toHaveLength(4);
+});
+
+test('reports a cross-reference, which has no number in the app', () => {
+  expect(convert(tex`Voir \ref{p1}.`)).toEqual({
+    text: 'Voir ??.',
+    problems: [{ line: 1, message: expect.stringContaining('p1') }],
+  });
+});
+
+test('reports a redefined built-in command only if its meaning differs', () => {
+  const latex = [tex`\newcommand{\R}{\mathbb R}`, tex`\newcommand{\C}{\mathcal{C}}`].join('\n');
+  expect(convert(latex).problems).toEqual([{ line: 2, message: expect.stringContaining('existe déjà') }]);
+});
+
+test('reports a recursive text macro at the line of its call', () => {
+  expect(convert('\\def\\boucle{\\boucle}\n\n\\boucle').problems).toEqual([
+    { line: 3, message: expect.stringContaining('sans fin') },
+  ]);
+});
+
+test.each([
+  [tex`\ensuremath{\left(v\right)}\xspace`, tex`\left(v\right)`],
+  [tex`$\mathcal{C}$`, tex`\mathcal{C}`],
+  ['tel que', tex`\text{tel que}`],
+])('the text macro %s joins the table as a formula', (body, expected) => {
+  expect(readDefinitions({ latex: `\\newcommand{\\mienne}{${body}}`, macros: {} })).toEqual({
+    macros: { mienne: expected },
+    skipped: [],
+  });
+});
+
+test('page settings stay out of the macro table', () => {
+  const latex = tex`\renewcommand{\arraystretch}{1.5}\renewcommand{\thesection}{\Roman{section}}\def\eps{\varepsilon}`;
+  expect(readDefinitions({ latex, macros: {} })).toEqual({ macros: { eps: tex`\varepsilon` }, skipped: [] });
 });
 
 test('refuses a brace left open, at its line', () => {

@@ -11,11 +11,22 @@ const SIGNATURES: Record<string, string> = {
   up: 'm',
   cline: 'm',
   multirow: 'm m m',
+  ensuremath: 'm',
 };
 
-const parser = getParser({
-  macros: Object.fromEntries(Object.entries(SIGNATURES).map(([name, signature]) => [name, { signature }])),
-});
+const ENVIRONMENT_SIGNATURES: Record<string, string> = {
+  tabularx: 'm o m',
+  'tabular*': 'm o m',
+  longtable: 'o m',
+  bclogo: 'o m',
+  tcolorbox: 'o',
+  mdframed: 'o',
+};
+
+const toParserTable = (signatures: Record<string, string>) =>
+  Object.fromEntries(Object.entries(signatures).map(([name, signature]) => [name, { signature }]));
+
+const parser = getParser({ macros: toParserTable(SIGNATURES), environments: toParserTable(ENVIRONMENT_SIGNATURES) });
 
 const MAX_DEPTH = 12;
 

@@ -16,6 +16,7 @@ export const WRAPPERS = table({
   texttt: '`',
   'text textrm textsf textsc textnormal textup textcolor colorbox mbox up textsuperscript caption multicolumn multirow':
     '',
+  'parbox makebox framebox fcolorbox raisebox scalebox resizebox url': '',
 });
 
 /** What goes on each side of the rest of the group. */
@@ -55,9 +56,15 @@ export const LAYOUT_COMMANDS = words(`
   documentclass usepackage maketitle tableofcontents pagestyle thispagestyle title author date label index newtheorem
   theoremstyle noindent indent centering raggedright setlength setcounter vfill pagebreak relax hline cline toprule
   midrule bottomrule rowcolor cellcolor color red blue green black tiny scriptsize footnotesize small normalsize large
-  Large LARGE huge Huge normalfont - ! /`);
+  Large LARGE huge Huge normalfont - ! / rule arraybackslash xspace qed`);
 
-export const LAYOUT_ENVIRONMENTS = words('document center flushleft flushright minipage multicols figure table quote');
+/** Page settings that LaTeX changes with `\renewcommand`. */
+export const LAYOUT_PARAMETER =
+  /^(arraystretch|baselinestretch|(head|foot)rulewidth|label(item|enum)[iv]+|the((sub)*section|chapter|enum[iv]+))$/;
+
+export const LAYOUT_ENVIRONMENTS = words(
+  'document center flushleft flushright minipage multicols figure table quote framed',
+);
 
 export const DEFINING_COMMANDS = words('newcommand renewcommand providecommand DeclareMathOperator def');
 
