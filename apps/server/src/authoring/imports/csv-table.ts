@@ -26,7 +26,9 @@ export function readTable(text: string, separator?: ImportOrder['separator']): T
 
   const named = separator ?? settings.get('separator');
   const content = lines.slice(settings.size).join('\n');
-  const delimiter = named ? (DELIMITERS.get(named) ?? named) : findDelimiter(content);
+  // A title typed in a text editor has no delimiter, which hides that of a short table.
+  const afterTitle = content.trimStart().replace(/^.*\n/, '');
+  const delimiter = named ? (DELIMITERS.get(named) ?? named) : (findDelimiter(content) ?? findDelimiter(afterTitle));
   if (!delimiter) return unreadable('Le séparateur des colonnes n’est pas reconnu : le choisir.');
 
   const {

@@ -8,6 +8,11 @@ const UNCONVERTIBLE: [RegExp, string][] = [
   [/<math\b/i, 'Les formules MathML ne s’importent pas : les écrire en LaTeX.'],
 ];
 
+const FORMULA = /\\\([^]*?\\\)|\\\[[^]*?\\\]|\$\$[^$]+\$\$/g;
+const LAYOUT_TAG = /<\/?(br|div|p|span)(\s[^<>]*=[^<>]*|\s*\/?)>/gi;
+/** A `<` that opens neither a comment nor a tag whose attributes all have values, as in `0<x et x>1`. */
+const LESS_THAN = /<(?!!--|\/?[a-z][\w:-]*(\s+[\w:-]+=("[^"]*"|'[^']*'|[^\s<>]+))*\s*\/?>)/gi;
+
 // Control characters that no text holds, to carry a table's shape up from its cells.
 const END_OF_CELL = '\u001F';
 const END_OF_ROW = '\u001E';
@@ -33,6 +38,11 @@ export function fromHtml(html: string, faults: string[]): string {
   for (const [pattern, fault] of UNCONVERTIBLE) {
     if (pattern.test(html) && !faults.includes(fault)) faults.push(fault);
   }
-  // Editors end a paragraph with a <br>, whose backslash would show.
-  return converter.turndown(html.replace(/(?:<br\s*\/?>\s*)+(?=<\/(?:p|div|li|td|th)>|$)/gi, '')).trim();
+  const normalised = html
+    // A tag inside a formula would split it into text nodes, each escaped as prose.
+    .replace(FORMULA, (formula) => formula.replace(LAYOUT_TAG, ' '))
+    .replace(LESS_THAN, '&lt;')
+    // Editors end a paragraph with a <br>, whose backslash would show.
+    .replace(/(?:<br\s*\/?>\s*)+(?=<\/(?:p|div|li|td|th)>|$)/gi, '');
+  return converter.turndown(normalised).trim();
 }

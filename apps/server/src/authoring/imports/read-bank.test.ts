@@ -52,7 +52,28 @@ describe('questions in a table', () => {
     expect(bodies('questions', bytes, { encoding })).toEqual(EXPECTED);
   });
 
+  test('in UTF-8 are refused when Windows-1252 is chosen', () => {
+    expect(read('questions', write(';'), { encoding: 'windows-1252' }).faults).toEqual([
+      expect.stringContaining('n’est pas WINDOWS-1252'),
+    ]);
+  });
+
   test.each([
+    ['A;B;C', '6;7;9;b', '@mauvais 6\n@bon 7\n@mauvais 9'],
+    ['Réponse A;Réponse B;Réponse C', '6;;7;C', '@mauvais 6\n@bon 7'],
+    ['A;B;C', '5;6;7;A et C', '@bon 5\n@mauvais 6\n@bon 7'],
+    ['Choix 1;Choix 2', '6;7;2', '@mauvais 6\n@bon 7'],
+    ['Proposition 1;Proposition 2', '7;6;7', '@bon 7\n@mauvais 6'],
+  ])('read the choice columns %s with the row %s', (header, row, expected) => {
+    expect(bodies('questions', `Question;${header};Bonne réponse\nPremier ?;${row}`)).toEqual([
+      `Premier ?\n${expected}\n@explication`,
+    ]);
+  });
+
+  test.each([
+    ['Question;A;B;Réponse\nPair ?;2;3;2', 'Ligne 2 : « 2 » peut être le texte d’un choix ou le rang'],
+    ['Question;A;B;Réponse\nPair ?;2;3;D', 'Ligne 2 : « D » ne désigne aucun'],
+    ['<?xml version="1.0"?>\n<quiz></quiz>', 'format Moodle'],
     ['Combien ?;3\nEt là ?;4', 'ligne d’en-tête'],
     ['Question;Réponse\n\nCombien ?;01-févr', 'Ligne 3 : « 01-févr » est une date'],
     ['Question;Réponse\nCombien ?;1.234', 'Ligne 2 : « 1.234 » est ambigu'],
@@ -97,6 +118,17 @@ describe('cards', () => {
       expect([body.back.blocks[0].type, plainText(body.back.blocks)]).toEqual(['paragraph', cell]);
     },
   );
+
+  test('skip a title row that has no delimiter', () => {
+    expect(bodies('cards', 'Cartes, chapitre 3\nRecto;Verso\nMoitié ?;0,5')).toEqual(['Moitié ?\n@verso 0,5']);
+  });
+
+  test.each([
+    ['\\[v_n =<br>v_0\\]', '\\[v_n = v_0\\]'],
+    ['<b>Si</b> 0<x et x>1', '**Si** 0<x et x>1'],
+  ])('keep the maths of the HTML cell %s', (cell, expected) => {
+    expect(bodies('cards', `#html:true\nQuoi ?\t${cell}`)).toEqual([`Quoi ?\n@verso ${expected}`]);
+  });
 
   test('with an image or a cloze are refused, not emptied', () => {
     expect(faultsOf(read('cards', 'Voir <img src="a.png">\tOui\nLe {{c1::carré}}\tExtra'))).toEqual([

@@ -16,11 +16,13 @@ export interface BankFile extends Pick<ImportOrder, 'encoding' | 'separator'> {
 export function readBank({ format, bytes, encoding, separator }: BankFile, compile: Compile): Bank {
   const { text, problem } = decode(bytes, encoding);
   if (problem) {
-    const advice =
-      'Choisir le bon (Windows-1252 pour un CSV d’Excel). Un classeur ou un paquet Anki s’exporte d’abord en texte.';
+    const suggestion = encoding === 'utf-8' ? 'Windows-1252 pour un CSV d’Excel' : 'sans doute UTF-8';
+    const advice = `Choisir le bon (${suggestion}). Un classeur ou un paquet Anki s’exporte d’abord en texte.`;
     return unreadable(`Ligne ${problem.line} : ${problem.message} ${advice}`);
   }
   if (!text.trim()) return unreadable('Ce fichier est vide.');
+  if (format !== 'moodle' && /^\s*<(\?xml|quiz)\b/.test(text))
+    return unreadable('Ce fichier est du XML : choisir le format Moodle.');
   const bank = format === 'moodle' ? readMoodle(text) : readCsv(text, format, separator);
   if (bank.faults.length > 0) return bank;
   if (bank.rows.length === 0) return unreadable('Ce fichier ne contient rien à importer.');

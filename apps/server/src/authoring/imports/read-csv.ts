@@ -4,6 +4,7 @@ import { writeCard } from '@cahier/core/authoring/simple-forms';
 import { fold } from '@cahier/core/text/fold';
 import { escapeText } from '../plain-text.ts';
 import { type Bank, type BankRow, unreadable } from './bank.ts';
+import { findRightChoices } from './csv-choices.ts';
 import { type Column, columnNamed } from './csv-columns.ts';
 import { readTable } from './csv-table.ts';
 import { toDecimal } from './decimal.ts';
@@ -48,6 +49,8 @@ export function readCsv(text: string, format: Format, separator?: ImportOrder['s
     const stray = cells.find((cell, index) => cell && !columns[index] && !ignored[index]);
     const faults = stray ? [`« ${stray} » est dans une colonne en trop : vérifier le séparateur et l’en-tête.`] : [];
     const valuesOf = (column: Column) => cells.filter((cell, index) => cell && columns[index] === column);
+    // Empty cells are kept, so that a letter designates the same column in every row.
+    const choiceCells = cells.filter((_cell, index) => columns[index] === 'choice');
     faults.push(...cells.filter((_cell, index) => columns[index]).flatMap(spoilageOf));
     const toText = (cell = '') => toMarkdown(cell, table.isHtml, faults);
     const body =
@@ -56,7 +59,7 @@ export function readCsv(text: string, format: Format, separator?: ImportOrder['s
             front: valuesOf('prompt').map(toText).join('\n\n'),
             back: valuesOf('right').map(toText).join('\n\n'),
           })
-        : writeQuestion(toQuestion(valuesOf, toText, faults));
+        : writeQuestion(toQuestion(valuesOf, choiceCells, toText, faults));
     return { place: `Ligne ${line}`, body, faults };
   });
 
@@ -81,6 +84,7 @@ function toMarkdown(cell: string, isHtml: boolean, faults: string[]): string {
 
 function toQuestion(
   valuesOf: (column: Column) => string[],
+  choiceCells: string[],
   toText: (cell: string) => string,
   faults: string[],
 ): QuestionForm {
@@ -92,6 +96,13 @@ function toQuestion(
     explanation: valuesOf('explanation').map(toText).join('\n\n'),
   };
   if (!expected) faults.push('La réponse est vide.');
+  if (choiceCells.some(Boolean)) {
+    const rightIndices = right.flatMap((key) => findRightChoices(key, choiceCells, faults));
+    const choices = [...choiceCells, ...wrong].flatMap((cell, index) =>
+      cell ? [{ text: toText(cell), isRight: rightIndices.includes(index) }] : [],
+    );
+    return { ...question, choices };
+  }
   if (wrong.length > 0) {
     const choices = [...right, ...wrong].map((cell, index) => ({ text: toText(cell), isRight: index < right.length }));
     return { ...question, choices };
