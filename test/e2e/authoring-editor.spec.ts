@@ -127,6 +127,7 @@ test('an exam chapter gets skills and a problem’s slot, and is deleted once no
   await press(page, 'Retour');
 
   await button(page, 'Un cube').click();
+  await expect(visible(page, /choisissez sa place/)).toBeVisible();
   await tab(page, 'Réglages').click();
   await button(page, /^Place dans un sujet/).click();
   await page.getByRole('radio', { name: 'espace' }).click();
@@ -150,4 +151,14 @@ test('an exam chapter gets skills and a problem’s slot, and is deleted once no
   await press(page, 'Supprimer');
   await expect(visible(page, 'Choisissez un chapitre')).toBeVisible();
   await expect(button(page, author.title)).toHaveCount(0);
+});
+
+test('a duplicated chapter opens with its items as drafts @authoring', async ({ page, backend }) => {
+  const author = await startAsAuthor(page, backend);
+  await author.add({ body: 'Un texte.' });
+  await page.goto(`/console?chapter=${author.chapterId}`);
+  await press(page, 'Réglages du chapitre');
+  await button(page, 'Dupliquer le chapitre').click();
+  await expect(button(page, `${author.title} (copie)`)).toHaveAttribute('aria-expanded', 'true');
+  await expect(button(page, /^Publier 1/)).toBeVisible();
 });

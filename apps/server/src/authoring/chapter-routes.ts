@@ -17,6 +17,7 @@ import {
   settleChapterOffer,
   unpublishChapter,
 } from './chapters.ts';
+import { duplicateChapter } from './duplicate-chapter.ts';
 import { publishDrafts } from './items.ts';
 import { findChapter, listChapters } from './records.ts';
 import { forAuthors } from './route-options.ts';
@@ -52,6 +53,12 @@ export function chapterRoutes(api: Api, services: Services): void {
     '/authoring/chapters/:id/unpublish',
     forAuthors('Unpublish a chapter', { params, body: revisionSchema }),
     (request) => unpublishChapter(services, request.params.id, request.body.revision),
+  );
+
+  api.post(
+    '/authoring/chapters/:id/duplicate',
+    forAuthors('Copy a chapter and its items as drafts', { params, body: revisionSchema }),
+    (request) => duplicateChapter(services, request.params.id, request.body.revision),
   );
 
   api.post(

@@ -97,6 +97,7 @@ export async function listItems(db: Database, { chapterId, grade, q = '', filter
       type: draft.type,
       label: labelOf(draft),
       isPremium: draft.isPremium,
+      slot: draft.slot,
     })),
     total: rows[0]?.total ?? 0,
   };

@@ -105,6 +105,7 @@ export interface ItemEntry {
   type: ItemType;
   label: string;
   isPremium: boolean;
+  slot?: string;
   revision: number;
   status: Status;
   isReviewed: boolean;

@@ -1,6 +1,7 @@
 import type { ChapterRecord } from '@cahier/core/api/authoring';
 import { GRADE_NAMES, GRADES } from '@cahier/core/content/grades';
 import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../../i18n/strings';
@@ -11,6 +12,7 @@ import { Screen } from '../../../ui/screen';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
+import { editorStrings } from '../editor/strings';
 import { treeHref } from '../links';
 import { StatusBadge } from '../parts/badge';
 import { NumberField } from '../parts/number-field';
@@ -38,6 +40,7 @@ function ChapterForm({ record }: { record: ChapterRecord }): ReactNode {
   const t = useStrings(chapterFormStrings);
   const common = useStrings(consoleStrings);
   const tree = useStrings(treeStrings);
+  const { duplicated } = useStrings(editorStrings);
   const { draft, revision, status, counts } = record;
   const path = `/chapters/${draft.id}`;
   const copy = useWorkingCopy(`/authoring${path}`, draft);
@@ -57,6 +60,12 @@ function ChapterForm({ record }: { record: ChapterRecord }): ReactNode {
     run(async (post) => {
       const settled = await post<ChapterRecord>(`${path}/offer`, { revision, take });
       if (take) copy.settle(settled);
+    });
+  const duplicateChapter = () =>
+    run(async (post) => {
+      const duplicate = await post<ChapterRecord>(`${path}/duplicate`, { revision });
+      showToast(duplicated, 'success');
+      router.dismissTo(treeHref(duplicate.draft.id));
     });
   const remove = () =>
     run(async (post) => {
@@ -120,6 +129,13 @@ function ChapterForm({ record }: { record: ChapterRecord }): ReactNode {
       />
       <SkillFields chapter={source} onChange={(skills) => change({ skills })} />
       <List>
+        <Row
+          icon={Copy}
+          title={t.duplicate}
+          subtitle={t.duplicateHint}
+          trailing={null}
+          onPress={busy ? undefined : duplicateChapter}
+        />
         <Row
           icon={Trash}
           title={t.remove}

@@ -52,6 +52,11 @@ export function ItemHeading({ record: { status, reviewer }, copy, actions, chapt
       {source.type === 'video' && (
         <Notice icon={Info} tone={source.isPremium ? 'wrong' : 'neutral'} title={t.youtube} />
       )}
+      {chapter?.draft.role === 'exam' && source.type === 'exercise' && !source.slot && (
+        <Text variant="caption" color="amber">
+          {t.missingSlot}
+        </Text>
+      )}
       {isLive(status) && chapter && !isLive(chapter.status) && (
         <Text variant="caption" color="amber">
           {t.hiddenChapter}

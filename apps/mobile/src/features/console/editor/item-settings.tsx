@@ -8,6 +8,7 @@ import { NumberField } from '../parts/number-field';
 import { Picker } from '../parts/picker';
 import { SkillChips } from '../parts/skill-chips';
 import { consoleStrings } from '../strings';
+import { useSlotName } from '../use-slot-name';
 import type { Editing } from './editing';
 import { editorStrings } from './strings';
 
@@ -16,6 +17,7 @@ const LEVELS = [1, 2, 3] as const;
 export function ItemSettings({ copy: { source, change }, chapter }: Editing): ReactNode {
   const t = useStrings(editorStrings);
   const none = { value: '', label: useStrings(consoleStrings).none };
+  const getSlotName = useSlotName();
   const slots = new Set(blueprintsOf(chapter?.draft.grade ?? null).flatMap((blueprint) => blueprint.slots));
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.scrolled}>
@@ -40,7 +42,7 @@ export function ItemSettings({ copy: { source, change }, chapter }: Editing): Re
       {chapter?.draft.role === 'exam' && source.type === 'exercise' && (
         <Picker
           label={t.slot}
-          options={[none, ...[...slots].map((value) => ({ value, label: value }))]}
+          options={[none, ...[...slots].map((value) => ({ value, label: getSlotName(value) }))]}
           value={source.slot ?? ''}
           onChange={(slot) => change({ slot: slot || undefined })}
         />

@@ -1,4 +1,5 @@
 import type { ItemRecord, PublicationReply } from '@cahier/core/api/authoring';
+import { createCopyTitle } from '@cahier/core/authoring/copy-title';
 import { CONTENT_LIMITS } from '@cahier/core/content/limits';
 import type { ItemSource, Problem } from '@cahier/core/content/source';
 import { titleFault } from '@cahier/core/content/titles';
@@ -83,7 +84,7 @@ export function useItemActions(record: ItemRecord, copy: WorkingCopy<ItemSource>
       }),
     duplicate: () =>
       run(async (post) => {
-        const title = source.title && `${source.title} (copie)`.slice(0, CONTENT_LIMITS.titleCharacters);
+        const title = createCopyTitle(source.title);
         router.replace(editorHref(await createItem(post, chapterId, { ...source, title })));
         showToast(t.duplicated, 'success');
       }),

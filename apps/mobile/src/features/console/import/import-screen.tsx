@@ -14,7 +14,7 @@ import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
 import { contentStrings } from '../../content/strings';
 import { treeHref } from '../links';
-import { SkillChips } from '../parts/skill-chips';
+import { Picker } from '../parts/picker';
 import { Toggle } from '../parts/toggle';
 import { type PickedFile, pickFile } from '../pick-file';
 import { type Post, useAction, useChapters } from '../server';
@@ -102,11 +102,17 @@ export function ConsoleImportScreen({ chapterId }: { chapterId?: string }): Reac
             value={settings.isPremium}
             onChange={(isPremium) => setSettings({ ...settings, isPremium })}
           />
-          <SkillChips
-            suggested={chapter.skills}
-            value={settings.skills}
-            onChange={(skills) => setSettings({ ...settings, skills })}
-          />
+          {chapter.skills.length > 0 && (
+            <Picker
+              label={t.skill}
+              options={[
+                { value: '', label: t.noSkill },
+                ...chapter.skills.map(({ id, title }) => ({ value: id, label: title })),
+              ]}
+              value={settings.skills[0] ?? ''}
+              onChange={(id) => setSettings({ ...settings, skills: id ? [id] : [] })}
+            />
+          )}
         </>
       )}
       {preview && <ImportRows rows={preview.rows} />}

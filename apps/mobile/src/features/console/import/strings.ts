@@ -8,7 +8,8 @@ export const importStrings = defineStrings({
     formats: { cards: 'Cartes', questions: 'Questions', moodle: 'Moodle' },
     hints: {
       cards: 'Un CSV à deux colonnes, Recto et Verso, ou un export d’Anki en texte brut.',
-      questions: 'Un CSV avec les colonnes Question, Réponse, Mauvaise réponse (autant qu’il en faut) et Explication.',
+      questions:
+        'Un CSV avec les colonnes Question, Réponse et Explication. Pour un QCM, ajoutez A, B, C… ou des colonnes Mauvaise réponse.',
       moodle: 'Un export «\u00A0Moodle XML\u00A0»\u00A0: choix multiples, vrai ou faux, réponses numériques.',
       chapter: 'Une archive zip exportée depuis la console. Ce qui est publié ne change pas.',
     },
@@ -26,6 +27,8 @@ export const importStrings = defineStrings({
     faultyRows: (count: number) => `${countFr(count, 'erreur')}\u00A0: rien ne sera importé`,
     faultyRowsBody: 'Corrigez le fichier, puis choisissez-le de nouveau.',
     notes: 'À savoir',
+    skill: 'Compétence travaillée',
+    noSkill: 'À choisir plus tard',
     preview: 'Aperçu',
     effects: { new: 'Nouveau', replaces: 'Remplace le brouillon', unchanged: 'Déjà là' },
     showMore: (count: number) => `Afficher la suite (${count})`,
@@ -39,7 +42,8 @@ export const importStrings = defineStrings({
     formats: { cards: 'Cards', questions: 'Questions', moodle: 'Moodle' },
     hints: {
       cards: 'A CSV with two columns, Recto and Verso, or a plain text export from Anki.',
-      questions: 'A CSV with the columns Question, Réponse, Mauvaise réponse (as many as needed) and Explication.',
+      questions:
+        'A CSV with the columns Question, Réponse and Explication. For multiple choice, add A, B, C… or Mauvaise réponse columns.',
       moodle: 'A “Moodle XML” export: multiple choice, true or false, numerical answers.',
       chapter: 'A zip archive exported from the console. What is published does not change.',
     },
@@ -57,6 +61,8 @@ export const importStrings = defineStrings({
     faultyRows: (count) => `${countEn(count, 'error')}: nothing will be imported`,
     faultyRowsBody: 'Correct the file, then choose it again.',
     notes: 'Worth knowing',
+    skill: 'Skill practised',
+    noSkill: 'Choose later',
     preview: 'Preview',
     effects: { new: 'New', replaces: 'Replaces the draft', unchanged: 'Already there' },
     showMore: (count) => `Show more (${count})`,

@@ -53,7 +53,7 @@ export function LatexSheet({ onInsert, onClose }: InsertSheetProps): ReactNode {
       <Messages
         tone="warning"
         title={t.notConverted}
-        messages={conversion?.problems.map(({ line, message }) => atLine(line, message)) ?? []}
+        messages={[...new Set(conversion?.problems.map(({ line, message }) => atLine(line, message)))]}
       />
     </Sheet>
   );

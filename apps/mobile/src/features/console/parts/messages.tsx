@@ -1,4 +1,5 @@
 import type { FaultyItem } from '@cahier/core/api/authoring';
+import { applyFrenchTypography } from '@cahier/richtext/markdown/typography';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
@@ -19,7 +20,7 @@ export function Messages({ title, messages, tone }: { title?: string; messages: 
       ) : null}
       {messages.map((message, index) => (
         <Text key={index} variant="caption">
-          {message}
+          {applyFrenchTypography(message)}
         </Text>
       ))}
     </Card>

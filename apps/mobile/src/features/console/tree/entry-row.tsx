@@ -11,6 +11,7 @@ import { editorHref } from '../links';
 import { Badge, StatusBadge } from '../parts/badge';
 import { Markdown } from '../parts/markdown';
 import { consoleStrings } from '../strings';
+import { useSlotName } from '../use-slot-name';
 import { useHasUnsaved } from '../use-working-copy';
 import { treeStrings } from './strings';
 import { type Place, TreeRow } from './tree-row';
@@ -20,6 +21,7 @@ export function EntryRow({ entry, place }: { entry: ItemEntry; place?: Place }):
   const { reports, offer } = useStrings(consoleStrings);
   const { premium } = useStrings(contentStrings);
   const isUnsaved = useHasUnsaved(`/authoring/items/${entry.id}`);
+  const getSlotName = useSlotName();
   const name = entry.label || t.untitled;
   return (
     <TreeRow
@@ -32,6 +34,7 @@ export function EntryRow({ entry, place }: { entry: ItemEntry; place?: Place }):
           {entry.reports > 0 && <Badge tone="wrong" label={reports(entry.reports)} />}
           {entry.hasOffer && <Badge tone="ink" label={offer} />}
           {entry.isReviewed && <Badge tone="ink" label={t.reviewed} />}
+          {entry.slot ? <Badge label={getSlotName(entry.slot)} /> : null}
           {entry.isPremium && <Badge label={premium} />}
           <StatusBadge status={entry.status} isUnsaved={isUnsaved} />
         </>
