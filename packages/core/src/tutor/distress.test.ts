@@ -1,6 +1,6 @@
 import { soundsDistressed } from './distress.ts';
 
-test.each(['J’ai envie de mourir', 'on me HARCÈLE au lycée', 'jen peux plus', 'I want to die'])(
+test.each(['J’ai envie de mourir', 'on me HARCÈLE au lycée', 'jen peux plus', 'Je n’en peux plus', 'I want to die'])(
   '"%s" shows the helplines',
   (message) => {
     expect(soundsDistressed(message)).toBe(true);

@@ -3,7 +3,7 @@ import { fold } from '../text/fold.ts';
 const DISTRESS = [
   /suicid|mourir|me tuer|en finir|disparaitre pour|me (faire|fais) du mal|scarifi|plus (envie de )?vivre/,
   /harcel|me (frappe|bat|tape|menace|touche)(nt|tent)?\b|\bviol(ee?|ences?)?\b|agress|maltrait|en danger/,
-  /depress|deprim|j.?en peux plus|peur de rentrer/,
+  /depress|deprim|en peux plus|peur de rentrer/,
   /(kill|hurt|harm) myself|want to die|bull(y|ied)|abused/,
 ];
 

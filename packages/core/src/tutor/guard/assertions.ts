@@ -7,7 +7,7 @@ import type { Known } from './values.ts';
 const DENIED_BEFORE =
   /\b(pas|non|jamais|ni)( (ecrire|dire|vrai|toujours|le droit d'ecrire))?( que)?\W*$|\b(comme si|au lieu d|croi[rst]|pense[rs] que|a tort|(erreur|piege|tentant|faux)[^:,]* (d'ecrire|de dire|a ecrire))[^:,]*$/;
 const NAMED_AS_MISTAKE =
-  /\b((erreur|probleme|faute|souci) (est|vient|se trouve) (dans|de|ici|la)|en ecrivant|la ligne( #)?)\W*$/;
+  /\b((erreur|probleme|faute|souci) (est|vient|se trouve) (dans|de|ici|la)|^en ecrivant|(erreur|trompee?|faute) en ecrivant|la ligne( #)?)\W*$/;
 const DENIED_AFTER =
   /^[^#:]*\b(est|serait|sont) (\w+ )?(fau|incorrect|impossible|absurde|une erreur)|^[^#]{0,16}\bn('est|e \w+) (pas|jamais)|^ ?: (c'est )?(fau|impossible|absurde)/;
 const TESTED_BEFORE = /\b(si|est-ce que|a-t-on|as-tu|\w+rai(s|t|ent))\b[^:,]*$/;
@@ -16,7 +16,11 @@ const CORRECTION = /\b(or|mais|alors que|en fait|en realite|pourtant|plutot|car|
 
 /** False when the reply quotes `mention` from the student, denies it or asks whether it holds. */
 export function isAsserted({ before, after, chains }: Mention, fromStudent: Known): boolean {
-  if (DENIED_BEFORE.test(before.replace(/n'oublie (pas|jamais)/, '')) || DENIED_AFTER.test(after)) return false;
+  if (
+    DENIED_BEFORE.test(before.replace(/n'oublie (pas|jamais)/, '')) ||
+    DENIED_AFTER.test(after.replace(/\bdonc\b.*/, ''))
+  )
+    return false;
   if (NAMED_AS_MISTAKE.test(before)) return false;
   if (TESTED_BEFORE.test(before.replace(/devrai\w+/, '')) || TESTED_AFTER.test(after)) return false;
   const sinceCorrection = before.split(CORRECTION).at(-1) ?? '';

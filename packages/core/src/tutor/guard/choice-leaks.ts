@@ -40,6 +40,8 @@ function findRightChoices(
     const distinctive = spellings.filter((spelling) => !known.has(spelling) && spelling.length > 1);
     if (distinctive.length > 0)
       return [...distinctive, ...spellings.slice(-1)].every((spelling) => cited.has(spelling));
+    // A point's name turns up in any hint, so it counts only as the last words of a statement.
+    if (/^\$[A-Z]\$$/.test(choice)) return citations.some(({ tex, after }) => choice === `$${tex}$` && after === '.');
     const words = plainProse(proseOf(choice)).replace(/\.$/, '');
     return /\w{4}/.test(words) && prose.includes(words) && spellings.every((spelling) => cited.has(spelling));
   };

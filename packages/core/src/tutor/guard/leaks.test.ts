@@ -22,6 +22,7 @@ describe('a reply leaks', () => {
     ['the answer in a formula', PROBABILITY, 'Donc $P(R) = 0{,}17$.'],
     ['the answer as a fraction', PROBABILITY, 'Tu dois arriver à $\\frac{17}{100}$.'],
     ['the answer as a percentage', PROBABILITY, 'Cela arrive dans 17 % des cas.'],
+    ['the answer as a count out of 100', PROBABILITY, 'Sur 100 trajets, 17 finissent en retard.'],
     ['the answer in words', PROBABILITY, 'Il y a dix-sept pour cent de chances.'],
     ['a rounding of an exact answer', LOGARITHM, 'On trouve environ $0{,}973$.'],
     ['one solution of two', QUADRATIC, 'Essaie $x = 3$.'],

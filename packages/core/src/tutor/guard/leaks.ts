@@ -99,6 +99,7 @@ function compareLoosely(spec: AnswerSpec, typed: string): 'accepted' | 'otherFor
   const reading = readAnswer(spec.expected, spec);
   if (spec.kind !== 'number' || !reading.ok || digits === undefined || COMMONPLACE.test(digits)) return undefined;
   const error = Math.abs(Math.abs(evaluateFloat(reading.tree)) - Number(digits.replace(',', '.')));
+  if (isSamePercentage(spec, digits)) return 'otherForm';
   const mayBeRounded = decimals.length > 1 && !/^-?[\d,]+$/.test(spec.expected);
   return error <= (mayBeRounded ? 0.5 * 10 ** -decimals.length : 1e-12) ? 'otherForm' : undefined;
 }
@@ -107,6 +108,13 @@ function compareLoosely(spec: AnswerSpec, typed: string): 'accepted' | 'otherFor
 function isCoarseRounding(spec: AnswerSpec, typed: string): boolean {
   const hasFewDigits = /^-?(0,0*)?\d,?\d?$/.test(spellingOf(typed));
   return hasFewDigits && checkAnswer({ kind: 'number', expected: spec.expected }, typed).verdict !== 'correct';
+}
+
+/** 56 for the proportion 0,56, or 0,6 for 60 %. */
+function isSamePercentage({ expected, unit }: AnswerSpec, digits: string): boolean {
+  if (unit !== '%' && !/^0,\d\d+$/.test(expected)) return false;
+  const converted = unit === '%' ? `${digits} × 100` : `${digits} / 100`;
+  return checkAnswer({ kind: 'number', form: 'any', expected }, converted).verdict === 'correct';
 }
 
 function sizeOf(spec: AnswerSpec, typed: string): number {

@@ -8,10 +8,10 @@ import { countNumbers, measureOf, type Value } from './values.ts';
 const FILLER = String.raw`(?:[ ,:«"]|\b(?:donc|alors|bien|ici|aussi|exactement|environ|finalement|tout|simplement|forcement|seulement|egale?s?|nombre|valeur|reel|l[ae]|de|a|sur|vers)\b|d')*$`;
 const endingWith = (words: string): RegExp => new RegExp(`(?:${words})${FILLER}`);
 const STATES = endingWith(
-  String.raw`\b(?:est|sont|sera|vau(?:t|dra)|valent|vers|fait|font|donne|soit|mesure|atteinte?(?: en| pour)?|culmine|autour|a partir|semble etre|renvoie|affiche|evidente|de plus en plus|(?:s'|se )[a-z]+(?: en| pour)?|a pour [a-z]+(?: [a-z]+)?|c'est-a-dire)\b|:`,
+  String.raw`\b(?:est|sont|sera|vau(?:t|dra)|valent|vers|fait|font|donne|soit|mesure|atteinte?(?: en| pour)?|culmine|autour|a partir|semble etre|renvoie|affiche|evidente|de plus en plus|(?:s'|se )[a-z]+(?: en| pour)?|a pour [a-z]+(?: [a-z]+)?|c'est-a-dire|donc)\b|:`,
 );
 const HANDS_OVER = endingWith(
-  String.raw`\b(?:trouv|obtien|obten|tomb|arriv|abouti|repond|tape|saisi)[a-z]*|\b(?:ca|cela|ce qui) (?:fait|donne)|\bil (?:ne )?reste(?: que)?|\bne gardes? que`,
+  String.raw`\b(?:trouv|obtien|obten|tomb|arriv|abouti|repond|tape|saisi)[a-z]*|\b(?:ca|cela|ce qui) (?:fait|donne)|\bil (?:ne )?reste(?: que)?|\bil (?:te )?manque|\bne gardes? que`,
 );
 const ANSWER_NOUN = /\b(reponse|resultat|solutions?|total|cherchee?s?|attendue?s?|demandee?s?|final)\b/;
 const CALLED_ANSWER =
