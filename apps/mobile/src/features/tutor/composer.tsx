@@ -22,11 +22,13 @@ const SHORT_QUESTION = 24;
 interface Props {
   conversation: Conversation;
   questionsLeft: number;
+  /** Replaces the limit notice and its upgrade offer with one line, which leaves room for the helplines. */
+  isDistressed: boolean;
   onUpgrade: () => void;
 }
 
 /** The field stays open offline and over the limit: a student in distress must be able to write, and be shown help. */
-export function Composer({ conversation, questionsLeft, onUpgrade }: Props): ReactNode {
+export function Composer({ conversation, questionsLeft, isDistressed, onUpgrade }: Props): ReactNode {
   const t = useStrings(tutorStrings);
   const online = useOnline();
   const isFree = useTier() === 'free';
@@ -35,6 +37,7 @@ export function Composer({ conversation, questionsLeft, onUpgrade }: Props): Rea
   const count = countCharacters(text);
   const excess = count - TUTOR_LIMITS.questionCharacters;
   const canSend = online && !isWaiting && isAskable(text);
+  const limitCaption = isDistressed ? t.limit : t.limitBody;
   const send = () => {
     if (!canSend) return;
     Keyboard.dismiss();
@@ -44,12 +47,11 @@ export function Composer({ conversation, questionsLeft, onUpgrade }: Props): Rea
   return (
     <>
       {!online && <Notice icon={WifiOff} tone="neutral" title={t.offline} message={t.hintsRemain} />}
-      {online && questionsLeft === 0 && (
+      {online && questionsLeft === 0 && !isDistressed && (
         <Notice
           icon={Hourglass}
           tone="warning"
           title={t.limit}
-          message={t.limitBody}
           trailing={isFree && <Chip tone="solid" label="Premium" spokenLabel={t.upgrade} onPress={onUpgrade} />}
         />
       )}
@@ -70,7 +72,7 @@ export function Composer({ conversation, questionsLeft, onUpgrade }: Props): Rea
       />
       <View style={styles.counts}>
         <Text variant="caption" color="soft" style={styles.left}>
-          {t.left(questionsLeft)}
+          {questionsLeft > 0 ? t.left(questionsLeft) : limitCaption}
         </Text>
         <Text variant="caption" color={excess > 0 ? 'wrong' : 'soft'}>
           {count} / {TUTOR_LIMITS.questionCharacters}

@@ -63,12 +63,18 @@ export function TutorSheet({ subject, visible, onClose, onHelped }: Props): Reac
     return <ConsentForm provider={status.provider} onLeave={onClose} />;
   };
 
+  const isDistressed = soundsDistressed(conversation.draft || (conversation.exchanges.at(-1)?.question ?? ''));
   const footer = (
     <>
       {ready && (
-        <Composer conversation={conversation} questionsLeft={ready.questionsLeft} onUpgrade={leaveFor(paywallHref)} />
+        <Composer
+          conversation={conversation}
+          questionsLeft={ready.questionsLeft}
+          isDistressed={isDistressed}
+          onUpgrade={leaveFor(paywallHref)}
+        />
       )}
-      <Helplines isUrgent={soundsDistressed(conversation.draft || (conversation.exchanges.at(-1)?.question ?? ''))} />
+      <Helplines isUrgent={isDistressed} />
     </>
   );
 
