@@ -4,6 +4,7 @@ import { openPack } from '@cahier/core/content/pack';
 import { indexChapter, type SearchEntry } from '@cahier/core/search/index-chapter';
 import { plainText } from '@cahier/richtext/plain-text';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Database } from '../database/database.ts';
 import { type Precompressed, precompress } from '../http/precompressed.ts';
 import { findEdition, listEditions } from './editions.ts';
@@ -21,10 +22,12 @@ type Load<Value> = () => Promise<Value | undefined>;
 
 /** Readers who ask for the same key at once share one load. */
 function createCache<Value extends object>(maxBytes: number, bytesOf: (value: Value) => number) {
+  // A cold server is asked for every chapter at once. Parallel loads would take all its memory and connections.
+  const limitLoads = pLimit(1);
   const cache = new LRUCache<string, Value, Load<Value>>({
     maxSize: maxBytes,
     sizeCalculation: bytesOf,
-    fetchMethod: (_key, _stale, { context: load }) => load(),
+    fetchMethod: (_key, _stale, { context: load }) => limitLoads(load),
     ignoreFetchAbort: true,
   });
   return (key: string, load: Load<Value>) => cache.fetch(key, { context: load });
@@ -56,7 +59,6 @@ export function createLibrary(db: Database): Library {
 
     async searchEntries(tier, grade) {
       const entries: SearchEntry[] = [];
-      // One chapter at a time: a first search then takes neither all the memory nor every connection.
       for (const { chapterId, stamp } of await listEditions(db, grade)) {
         entries.push(...((await indexes(`${tier} ${stamp}`, () => loadIndex(db, chapterId, tier))) ?? []));
       }

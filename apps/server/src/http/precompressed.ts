@@ -8,8 +8,8 @@ const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 
-/** The two higher qualities would keep the first reader of a new pack waiting for seconds. */
-const BROTLI_QUALITY = 9;
+/** Quality 9 makes a pack 2 % smaller, but its encoder takes about 30 MB more. */
+const BROTLI_QUALITY = 6;
 
 /** A JSON reply that is compressed once and sent many times. */
 export interface Precompressed {
