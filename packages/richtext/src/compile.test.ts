@@ -158,3 +158,7 @@ test('any text compiles to plain JSON with no marker left in it', () => {
   });
   fc.assert(compiles, { seed: 1, numRuns: 1000 });
 });
+
+test('a figure opened on the last line is reported at that line', () => {
+  expect(compile('Texte\n```courbe').problems).toContainEqual({ line: 2, message: 'Cette figure est vide.' });
+});

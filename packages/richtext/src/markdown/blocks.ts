@@ -79,7 +79,8 @@ function compileFence(token: Token, line: number, context: Context): Block {
   const language = LANGUAGES.get(keyword(name));
   if (isFigureKind(name)) {
     const { figure, problems } = compileFigure(name, content, context.typeset);
-    for (const problem of problems) context.report(line + problem.line, problem.message);
+    // An empty block has no line of its own, so its problem goes on the opening fence.
+    for (const problem of problems) context.report(content ? line + problem.line : line, problem.message);
     if (figure) return { type: 'figure', figure };
   } else if (!language) {
     context.report(line, `Le bloc « ${name} » est inconnu : ce n’est ni python, ni sortie, ni une figure.`);
