@@ -10,7 +10,7 @@ import { answerQuizQuestion, expandDocument, flipCard, navigateTo, rateCard, rev
 const CONTENT_DIRECTORY = join(import.meta.dirname, '../../content');
 const SCREENSHOT_DIRECTORY = process.env.COURSE_SCREENSHOTS;
 /** TeX, drill placeholders, blanks, directives, box fences and bold markers that the compiler left as text. */
-const RAW_MARKUP = /\\[a-zA-Z]{2,}|\$|\{\{|\[\[[a-z]\w*\]\]|^@\p{L}+|:::|```|(^|\s)\*\*\p{L}|undefined|NaN/gmu;
+const RAW_MARKUP = /\\[a-zA-Z]{2,}|\$|\{\{|\[\[[a-z]\w*\]\]|^@\p{L}+|:::|```|\*\*\p{L}{3}|undefined|NaN/gmu;
 
 const chapterIds = readdirSync(CONTENT_DIRECTORY).flatMap((grade) => readdirSync(join(CONTENT_DIRECTORY, grade)));
 

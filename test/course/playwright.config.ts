@@ -6,7 +6,12 @@ export default defineConfig({
   ...journeys,
   testDir: '.',
   timeout: 600_000,
-  use: { ...journeys.use, viewport: { width: Number(process.env.COURSE_WIDTH ?? 320), height: 720 } },
+  use: {
+    ...journeys.use,
+    contextOptions: { reducedMotion: 'reduce' },
+    serviceWorkers: 'block',
+    viewport: { width: Number(process.env.COURSE_WIDTH ?? 320), height: 720 },
+  },
   webServer: journeys.webServer && {
     ...journeys.webServer,
     command: 'node --import tsx test/support/serve.ts content',
