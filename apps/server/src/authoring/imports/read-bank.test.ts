@@ -74,6 +74,7 @@ describe('questions in a table', () => {
     ['Question;A;B;Réponse\nPair ?;2;3;2', 'Ligne 2 : « 2 » peut être le texte d’un choix ou le rang'],
     ['Question;A;B;Réponse\nPair ?;2;3;D', 'Ligne 2 : « D » ne désigne aucun'],
     ['<?xml version="1.0"?>\n<quiz></quiz>', 'format Moodle'],
+    ['Question;Réponse\nPair ?;V', 'Ligne 2 : « V » est une lettre seule'],
     ['Combien ?;3\nEt là ?;4', 'ligne d’en-tête'],
     ['Question;Réponse\n\nCombien ?;01-févr', 'Ligne 3 : « 01-févr » est une date'],
     ['Question;Réponse\nCombien ?;1.234', 'Ligne 2 : « 1.234 » est ambigu'],

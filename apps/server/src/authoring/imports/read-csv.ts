@@ -112,6 +112,8 @@ function toQuestion(
   if (/^(vrai|faux)$/.test(fold(expected)))
     return { ...question, mode: 'trueFalse', truth: fold(expected) === 'vrai', choices: [] };
 
+  if (/^[A-Z]$/.test(expected) && valuesOf('kind').length === 0)
+    faults.push(`« ${expected} » est une lettre seule : ajouter les colonnes A, B, C…, ou écrire Vrai ou Faux.`);
   if (/^-?[1-9]\d{0,2}\.\d{3}$/.test(expected))
     faults.push(`« ${expected} » est ambigu : écrire une virgule décimale, ou le nombre sans point.`);
   const [[kind = 'nombre'], [form = ''], [tolerance = ''], [unit = '']] = [
