@@ -50,7 +50,7 @@ export function ItemEditor({
   const t = useStrings(editorStrings);
   const { types } = useStrings(contentStrings);
   const wide = useWide();
-  const { id, type, title, body } = copy.source;
+  const { type, title, body } = copy.source;
   const chapter = useChapters().data?.find(({ draft }) => draft.id === record.chapterId);
   const actions = useItemActions(record, copy);
   const editing = { record, copy, actions, chapter };

@@ -47,7 +47,9 @@ function Stretch({ value, added, removed }: Change): ReactNode {
       </Text>
     );
   if (value.length < 3 * CONTEXT_CHARACTERS) return value;
-  return `${value.slice(0, CONTEXT_CHARACTERS)}\n[…]\n${value.slice(-CONTEXT_CHARACTERS)}`;
+  const firstWords = value.slice(0, CONTEXT_CHARACTERS).replace(/\s+\S*$/, '');
+  const lastWords = value.slice(-CONTEXT_CHARACTERS).replace(/^\S*\s+/, '');
+  return `${firstWords}\n[…]\n${lastWords}`;
 }
 
 /** In the words of the content format. */

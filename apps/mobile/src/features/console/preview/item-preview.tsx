@@ -1,8 +1,7 @@
 import type { ExerciseBody, ItemBody } from '@cahier/core/content/items';
 import { canCheck, checkReply } from '@cahier/core/practice/check-reply';
 import { NO_EXERCISE_WORK, questionKeys, resumeWork } from '@cahier/core/practice/exercise-work';
-import { finalAnswersOnly } from '@cahier/core/practice/reply';
-import { EMPTY_REPLY } from '@cahier/core/practice/reply';
+import { finalAnswersOnly, EMPTY_REPLY } from '@cahier/core/practice/reply';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { LessonView } from '../../../ui/rich-text/lesson-view';
