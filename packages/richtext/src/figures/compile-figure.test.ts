@@ -71,6 +71,7 @@ test.each([
   ['signes', 'x : 3 ; 1\nsigne x : +', 1, 'ordre'],
   ['signes', 'x : 0 ; 1 ; 2\nsigne x : +', 2, 'soit 2, et non 1'],
   ['variations', 'x : 0 ; 1\nvariations f : 3 monte 2', 2, 'impossible'],
+  ['courbe', 'f(x) = acos(x)', 1, "« acos » n'existe pas"],
   ['arbre', 'A : 0,6\nB : 0,5', 2, 'somme'],
   ['solide', 'cube ABCDEFGH\npoint I = milieu [AB]\nsection AIB', 3, 'alignés'],
   ['barres', 'catégories a ; b\nsérie 1', 2, '2 valeurs'],

@@ -5,7 +5,13 @@ import type { Tree } from '@cahier/maths/tree/tree';
 import { ungroup } from '@cahier/maths/tree/walk';
 import { refuse } from './fault.ts';
 
+/** The reader would take `acos(a)` for the product a × cos(a), and draw a wrong figure. */
+const INVERSE_TRIGONOMETRIC_CALL = /\ba(?:rc)?(?:cos|sin|tan)(?=\()/;
+
 export function readTree(text: string, vocabulary?: Vocabulary): Tree {
+  const inverseName = INVERSE_TRIGONOMETRIC_CALL.exec(text)?.[0];
+  if (inverseName)
+    refuse(`La fonction « ${inverseName} » n'existe pas dans une figure. Un produit s'écrit « a cos(x) ».`);
   const reading = readMaths(text, vocabulary);
   if (reading.ok) return reading.tree;
   if (reading.error.code === 'empty') refuse('Il manque une valeur.');
