@@ -18,6 +18,8 @@ export function answerToTex(kind: AnswerKind | 'working', text: string, unit?: s
       .map(stepToTex);
     return steps.length === 0 || steps.includes(undefined) ? undefined : steps.join(' \\Leftrightarrow ');
   }
+  // A bare four-digit integer may be a year, which takes no thousands separator.
+  if (/^\d{4}$/.test(text)) return text;
   const reading = readAsTyped(text, { kind, unit });
   return reading.ok ? toTex(reading.tree) : undefined;
 }

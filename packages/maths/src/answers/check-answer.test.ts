@@ -80,6 +80,7 @@ it('never finds an expression incorrect against itself, nor correct once 1 is ad
 
 it.each([
   ['expression', "f'(x) = (x+1)/(2)e^(-x)", '\\dfrac{x + 1}{2} \\mathrm{e}^{-x}'],
+  ['number', '2032', '2032'],
   ['number', '2×-1234,5', '2 \\times \\left(-1\\,234{,}5\\right)'],
   ['interval', ']-∞;α]', '\\left]-\\infty\\,;\\alpha\\right]'],
   ['working', '= sqrt(2)3', '= \\sqrt{2} \\times 3'],

@@ -1,7 +1,12 @@
-import type { Response } from '@cahier/core/content/items';
+import type { Field, Response } from '@cahier/core/content/items';
 import { fieldReply, isFieldRight, latestText, type Reply } from '@cahier/core/practice/reply';
 import { shownAnswer } from '@cahier/core/practice/shown-answer';
-import type { Blanks } from '../../ui/rich-text/blanks';
+import { answerToTex } from '@cahier/maths/answers/answer-tex';
+import type { Blanks, BlankValue } from '../../ui/rich-text/blanks';
+
+function toBlankValue({ spec }: Field, text: string): BlankValue {
+  return text ? { text, tex: answerToTex(spec.kind, text, spec.unit) } : {};
+}
 
 /** What stands in each blank of a table, tree or listing. With no blank it is undefined, so that typing redraws no text. */
 export function blanksOf(response: Response | undefined, reply: Reply, showsSolution: boolean): Blanks | undefined {
@@ -10,12 +15,12 @@ export function blanksOf(response: Response | undefined, reply: Reply, showsSolu
   response.fields.forEach((field, index) => {
     if (!field.blank) return;
     const written = fieldReply(reply, index);
-    const text = latestText(field, written) || undefined;
+    const typed = toBlankValue(field, latestText(field, written));
     const isWrong = written.entry.tokens.length === 0 && written.lines.at(-1)?.remark.status === 'wrong';
-    if (isFieldRight(written)) blanks[field.blank] = { text, state: 'right' };
-    else if (showsSolution) blanks[field.blank] = { text: shownAnswer(field.spec) };
-    else if (isWrong) blanks[field.blank] = { text, state: 'wrong' };
-    else blanks[field.blank] = { text, state: index === reply.focus ? 'active' : undefined };
+    if (isFieldRight(written)) blanks[field.blank] = { ...typed, state: 'right' };
+    else if (showsSolution) blanks[field.blank] = toBlankValue(field, shownAnswer(field.spec));
+    else if (isWrong) blanks[field.blank] = { ...typed, state: 'wrong' };
+    else blanks[field.blank] = { ...typed, state: index === reply.focus ? 'active' : undefined };
   });
   return blanks;
 }

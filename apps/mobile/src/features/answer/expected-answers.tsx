@@ -2,9 +2,11 @@ import type { Field } from '@cahier/core/content/items';
 import { shownAnswer } from '@cahier/core/practice/shown-answer';
 import { answerToTex } from '@cahier/maths/answers/answer-tex';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { CodeText } from './code-text';
 import { Labelled } from './paper/field-label';
 import { answerStrings } from './strings';
@@ -19,14 +21,19 @@ export function ExpectedAnswers({ fields }: { fields: Field[] }): ReactNode {
         {t.expected}
       </Text>
       {fields.map((field, index) => {
-        const { kind } = field.spec;
+        const { kind, unit } = field.spec;
         const text = shownAnswer(field.spec);
         return (
           <Labelled key={index} field={field}>
             {kind === 'python' ? (
               <CodeText>{text}</CodeText>
             ) : (
-              <Tex tex={`\\displaystyle ${answerToTex(kind, text) ?? text}`} plain={text} size={17} />
+              <View style={styles.quantity}>
+                <View style={styles.value}>
+                  <Tex tex={`\\displaystyle ${answerToTex(kind, text, unit) ?? text}`} plain={text} size={17} />
+                </View>
+                {unit ? <Text>{unit}</Text> : null}
+              </View>
             )}
           </Labelled>
         );
@@ -34,3 +41,8 @@ export function ExpectedAnswers({ fields }: { fields: Field[] }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  quantity: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  value: { flexShrink: 1 },
+});

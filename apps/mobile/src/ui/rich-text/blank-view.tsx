@@ -5,14 +5,18 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../icon';
 import { fonts, radius, space } from '../theme';
 import { BLANK_COLORS } from './blanks';
+import { FormulaDrawing } from './formula-drawing';
 import type { Look } from './look';
+import { useCompiler } from './use-compiler';
 
 export const BLANK_WIDTH_EM = 2.4;
 
 /** A box that shows its name until the student fills it in. */
 export function BlankView({ name, look }: { name: string; look: Look }): ReactNode {
   const { colors, fontSize } = look;
-  const { text, state } = look.blanks?.[name] ?? {};
+  const { typeset } = useCompiler();
+  const { text, tex, state } = look.blanks?.[name] ?? {};
+  const result = tex ? typeset?.(tex) : undefined;
   const tone = BLANK_COLORS[state ?? 'idle'];
   const box = {
     minWidth: fontSize * BLANK_WIDTH_EM,
@@ -21,12 +25,19 @@ export function BlankView({ name, look }: { name: string; look: Look }): ReactNo
   };
   return (
     <View style={[styles.box, box, !text && !state && styles.empty]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.text, { fontSize, fontFamily: text ? look.fontFamily : fonts.italic, color: colors[tone.text] }]}
-      >
-        {text || name}
-      </Text>
+      {result?.ok ? (
+        <FormulaDrawing pieces={result.formula.pieces} look={{ ...look, glyphs: result.glyphs, color: tone.text }} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.text,
+            { fontSize, fontFamily: text ? look.fontFamily : fonts.italic, color: colors[tone.text] },
+          ]}
+        >
+          {text || name}
+        </Text>
+      )}
       {state === 'right' || state === 'wrong' ? (
         <Icon icon={state === 'right' ? Check : X} size={fontSize * 0.85} color={tone.text} />
       ) : null}

@@ -1,6 +1,7 @@
 import type { ColorName } from '../theme';
 
-export type BlankValue = { text?: string; state?: 'active' | 'right' | 'wrong' };
+/** `tex` is drawn when present. `text` is spoken, and drawn for Python code or until the typesetter has loaded. */
+export type BlankValue = { text?: string; tex?: string; state?: 'active' | 'right' | 'wrong' };
 
 /** What the student has put in each blank, by name. */
 export type Blanks = Record<string, BlankValue>;

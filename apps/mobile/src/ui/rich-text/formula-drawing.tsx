@@ -1,8 +1,8 @@
 import type { BlankBox, Piece } from '@cahier/richtext/document';
 import { formulaPath } from '@cahier/richtext/formula-path';
 import type { ReactNode } from 'react';
-import { Rect, Text } from 'react-native-svg';
-import { fonts } from '../theme';
+import { Line, Rect } from 'react-native-svg';
+import { BlankContent } from './blank-content';
 import { BLANK_COLORS } from './blanks';
 import { type Look, pixelsPerUnit } from './look';
 import { Path, Svg } from './svg-elements';
@@ -60,11 +60,8 @@ export function FormulaDrawing({ pieces, look, gapAfter = 0 }: Props): ReactNode
 }
 
 function BlankInFormula({ box: { name, ...frame }, look }: { box: BlankBox; look: Look }): ReactNode {
-  const { text, state } = look.blanks?.[name] ?? {};
+  const { state } = look.blanks?.[name] ?? {};
   const tone = BLANK_COLORS[state ?? 'idle'];
-  const shown = text || name;
-  // The formula is already laid out, so a long answer is written smaller.
-  const fontSize = Math.min(frame.height * 0.68, (frame.width * 1.6) / shown.length);
   return (
     <>
       <Rect
@@ -74,17 +71,17 @@ function BlankInFormula({ box: { name, ...frame }, look }: { box: BlankBox; look
         stroke={look.colors[tone.edge]}
         strokeWidth={state ? 100 : 60}
       />
-      <Text
-        x={frame.x + frame.width / 2}
-        y={frame.y + frame.height / 2 + fontSize * CENTRE_TO_BASELINE}
-        textAnchor="middle"
-        textDecoration={state === 'wrong' ? 'line-through' : 'none'}
-        fontFamily={text ? fonts.semibold : fonts.italic}
-        fontSize={fontSize}
-        fill={look.colors[tone.text]}
-      >
-        {shown}
-      </Text>
+      <BlankContent box={{ name, ...frame }} fontSize={frame.height * 0.75} look={look} />
+      {state === 'wrong' && (
+        <Line
+          x1={frame.x}
+          y1={frame.y + frame.height}
+          x2={frame.x + frame.width}
+          y2={frame.y}
+          stroke={look.colors[tone.edge]}
+          strokeWidth={60}
+        />
+      )}
     </>
   );
 }

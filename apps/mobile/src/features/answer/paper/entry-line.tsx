@@ -41,6 +41,8 @@ export function EntryLine({ field, entry, onChange }: Props): ReactNode {
   const text = lineText(field, entry.tokens);
   const line = useRevealedOnChange(`${requests}/${entry.caret}/${text}`);
 
+  const { unit } = field.spec;
+  const showsUnit = unit !== undefined && !field.start && !text.endsWith(unit);
   const isCode = field.spec.kind === 'python';
   const type = (typed: string) => {
     const next = (isCode ? typeCode : typeText)(entry, typed);
@@ -57,6 +59,7 @@ export function EntryLine({ field, entry, onChange }: Props): ReactNode {
               <Handwriting field={field} {...entry} />
             </View>
             {entry.tokens.length === 0 && <Text color="soft">{field.start ? t.answerOrStep : t.yourAnswer}</Text>}
+            {showsUnit && <Text color="soft">{entry.tokens.length === 0 ? ` (${unit})` : ` ${unit}`}</Text>}
           </View>
         </Labelled>
         {!isCode && <Reading field={field} text={text} />}
