@@ -35,7 +35,7 @@ export async function bundleServer(output: string): Promise<void> {
     private: true,
     type: 'module',
     engines: rootPackage.engines,
-    scripts: { start: 'node server.js', operator: 'node operator.js' },
+    scripts: { start: rootPackage.scripts.start.replace('dist/', ''), operator: 'node operator.js' },
     dependencies: Object.fromEntries(INSTALLED.map((name) => [name, serverPackage.dependencies[name]])),
   };
   await writeFile(join(output, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
