@@ -21,6 +21,7 @@ describe('French notation', () => {
     ['A(1~;~-2)', 'A(1;-2)'],
     [tex`\np{12500.5}`, tex`12\,500{,}5`],
     [tex`\np[cm]{0,12345}`, tex`0{,}123\,45\,\mathrm{cm}`],
+    ['|x| - |-3|', tex`|x| - \lvert -3 \rvert`],
     ['15% + 1', tex`15\% + 1`],
     ['x² ≤ f’(x)', tex`x^2 \leqslant f'(x)`],
     [tex`\Coord{1}{\frac12}`, tex`\left(1;\frac12\right)`],

@@ -8,10 +8,11 @@ const LENGTH = /^ ?-?[\d.,]+ ?[a-z]{2} ?$/;
 
 type Opener = { token: string; separated: boolean };
 
-/** TeX reads `2,5` as a list and `]-1;0[` as a subtraction. This gives them their French meaning. */
+/** TeX reads `2,5` as a list and `]-1;0[` or `|-3|` as a subtraction. This gives them their French meaning. */
 export function applyFrenchSpacing(tokens: string[]): string[] {
   const result: string[] = [];
   const openers: Opener[] = [];
+  let isInAbsoluteValue = false;
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index] ?? '';
     const end = verbatimEnd(tokens, index);
@@ -22,6 +23,10 @@ export function applyFrenchSpacing(tokens: string[]): string[] {
       result.push('{,}');
     } else if (token === '[' || token === ']') {
       result.push(classifyBracket(token, openers));
+    } else if (token === '|') {
+      isInAbsoluteValue = !isInAbsoluteValue;
+      const precedesSign = /^ ?[-+]/.test(tokens.slice(index + 1, index + 3).join(''));
+      result.push(isInAbsoluteValue && precedesSign ? '\\mathopen{|}' : token);
     } else if (token === ';') {
       while (SMALL_SPACES.has(result.at(-1) ?? '')) result.pop();
       while (SMALL_SPACES.has(tokens[index + 1] ?? '')) index++;

@@ -58,7 +58,7 @@ export function InlineText({ content, look, headingLevel, marker }: Props): Reac
       style={[styles.lines, inheritedStyle(style), look.align && { justifyContent: FLEX_ALIGN[look.align] }]}
     >
       {marker}
-      {wordsOf(content).map((word, index) => renderWord(word, index, style, look))}
+      {wordsOf(content, look).map((word, index) => renderWord(word, index, style, look))}
     </View>
   );
 }
@@ -105,10 +105,14 @@ function renderPart(part: Part, spaced: boolean, key: number, style: TextStyle, 
         </Text>
       );
     }
-    case 'piece': {
-      const gap = marginRight + (part.piece.gap ?? 0) * pixelsPerUnit(look);
-      const drawing = <FormulaDrawing key={key} pieces={[part.piece]} look={look} gapAfter={gap} />;
-      return needsScrolling(part.piece.width, look) ? <SideScroll key={key}>{drawing}</SideScroll> : drawing;
+    case 'pieces': {
+      const gap = marginRight + (part.pieces.at(-1)?.gap ?? 0) * pixelsPerUnit(look);
+      const drawing = <FormulaDrawing key={key} pieces={part.pieces} look={look} gapAfter={gap} />;
+      return part.pieces.some(({ width }) => needsScrolling(width, look)) ? (
+        <SideScroll key={key}>{drawing}</SideScroll>
+      ) : (
+        drawing
+      );
     }
     case 'blank':
       return (

@@ -64,15 +64,16 @@ export function TableView({ table, look }: { table: Extract<Block, { type: 'tabl
   );
 }
 
+const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
+
 /** Flexbox has no table layout, so each column gets an estimated width and a share of the spare room. */
 function sizeColumn(cells: Inline[][], look: Look): { width: number; flexGrow: number } {
-  const sum = (widths: number[]) => widths.reduce((total, width) => total + width, 0);
   // A line may also break after a hyphen.
   const breakable = cells.map((cell) =>
     cell.map((span) => (typeof span === 'string' ? span.replaceAll('-', '- ') : span)),
   );
   const words = breakable.map((cell) =>
-    wordsOf(cell).map(({ parts }) => sum(parts.map((part) => widthOf(part, look)))),
+    wordsOf(cell, look).map(({ parts }) => sum(parts.map((part) => widthOf(part, look)))),
   );
   const longestCell = Math.max(look.fontSize, ...words.map(sum));
   const narrowest = Math.max(look.fontSize, longestCell / LINES_PER_CELL, ...words.flat());
@@ -83,8 +84,8 @@ function widthOf(part: Part, look: Look): number {
   switch (part.type) {
     case 'text':
       return textWidthOf(part.text, look);
-    case 'piece':
-      return part.piece.width * pixelsPerUnit(look) + look.fontSize / 3;
+    case 'pieces':
+      return sum(part.pieces.map(({ width }) => width)) * pixelsPerUnit(look) + look.fontSize / 3;
     case 'blank':
       return Math.max(
         BLANK_WIDTH_EM * look.fontSize,

@@ -1,13 +1,20 @@
 import type { Blank, CodeSpan, Inline, Piece, StyledText } from '@cahier/richtext/document';
 import { inlineText } from '@cahier/richtext/plain-text';
 import type { Blanks } from './blanks';
+import { type Look, pixelsPerUnit } from './look';
+import { widthOf } from './wrap-pieces';
 
-export type Part = StyledText | Blank | { type: 'piece'; piece: Piece } | { type: 'break' };
+export type Part = StyledText | Blank | { type: 'pieces'; pieces: Piece[] } | { type: 'break' };
 
 /** Parts that stay on one line, such as a formula and its comma. `spaced` when a space follows. */
 export type Word = { parts: Part[]; spaced: boolean };
 
-export function wordsOf(content: Inline[]): Word[] {
+/** A formula that takes at most this share of a line moves to the next line whole, instead of breaking. */
+const MAX_UNBROKEN_SHARE = 0.75;
+
+export function wordsOf(content: Inline[], look: Look): Word[] {
+  // A table cell has no known width, so its formulas keep all their break points.
+  const maxUnbrokenWidth = Number.isFinite(look.room) ? (MAX_UNBROKEN_SHARE * look.room) / pixelsPerUnit(look) : 0;
   const words: Word[] = [];
   let parts: Part[] = [];
   const endWord = (spaced: boolean) => {
@@ -22,9 +29,11 @@ export function wordsOf(content: Inline[]): Word[] {
         if (text) parts.push({ ...span, text });
       }
     } else if (span.type === 'formula') {
-      for (const [index, piece] of span.formula.pieces.entries()) {
+      const { pieces } = span.formula;
+      const groups = widthOf(pieces) <= maxUnbrokenWidth ? [pieces] : pieces.map((piece) => [piece]);
+      for (const [index, group] of groups.entries()) {
         if (index > 0) endWord(false);
-        parts.push({ type: 'piece', piece });
+        parts.push({ type: 'pieces', pieces: group });
       }
     } else if (span.type === 'break') {
       endWord(false);

@@ -1,20 +1,21 @@
 import { entryTex } from '@cahier/core/keypad/print-entry';
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
+import { useFontScale } from '../../../ui/font-scale';
 import { Icon, type IconShape } from '../../../ui/icon';
 import { FormulaView } from '../../../ui/rich-text/formula-view';
 import { useCompiler } from '../../../ui/rich-text/use-compiler';
 import { Text } from '../../../ui/text';
-import { radius, useTheme } from '../../../ui/theme';
+import { fontScales, radius, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { keyNames } from './strings';
 
-const ICONS: Record<string, IconShape> = { left: ChevronLeft, right: ChevronRight, erase: Delete, shift: ArrowBigUp };
+const ICONS: Record<string, IconShape> = { left: ArrowLeft, right: ArrowRight, erase: Delete, shift: ArrowBigUp };
 const PAGE_FACES: Record<string, string> = { main: '123', symbols: '{ ; }', letters: 'abc' };
 const STRUCTURE_FACES: Record<string, { tex: string; plain: string }> = {
   fraction: { tex: '\\frac{\\square}{\\square}', plain: '/' },
@@ -45,16 +46,18 @@ export const Key = memo(function Key({ name, isCode, onPress }: Props): ReactNod
 
 function Face({ name, isCode }: Omit<Props, 'onPress'>): ReactNode {
   const { typeset } = useCompiler();
+  // `FormulaView` multiplies its size by the font scale, with no limit.
+  const formulaSize = 19 * Math.min(1, fontScales.maxInGrid / useFontScale());
   const [icon, page, structure] = [ICONS[name], PAGE_FACES[name], isCode ? undefined : STRUCTURE_FACES[name]];
   if (icon) return <Icon icon={icon} size={20} />;
   const result = isCode || page ? undefined : typeset?.(structure?.tex ?? entryTex([name]));
-  if (result?.ok) return <FormulaView formula={result.formula} glyphs={result.glyphs} size={19} />;
+  if (result?.ok) return <FormulaView formula={result.formula} glyphs={result.glyphs} size={formulaSize} />;
   return (
     <Text
       variant={page || name.length > 2 ? 'label' : 'reading'}
       color={page ? 'ink' : 'text'}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={fontScales.maxInGrid}
     >
       {page ?? structure?.plain ?? name}
     </Text>
