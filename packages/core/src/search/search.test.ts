@@ -52,6 +52,11 @@ test('a chapter is found by its title or its skills, without bringing all its it
   expect(idsFor('derivation bille')).toEqual(['speed']);
 });
 
+test('an abbreviation finds the words that it stands for', () => {
+  const continuity = { ...chapter, skills: [{ title: 'Appliquer le théorème des valeurs intermédiaires' }], items: [] };
+  expect(search(indexChapter(continuity, [], plainText), 'TVI')).toHaveLength(1);
+});
+
 test('a locked item is found by its title alone, and a solution is never searched', () => {
   expect(search(entries, 'extremum')).toEqual([{ ...locked, chapterId: 'deriv', excerpt: '' }]);
   expect(idsFor('quarante')).toEqual([]);

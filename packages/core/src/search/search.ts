@@ -7,6 +7,12 @@ export const QUERY_MAX_LENGTH = 100;
 const MAX_HITS = 40;
 const EXCERPT = { before: 40, length: 140 };
 const SMALL_WORDS = new Set('a au aux d de des du en et l la le les un une'.split(' '));
+/** What students call a notion, and the words that the course uses. Both are in search form. */
+const ABBREVIATIONS = new Map([
+  ['tvi', ['valeurs', 'intermediaires']],
+  ['ipp', ['par', 'parties']],
+  ['equadiff', ['equation', 'differentielle']],
+]);
 
 const POINTS = { inTitle: 20, inText: 2, inChapterTitle: 3 };
 /** Someone who searches usually wants the course before the practice. */
@@ -38,7 +44,8 @@ export function search(entries: SearchEntry[], query: string): SearchHit[] {
 function termsOf(query: string): string[] {
   const words = searchForm(tidy(query.slice(0, QUERY_MAX_LENGTH)))
     .split(' ')
-    .filter(Boolean);
+    .filter(Boolean)
+    .flatMap((word) => ABBREVIATIONS.get(word) ?? word);
   const telling = words.filter((word) => !SMALL_WORDS.has(word));
   const singular = (word: string): string => (word.length > 4 ? word.replace(/[sx]$/, '') : word);
   return (telling.length > 0 ? telling : words).map((word) => ` ${singular(word)}`);

@@ -39,7 +39,11 @@ export function QuestionBlock({ question, work, number, blanks, onReopen, childr
 
   return (
     <View ref={block} collapsable={false} style={styles.block}>
-      {question.lead && <RichText document={question.lead} blanks={blanks} />}
+      {question.lead && (
+        <View style={[styles.lead, { borderColor: colors.line }]}>
+          <RichText document={question.lead} blanks={blanks} />
+        </View>
+      )}
       {number !== undefined && (
         <View style={[styles.heading, { borderColor: colors.line }]}>
           <Text role="heading" aria-level={2} variant="strong" color={onReopen ? 'soft' : 'ink'}>
@@ -56,6 +60,7 @@ export function QuestionBlock({ question, work, number, blanks, onReopen, childr
 
 const styles = StyleSheet.create({
   block: { gap: space.md },
+  lead: { paddingTop: space.md, borderTopWidth: 1 },
   heading: {
     minHeight: sizes.target,
     marginBottom: -space.md,

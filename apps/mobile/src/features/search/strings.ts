@@ -10,7 +10,7 @@ export const searchStrings = defineStrings({
     chapter: 'Chapitre',
     nothing: 'Aucun résultat',
     nothingBody: 'Essaie avec un seul mot, ou seulement son début.',
-    deviceOnly: 'Hors ligne, la recherche porte sur les titres et sur les chapitres de cet appareil.',
+    deviceOnly: 'Sans réponse du serveur, la recherche porte sur les titres et sur les chapitres de cet appareil.',
   },
   en: {
     title: 'Search',
@@ -21,6 +21,6 @@ export const searchStrings = defineStrings({
     chapter: 'Chapter',
     nothing: 'No results',
     nothingBody: 'Try a single French word, or just its beginning.',
-    deviceOnly: 'Offline, search covers titles and the chapters on this device.',
+    deviceOnly: 'With no reply from the server, search covers titles and the chapters on this device.',
   },
 });

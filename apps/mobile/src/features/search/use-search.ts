@@ -13,7 +13,7 @@ import { usePacks } from '../../data/packs/use-pack';
 import { useOnline } from '../../data/use-online';
 
 const TYPING_PAUSE_MS = 200;
-const PATIENCE_MS = 4000;
+const REQUEST_TIMEOUT_MS = 4000;
 
 interface Results {
   /** Undefined until the first answer. */
@@ -31,7 +31,7 @@ export function useSearch(text: string): Results {
     queryFn: ({ signal }) =>
       api.request<SearchReply>('GET', `/search?${new URLSearchParams({ q: query })}`, {
         signal,
-        timeoutMs: PATIENCE_MS,
+        timeoutMs: REQUEST_TIMEOUT_MS,
       }),
     enabled: online,
     placeholderData: keepPreviousData,
