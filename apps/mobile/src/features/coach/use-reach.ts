@@ -3,15 +3,19 @@ import { useMemo } from 'react';
 import { useCatalogue } from '../../data/catalogue/use-catalogue';
 import { useDeviceFields } from '../../data/device-context';
 import { tierServed } from '../../data/packs/pack-library';
+import type { PackIndex } from '../../data/packs/pack-shelf';
 import { usePacks } from '../../data/packs/use-pack';
 import { useOnline } from '../../data/use-online';
+
+const NO_PACKS: PackIndex = {};
 
 export function useReach(): Reach {
   const online = useOnline();
   const { tier, owner, index } = useDeviceFields(({ tier, replica, packs }) => ({
     tier,
     owner: replica.owner,
-    index: packs,
+    // Online, the index is not needed, and each stored pack would make every screen plan again.
+    index: online ? NO_PACKS : packs,
   }));
   const chapters = useCatalogue().data?.chapters ?? [];
   const outdated = online ? [] : chapters.filter(({ id, version }) => (index[id]?.version ?? version) !== version);

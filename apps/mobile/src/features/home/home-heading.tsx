@@ -20,7 +20,8 @@ export function HomeHeading(): ReactNode {
   const { streak } = useStrings(progressStrings);
   const grade = useSetting('grade');
   const today = useToday();
-  const streakDays = useRecords((records) => streakOf(records, today).days);
+  const activeDays = useRecords((records) => records.activeDays);
+  const streakDays = streakOf({ activeDays }, today).days;
   if (!grade) return null;
 
   const daysLeft = daysToExam(grade, today);
