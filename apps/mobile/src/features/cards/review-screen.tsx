@@ -2,12 +2,10 @@ import type { CatalogueChapter } from '@cahier/core/content/catalogue';
 import { startedChapters } from '@cahier/core/study/progress';
 import { accessibleCards } from '@cahier/core/study/review-queue';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useCatalogue } from '../../data/catalogue/use-catalogue';
 import { useTier } from '../../data/entitlement/use-tier';
-import { usePacks } from '../../data/packs/use-pack';
 import { useRecords } from '../../data/records/use-records';
-import { useReviewQueue } from '../../data/records/use-review-queue';
 import { useSession } from '../../data/session/use-session';
 import { useOnline } from '../../data/use-online';
 import { useToday } from '../../data/use-today';
@@ -21,7 +19,7 @@ import { NotReady } from '../content/not-ready';
 import { AllDone } from './all-done';
 import { CardScreen } from './card-screen';
 import { cardStrings } from './strings';
-import { useSitting } from './use-sitting';
+import { useReviewSitting } from './use-review-sitting';
 
 export function ReviewScreen(): ReactNode {
   const today = useToday();
@@ -34,18 +32,14 @@ function TodaysReview(): ReactNode {
   const t = useStrings(cardStrings);
   const catalogue = useCatalogue();
   const online = useOnline();
-  const queue = useReviewQueue();
-  const { packs, loading, unavailable, retry } = usePacks(useEverSeen(queue.map((card) => card.chapterId)));
-  const sitting = useSitting(queue, packs);
-  // Waiting for every pack keeps a late one from swapping the card under the student's eyes.
-  if (sitting.card && !loading) return <CardScreen title={t.title} sitting={sitting} card={sitting.card} />;
+  const { sitting, unavailableCount, retry } = useReviewSitting();
+  if (sitting.card) return <CardScreen title={t.title} sitting={sitting} card={sitting.card} />;
 
   function whyNoCard(): ReactNode {
     if (catalogue.status !== 'ready') return <NotReady {...catalogue} />;
-    if (loading) return <LoadingState />;
-    const outOfReach = queue.filter((card) => unavailable.includes(card.chapterId)).length;
+    if (sitting.remaining.length > 0) return <LoadingState />;
     const Failure = online ? ErrorState : OfflineState;
-    if (outOfReach > 0) return <Failure message={t.unavailable(outOfReach)} onRetry={retry} />;
+    if (unavailableCount > 0) return <Failure message={t.unavailable(unavailableCount)} onRetry={retry} />;
     return (
       <>
         <AllDone chapters={catalogue.data.chapters} />
@@ -55,14 +49,6 @@ function TodaysReview(): ReactNode {
   }
 
   return <Screen title={t.title}>{whyNoCard()}</Screen>;
-}
-
-/** A chapter leaves the queue with its last rating, but a second look still needs its pack. */
-function useEverSeen(ids: string[]): string[] {
-  const [seen, setSeen] = useState<string[]>([]);
-  const all = [...new Set([...seen, ...ids])];
-  if (all.length > seen.length) setSeen(all);
-  return seen;
 }
 
 function Decks({ chapters }: { chapters: CatalogueChapter[] }): ReactNode {

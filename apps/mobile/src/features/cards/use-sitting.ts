@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useSave } from '../../data/records/use-save';
 
 export interface Sitting {
-  /** The card on show, until the sitting is over. */
+  /** The card on show. Undefined while its pack is loading, and once the sitting is over. */
   card: Flashcard | undefined;
   /** Starts with the card on show. */
   remaining: QueuedCard[];
@@ -16,9 +16,9 @@ export interface Sitting {
 
 /**
  * Goes through the cards of `queue` that `packs` hold. The queue may change meanwhile, since cards can be rated on
- * another screen or another device.
+ * another screen or another device. The cards of `pendingChapterIds`, whose packs are yet to load, keep their turn.
  */
-export function useSitting(queue: QueuedCard[], packs: OpenPack[]): Sitting {
+export function useSitting(queue: QueuedCard[], packs: OpenPack[], pendingChapterIds?: ReadonlySet<string>): Sitting {
   const save = useSave();
   const [ratedIds, setRatedIds] = useState<string[]>([]);
   const [secondLooks, setSecondLooks] = useState<QueuedCard[]>([]);
@@ -28,7 +28,8 @@ export function useSitting(queue: QueuedCard[], packs: OpenPack[]): Sitting {
   const cards = packs.flatMap((pack) => pack.items.filter((item) => item.type === 'card'));
   const atHand = new Set(cards.map(({ id }) => id));
   const unrated = queue.filter(({ cardId }) => !ratedIds.includes(cardId));
-  const remaining = whileSaving ?? [...unrated, ...secondLooks].filter(({ cardId }) => atHand.has(cardId));
+  const isAvailable = ({ cardId, chapterId }: QueuedCard) => atHand.has(cardId) || pendingChapterIds?.has(chapterId);
+  const remaining = whileSaving ?? [...unrated, ...secondLooks].filter(isAvailable);
   const card = cards.find(({ id }) => id === remaining[0]?.cardId);
 
   async function rate(rating: Rating): Promise<void> {

@@ -5,7 +5,7 @@ import { Redirect } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePacks } from '../../../data/packs/use-pack';
+import { usePack, usePacks } from '../../../data/packs/use-pack';
 import { useStrings } from '../../../i18n/strings';
 import { Header } from '../../../ui/header';
 import { ProgressBar } from '../../../ui/progress-bar';
@@ -43,10 +43,9 @@ interface Props {
 
 function CurrentStep({ title, run, step, onChange }: Props): ReactNode {
   const t = useStrings(sessionStrings);
-  // All are fetched at the start, so that a tunnel cannot cut the session short.
-  const pack = usePacks(run.remaining.map(({ chapterId }) => chapterId)).packs.find(
-    ({ chapterId }) => chapterId === step.chapterId,
-  );
+  const { status, data: pack } = usePack(step.chapterId);
+  // The other packs are fetched right after the first, so that losing the connection cannot cut the session short.
+  usePacks(status === 'loading' ? [] : run.remaining.map(({ chapterId }) => chapterId));
   const isWithdrawn = useItemSummary(step.itemId).status === 'missing';
   const item = isWithdrawn ? undefined : pack?.items.find(({ id }) => id === step.itemId);
   const isFetching = useIsFetching() > 0;
