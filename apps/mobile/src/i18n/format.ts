@@ -13,9 +13,16 @@ export function formatSize(bytes: number, language: Language): string {
   return kilobytes < 1000 ? `${kilobytes}\u00A0${kilo}` : `${formatNumber(kilobytes / 1000, language)}\u00A0${mega}`;
 }
 
+// Constructing a formatter costs far more than using it, and lists format a day in each row.
+const dayFormatters = new Map<string, Intl.DateTimeFormat>();
+
 /** `day` is a calendar date, YYYY-MM-DD: it is read and printed in UTC so that no time zone shifts it. */
 export function formatDay(day: string, language: Language, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' }).format(new Date(day));
+  const key = JSON.stringify([language, options]);
+  const formatter =
+    dayFormatters.get(key) ?? new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone: 'UTC' });
+  dayFormatters.set(key, formatter);
+  return formatter.format(new Date(day));
 }
 
 /** "7 février 2027": the day of that instant, where the device is. */

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useTheme } from './theme';
 
@@ -12,11 +12,11 @@ interface Props {
   color?: ColorName;
 }
 
-export function Icon({ icon: Shape, size = 22, color = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ icon: Shape, size = 22, color = 'text' }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Shape size={size} color={colors[color]} />
     </View>
   );
-}
+});

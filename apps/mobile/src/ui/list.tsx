@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './card';
 import { Icon, type IconShape } from './icon';
@@ -7,6 +7,10 @@ import { Text } from './text';
 import { type ColorName, space, useTheme } from './theme';
 import type { Tone } from './tones';
 import { Touchable } from './touchable';
+import { useRenderLimit } from './use-render-limit';
+
+/** About one screen. */
+const INITIAL_ROW_COUNT = 10;
 
 export function Section({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   return (
@@ -23,10 +27,11 @@ export function Section({ title, children }: { title?: string; children: ReactNo
 
 /** Rows that share one card. */
 export function List({ title, tone, children }: { title?: string; tone?: Tone; children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children).slice(0, useRenderLimit(INITIAL_ROW_COUNT));
   return (
     <Section title={title}>
       <Card tone={tone} style={styles.list}>
-        <View style={styles.rows}>{children}</View>
+        <View style={styles.rows}>{rows}</View>
       </Card>
     </Section>
   );

@@ -1,5 +1,5 @@
 import type { Document } from '@cahier/richtext/document';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { Blocks } from './block-view';
@@ -9,14 +9,14 @@ interface Props extends LookProps {
   document: Document;
 }
 
-export function RichText({ document, ...props }: Props): ReactNode {
+export const RichText = memo(function RichText({ document, ...props }: Props): ReactNode {
   const look = useLook(document, props);
   return (
     <View style={styles.blocks}>
       <Blocks blocks={document.blocks} look={look} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   blocks: { gap: space.md, flexShrink: 1, maxWidth: '100%' },

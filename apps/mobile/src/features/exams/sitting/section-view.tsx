@@ -9,8 +9,12 @@ import type { Blanks } from '../../../ui/rich-text/blanks';
 import { RichText } from '../../../ui/rich-text/rich-text';
 import { Text } from '../../../ui/text';
 import { space, useTheme } from '../../../ui/theme';
+import { useRenderLimit } from '../../../ui/use-render-limit';
 import { blanksOf, uniteBlanks } from '../../answer/blanks';
 import { exerciseStrings } from '../../exercise/strings';
+
+/** About one screen. */
+const INITIAL_QUESTION_COUNT = 3;
 
 interface Props {
   section: PaperSection;
@@ -35,15 +39,16 @@ export function SectionView({
   const t = useStrings(exerciseStrings);
   const { colors } = useTheme();
   const isProblem = section.number > 0;
+  const renderLimit = useRenderLimit(INITIAL_QUESTION_COUNT);
 
-  return section.exercises.map((exercise) => {
+  return section.exercises.slice(0, renderLimit).map((exercise) => {
     const questions = questionsOf(exercise);
     const filled = questions.map(({ question, reply }) => blanksOf(question.response, reply, showsSolution));
     const statement = <Passage document={exercise.statement} blanks={uniteBlanks(filled)} />;
     return (
       <Fragment key={exercise.id}>
         {isProblem && statement}
-        {questions.map((asked, index) => {
+        {questions.slice(0, renderLimit).map((asked, index) => {
           const blanks = uniteBlanks(filled.slice(index));
           const name = t.question(firstNumberOf(exercise, section) + index);
           return (
