@@ -66,10 +66,11 @@ export function attemptedItems(evidence: Records['evidence']): ReadonlySet<strin
 /** The course chapters in which the student has worked, or that they ticked as seen in class. */
 export function startedChapters(chapters: readonly CatalogueChapter[], records: Records): CatalogueChapter[] {
   const quizzed = new Set(Object.values(records.quizAttempts).map((attempt) => attempt.chapterId));
-  const touched = new Set(Object.keys(records.cards));
-  for (const { itemId, state } of Object.values(records.progress)) if (state !== 'notStarted') touched.add(itemId);
   const attempted = attemptedItems(records.evidence);
-  const isTouched = ({ id }: ItemSummary) => touched.has(id) || attempted.has(id);
+  const isTouched = ({ id }: ItemSummary) =>
+    attempted.has(id) ||
+    Object.hasOwn(records.cards, id) ||
+    (records.progress[id]?.state ?? 'notStarted') !== 'notStarted';
   return chapters.filter(
     ({ id, role, items }) =>
       role === 'course' && (quizzed.has(id) || records.tickedChapters[id]?.ticked || items.some(isTouched)),

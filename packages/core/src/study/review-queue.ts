@@ -1,6 +1,6 @@
 import { canOpen, type Tier } from '../content/access.ts';
 import type { CatalogueChapter } from '../content/catalogue.ts';
-import type { Day } from './days.ts';
+import { compareDays, type Day } from './days.ts';
 import { startedChapters } from './progress.ts';
 import type { Records } from './records.ts';
 import type { Rating } from './scheduling.ts';
@@ -17,22 +17,22 @@ export interface QueuedCard {
 
 /** Every card of these chapters that the student may open, in order. */
 export function accessibleCards(chapters: readonly CatalogueChapter[], tier: Tier): QueuedCard[] {
-  return chapters.flatMap((chapter) =>
-    chapter.items
-      .filter((item) => item.type === 'card' && canOpen(item, tier))
-      .map((item) => ({ cardId: item.id, chapterId: chapter.id })),
-  );
+  const cards: QueuedCard[] = [];
+  for (const { id: chapterId, items } of chapters) {
+    for (const item of items)
+      if (item.type === 'card' && canOpen(item, tier)) cards.push({ cardId: item.id, chapterId });
+  }
+  return cards;
 }
 
 /** Longest overdue first. */
 function dueAmong(cards: QueuedCard[], records: Records, day: Day): QueuedCard[] {
-  return cards
-    .flatMap((card) => {
-      const dueDate = records.cards[card.cardId]?.dueDate;
-      return dueDate && dueDate <= day ? [{ card, dueAt: Date.parse(dueDate) }] : [];
-    })
-    .sort((a, b) => a.dueAt - b.dueAt)
-    .map(({ card }) => card);
+  const due: { card: QueuedCard; dueDate: Day }[] = [];
+  for (const card of cards) {
+    const dueDate = records.cards[card.cardId]?.dueDate;
+    if (dueDate && dueDate <= day) due.push({ card, dueDate });
+  }
+  return due.sort((a, b) => compareDays(a.dueDate, b.dueDate)).map(({ card }) => card);
 }
 
 function unseenAmong(cards: QueuedCard[], records: Records): QueuedCard[] {
