@@ -38,7 +38,11 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, bu
       onPress={() => onPress()}
       style={[styles.button, ground && { backgroundColor: colors[ground] }, disabled && styles.disabled, style]}
     >
-      {busy ? <ActivityIndicator color={colors[text]} /> : icon && <Icon icon={icon} size={20} color={text} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[text]} />
+      ) : (
+        icon && <Icon icon={icon} size={20} color={text} />
+      )}
       <Text variant="strong" color={text} align="center" style={styles.label}>
         {label}
       </Text>

@@ -26,7 +26,7 @@ export function Chip({ label, spokenLabel, icon, tone, onPress, selected, disabl
   const pill = (
     <View style={[styles.pill, { backgroundColor: colors[ground] }]}>
       {busy ? (
-        <ActivityIndicator size={16} color={colors[text]} />
+        <ActivityIndicator aria-hidden size={16} color={colors[text]} />
       ) : (
         icon && <Icon icon={icon} size={16} color={text} />
       )}

@@ -9,7 +9,8 @@ import { IconButton } from './icon-button';
 import { PageTitle } from './page-title';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { space } from './theme';
+import { fontScales, space } from './theme';
+import { useLargeText } from './use-large-text';
 
 interface Props {
   title?: string;
@@ -26,6 +27,7 @@ interface Props {
 
 export function Header({ title, leave = 'back', fallback, onLeave, children, trailing }: Props): ReactNode {
   const t = useStrings(uiStrings);
+  const isLargeText = useLargeText();
   return (
     <View style={styles.header}>
       {title ? <PageTitle title={title} /> : null}
@@ -37,7 +39,12 @@ export function Header({ title, leave = 'back', fallback, onLeave, children, tra
       <View style={styles.middle}>
         {children ??
           (title ? (
-            <Text role="heading" variant="strong" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant="strong"
+              numberOfLines={isLargeText ? 3 : 2}
+              maxFontSizeMultiplier={fontScales.maxTitle}
+            >
               {title}
             </Text>
           ) : null)}

@@ -5,6 +5,7 @@ import { Icon, type IconShape } from './icon';
 import { Text } from './text';
 import { radius, space } from './theme';
 import { type Tone, TONES } from './tones';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   icon: IconShape;
@@ -17,8 +18,9 @@ interface Props {
 /** A banner within a screen. Screen readers announce it when it appears. */
 export function Notice({ icon, title, message, tone = 'ink', trailing }: Props): ReactNode {
   const { text } = TONES[tone];
+  useAnnouncement(message ? `${title}\n${message}` : title);
   return (
-    <Card role="status" aria-live="polite" tone={tone} style={styles.notice}>
+    <Card role="status" tone={tone} style={styles.notice}>
       <Icon icon={icon} size={20} color={text} />
       <View style={styles.words}>
         <Text variant="label" color={text}>

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scrollRegionProps, useScreenFocus } from './keyboard-access';
 import { PageTitle } from './page-title';
 import { Text } from './text';
 import { sizes, space, useTheme } from './theme';
@@ -26,18 +27,24 @@ export function Screen(props: Props): ReactNode {
   const { title, header, footer, tray, scroll = true, scrollRef, scrollProps, maxWidth = sizes.column } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const contentRef = useScreenFocus();
   const column = [styles.column, { maxWidth }];
   const contentStyle = [
     column,
     styles.content,
     { paddingTop: header ? space.xs : space.xl, paddingBottom: space.lg + (footer || tray ? 0 : insets.bottom) },
   ];
-  const heading = title ? (
-    <>
-      <PageTitle title={title} />
-      <Text variant="title">{title}</Text>
-    </>
-  ) : null;
+  const content = (
+    <View ref={contentRef} tabIndex={-1} style={[contentStyle, !scroll && styles.fill]}>
+      {title ? (
+        <>
+          <PageTitle title={title} />
+          <Text variant="title">{title}</Text>
+        </>
+      ) : null}
+      {props.children}
+    </View>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -53,17 +60,14 @@ export function Screen(props: Props): ReactNode {
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
+          {...scrollRegionProps}
           {...scrollProps}
-          contentContainerStyle={contentStyle}
+          contentContainerStyle={styles.grow}
         >
-          {heading}
-          {props.children}
+          {content}
         </ScrollView>
       ) : (
-        <View style={[contentStyle, styles.fill]}>
-          {heading}
-          {props.children}
-        </View>
+        content
       )}
       {footer ? (
         <View style={[column, styles.footer, { paddingBottom: tray ? space.sm : Math.max(insets.bottom, space.lg) }]}>
@@ -81,7 +85,9 @@ export function Screen(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg },
+  // The content takes the focus on arrival but is not a control, so it has no focus ring.
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, outlineStyle: 'solid', outlineWidth: 0 },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

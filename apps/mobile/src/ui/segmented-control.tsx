@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { radius, sizes, space, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 
 export interface ChoiceProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.well }]}>
       {options.map((option) => {
@@ -29,7 +31,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={checked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && { backgroundColor: colors.card, borderColor: colors.ink }]}
+            style={[
+              styles.segment,
+              !isLargeText && styles.equalWidth,
+              checked && { backgroundColor: colors.card, borderColor: colors.ink },
+            ]}
           >
             <Text variant="label" color={checked ? 'ink' : 'soft'} align="center">
               {option.label}
@@ -42,9 +48,11 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: radius.md },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md },
+  equalWidth: { flexBasis: 0 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.target,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

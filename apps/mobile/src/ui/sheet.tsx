@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
 import { IconButton } from './icon-button';
 import { uiStrings } from './strings';
 import { Text } from './text';
-import { radius, space, useTheme } from './theme';
+import { fontScales, radius, space, useTheme } from './theme';
 import { useEasedValue } from './use-eased-value';
 import { useWide } from './use-wide';
 
@@ -24,6 +24,7 @@ interface Props {
 export function Sheet(props: Props): ReactNode {
   const { colors } = useTheme();
   const wide = useWide();
+  const insets = useSafeAreaInsets();
   if (!props.visible) return null;
   return (
     <Modal
@@ -35,12 +36,28 @@ export function Sheet(props: Props): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { backgroundColor: colors.scrim }]}
+        style={[styles.scrim, wide && styles.centred, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
       >
         <Panel {...props} />
-        <Pressable aria-hidden tabIndex={-1} onPress={props.onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={props.onClose} />
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** Not a `Pressable`: in a browser, the modal's focus trap would give it the focus. */
+function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => {
+        // Stops a touch browser from also clicking the control under the backdrop.
+        event.preventDefault();
+        onPress();
+      }}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
@@ -52,6 +69,7 @@ function Panel({ title, onClose, footer, scrollRef, children }: Props): ReactNod
   const translateY = useEasedValue(0, { from: 48 });
   return (
     <Animated.View
+      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
         wide && styles.floating,
@@ -60,7 +78,7 @@ function Panel({ title, onClose, footer, scrollRef, children }: Props): ReactNod
       ]}
     >
       <View style={styles.top}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={fontScales.maxTitle} style={styles.title}>
           {title}
         </Text>
         <IconButton icon={X} label={t.close} color="soft" onPress={onClose} />

@@ -4,6 +4,7 @@ import type { ChoiceProps } from './segmented-control';
 import { Text } from './text';
 import { sizes, space, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useReducedMotion } from './use-reduced-motion';
 
 const ROOM_BEFORE_SELECTED = 120;
 
@@ -13,9 +14,10 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
   const scroll = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const start = value === undefined ? 0 : (starts[value] ?? 0);
+  const animated = !useReducedMotion();
   useEffect(() => {
-    scroll.current?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED) });
-  }, [start]);
+    scroll.current?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED), animated });
+  }, [start, animated]);
 
   return (
     <View role="tablist" aria-label={label} style={[styles.strip, { borderColor: colors.line }]}>

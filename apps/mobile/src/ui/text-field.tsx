@@ -1,5 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { ErrorText } from './error-text';
+import { getScaledTextProps } from './font-scale';
 import { Text } from './text';
 import { fonts, radius, space, useTheme } from './theme';
 
@@ -17,7 +19,6 @@ export function TextField({ label, hint, error, trailing, style, onFocus, onBlur
   const [focused, setFocused] = useState(false);
   const restingEdge = focused ? colors.ink : colors.outline;
   const edge = error ? colors.wrong : restingEdge;
-  const note = error || hint;
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -42,13 +43,14 @@ export function TextField({ label, hint, error, trailing, style, onFocus, onBlur
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
+          {...getScaledTextProps([styles.input, props.multiline && styles.multiline, { color: colors.text }, style])}
         />
         {trailing}
       </View>
-      {note ? (
-        <Text role={error ? 'alert' : undefined} variant="caption" color={error ? 'wrong' : 'soft'}>
-          {note}
+      {error ? <ErrorText>{error}</ErrorText> : null}
+      {hint && !error ? (
+        <Text variant="caption" color="soft">
+          {hint}
         </Text>
       ) : null}
     </View>

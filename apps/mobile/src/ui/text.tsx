@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type ColorName, type Theme, useTheme } from './theme';
+import { getScaledTextProps } from './font-scale';
+import { type ColorName, fontScales, type Theme, useTheme } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof Theme['type'];
@@ -10,11 +11,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props): ReactNode {
   const { type, colors } = useTheme();
+  const maxScale = props.maxFontSizeMultiplier ?? (variant === 'title' ? fontScales.maxTitle : fontScales.max);
   return (
     <NativeText
       role={variant === 'title' ? 'heading' : undefined}
       {...props}
-      style={[type[variant], { color: colors[color], textAlign: align }, style]}
+      {...getScaledTextProps([type[variant], { color: colors[color], textAlign: align }, style], maxScale)}
     />
   );
 }

@@ -84,6 +84,18 @@ export const sizes = {
   wide: 900,
 } as const;
 
+/** Multiples of the default text size. */
+export const fontScales = {
+  /** Above this, rows of labels stack or wrap. */
+  large: 1.2,
+  /** The limit for text in a fixed grid: the tab bar and the keypad. */
+  maxInGrid: 1.3,
+  /** The limit for titles, so that long words still fit a line. */
+  maxTitle: 1.5,
+  /** The limit for other interface text. Course content has none. */
+  max: 2,
+} as const;
+
 export const type = {
   title: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },

@@ -2,16 +2,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { announceMessage } from './announcements';
 import { Icon, type IconShape } from './icon';
 import { Text } from './text';
 import { radius, space, useTheme } from './theme';
+import { useReducedMotion } from './use-reduced-motion';
 
 export function showToast(message: string, kind: 'info' | 'success' | 'error' = 'info'): void {
   Toast.show({ type: kind, text1: message, visibilityTime: kind === 'error' ? 6000 : 3000 });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 function Bubble({ icon, message }: { icon: IconShape; message?: string }): ReactNode {
@@ -32,9 +34,12 @@ const config: ToastConfig = {
   error: ({ text1, isVisible }) => isVisible && <Bubble icon={CircleAlert} message={text1} />,
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 /** Toasts sit just under the header, so that they hide neither Back nor the main action. */
 export function ToastHost(): ReactNode {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 60} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + 60} animationConfig={animationConfig} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import { getSpaceKeyProps } from './keyboard-access';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +18,7 @@ export function Touchable({ style, activeStyle, ...props }: Props): ReactNode {
       role="button"
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
+      {...getSpaceKeyProps(props)}
       {...props}
       style={({ pressed }) => [
         style,

@@ -28,7 +28,8 @@ export function useShortcuts(shortcuts: Shortcuts, enabled = true): void {
     const options = { capture: true, signal: listening.signal };
     const onKeyDown = (event: KeyboardEvent) => {
       tabbing ||= event.key === 'Tab';
-      const pressesControl = tabbing && event.target !== document.body && ['Enter', ' '].includes(event.key);
+      const isOnControl = event.target instanceof HTMLElement && event.target.tabIndex >= 0;
+      const pressesControl = tabbing && isOnControl && ['Enter', ' '].includes(event.key);
       if (!pressesControl && !isTaken(event)) run(event);
     };
     document.addEventListener('keydown', onKeyDown, options);

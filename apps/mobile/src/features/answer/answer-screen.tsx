@@ -10,6 +10,7 @@ import { type ComponentProps, type ReactNode, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
+import { useFontScale } from '../../ui/font-scale';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
@@ -19,7 +20,7 @@ import { WritingContext } from './paper/writing';
 import { RevealContext, useScrollReveal } from './reveal';
 import { answerStrings } from './strings';
 
-/** On a shorter window the keypad would hide the statement, so it waits for a tap. */
+/** On a shorter window, or with larger text, the keypad would hide the statement, so it waits for a tap. */
 const ROOM_FOR_KEYPAD = 720;
 
 export interface Answering {
@@ -45,7 +46,8 @@ interface Props {
 export function AnswerScreen({ header, answering, action, footer, children }: Props): ReactNode {
   const t = useStrings(answerStrings);
   const { height } = useWindowDimensions();
-  const [wantsKeypad, setWantsKeypad] = useState(height >= ROOM_FOR_KEYPAD);
+  const fontScale = useFontScale();
+  const [wantsKeypad, setWantsKeypad] = useState(height >= ROOM_FOR_KEYPAD * fontScale);
   const [requests, setRequests] = useState(0);
   const { scrollRef, scrollProps, reveal } = useScrollReveal();
 

@@ -1,6 +1,6 @@
 import { previewIntervals, type Rating, RATINGS } from '@cahier/core/study/scheduling';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../data/records/use-records';
 import { useToday } from '../../data/use-today';
 import { useStrings } from '../../i18n/strings';
@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { type Tone, TONES } from '../../ui/tones';
 import { Touchable } from '../../ui/touchable';
+import { useLargeText } from '../../ui/use-large-text';
 import { useShortcuts } from '../../ui/use-shortcuts';
 import { cardStrings } from './strings';
 
@@ -27,7 +28,7 @@ export function CardActions({ cardId, flipped, onFlip, onRate }: Props): ReactNo
   const t = useStrings(cardStrings);
   const { colors } = useTheme();
   // With large text the four no longer fit in a row, and make two.
-  const flexBasis = useWindowDimensions().fontScale > 1.2 ? '40%' : '20%';
+  const flexBasis = useLargeText() ? '40%' : '20%';
   const state = useRecords((records) => records.cards[cardId]);
   const intervals = previewIntervals(state, useToday());
   const rate = (rating: Rating) => () => {

@@ -1,11 +1,14 @@
 import type { Flashcard } from '@cahier/core/content/items';
+import { plainText } from '@cahier/richtext/plain-text';
 import type { ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import { liveRegionProps } from '../../ui/announcements';
 import { Card } from '../../ui/card';
 import { RichText } from '../../ui/rich-text/rich-text';
 import { Text } from '../../ui/text';
 import { radius, space, useTheme } from '../../ui/theme';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { useEasedValue } from '../../ui/use-eased-value';
 import { cardStrings } from './strings';
 
@@ -22,6 +25,7 @@ interface Props {
 export function FlashcardView({ card, heading, flipped, onFlip }: Props): ReactNode {
   const t = useStrings(cardStrings);
   const { colors } = useTheme();
+  useChangeAnnouncement(flipped ? plainText(card.back.blocks) : undefined);
   return (
     // Not a button for screen readers, which must reach the text inside. They flip with the button below the card.
     <Pressable accessible={false} tabIndex={-1} onPress={onFlip} style={styles.grow}>
@@ -36,7 +40,7 @@ export function FlashcardView({ card, heading, flipped, onFlip }: Props): ReactN
             <RichText document={card.front} size={flipped ? undefined : TEXT_SIZE} align="center" />
           </View>
           {flipped ? (
-            <View aria-live="polite" style={[styles.side, styles.back, { backgroundColor: colors.inkTint }]}>
+            <View {...liveRegionProps} style={[styles.side, styles.back, { backgroundColor: colors.inkTint }]}>
               <Text variant="label" color="ink" align="center">
                 {t.answer}
               </Text>

@@ -1,17 +1,21 @@
 import type { Document } from '@cahier/richtext/document';
+import { plainText } from '@cahier/richtext/plain-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import { liveRegionProps } from '../../ui/announcements';
 import { Card } from '../../ui/card';
 import { RichText } from '../../ui/rich-text/rich-text';
 import { Text } from '../../ui/text';
 import { space, useTheme } from '../../ui/theme';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { useRevealedOnChange } from '../answer/reveal';
 import { exerciseStrings } from './strings';
 
 export function Hints({ hints, shown }: { hints: Document[]; shown: number }): ReactNode {
   const t = useStrings(exerciseStrings);
   const latest = useRevealedOnChange(shown);
+  useRevealAnnouncement(hints[shown - 1]);
   return hints.slice(0, shown).map((hint, index) => (
     <View key={index} ref={index === shown - 1 ? latest : undefined} collapsable={false}>
       <Card tone="warning" role="status" style={styles.hint}>
@@ -28,9 +32,10 @@ export function Steps({ steps, shown = steps.length }: { steps: Document[]; show
   const t = useStrings(exerciseStrings);
   const { colors } = useTheme();
   const latest = useRevealedOnChange(shown);
+  useRevealAnnouncement(steps[shown - 1]);
   if (shown === 0) return null;
   return (
-    <Card aria-live="polite" style={styles.steps}>
+    <Card {...liveRegionProps} style={styles.steps}>
       <Text variant="label" color="ink">
         {shown < steps.length ? `${t.solution} · ${shown} / ${steps.length}` : t.solution}
       </Text>
@@ -46,6 +51,10 @@ export function Steps({ steps, shown = steps.length }: { steps: Document[]; show
       ))}
     </Card>
   );
+}
+
+function useRevealAnnouncement(revealed: Document | undefined): void {
+  useChangeAnnouncement(revealed && plainText(revealed.blocks));
 }
 
 const styles = StyleSheet.create({

@@ -34,7 +34,7 @@ export function GradeList({ onChosen }: { onChosen: () => void }): ReactNode {
             checked={grade === current}
             leading={
               <View aria-hidden style={[styles.badge, { backgroundColor: colors.inkTint }]}>
-                <Text variant="strong" color="ink" allowFontScaling={false}>
+                <Text variant="strong" color="ink" maxFontSizeMultiplier={1}>
                   {SHORT_NAMES[grade]}
                 </Text>
               </View>

@@ -1,5 +1,6 @@
 import type { QuizQuestion } from '@cahier/core/content/items';
 import type { Reply } from '@cahier/core/practice/reply';
+import { plainText } from '@cahier/richtext/plain-text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { RichText } from '../../ui/rich-text/rich-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { blanksOf } from '../answer/blanks';
 import { ResponseView } from '../answer/response-view';
 import { useRevealed } from '../answer/reveal';
@@ -31,6 +33,7 @@ export function QuestionView({ question, reply, seed, correct, onChange }: Props
   const isAnswered = correct !== undefined;
   const feedback = useRevealed(isAnswered);
   const tone = correct ? 'right' : 'wrong';
+  useChangeAnnouncement(isAnswered ? `${t[tone]}\n${plainText(explanation.blocks)}` : undefined);
   return (
     <>
       <RichText document={prompt} blanks={blanksOf(response, reply, isAnswered)} />
@@ -43,7 +46,7 @@ export function QuestionView({ question, reply, seed, correct, onChange }: Props
       />
       {isAnswered && (
         <View ref={feedback} collapsable={false}>
-          <Card role="status" aria-live="polite" tone={tone}>
+          <Card role="status" tone={tone}>
             <View style={styles.verdict}>
               <Icon icon={correct ? CircleCheck : CircleX} size={20} color={tone} />
               <Text variant="strong" color={tone}>

@@ -11,9 +11,9 @@ import { useDraft } from '../../data/drafts/use-draft';
 import { useStrings } from '../../i18n/strings';
 import { randomId } from '../../platform/random-id';
 import { Button } from '../../ui/button';
+import { ErrorText } from '../../ui/error-text';
 import { List, Row } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { reportStrings } from './strings';
@@ -50,11 +50,7 @@ export function ReportSheet({ title, target, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={
         <>
-          {sending.error ? (
-            <Text role="alert" variant="caption" color="wrong">
-              {failures[sending.error.status] ?? t.failed}
-            </Text>
-          ) : null}
+          {sending.error ? <ErrorText>{failures[sending.error.status] ?? t.failed}</ErrorText> : null}
           <Button
             label={t.send}
             disabled={!reason}

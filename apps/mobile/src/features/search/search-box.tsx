@@ -2,9 +2,10 @@ import { QUERY_MAX_LENGTH } from '@cahier/core/search/search';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import { getScaledTextProps } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -19,7 +20,7 @@ export function SearchButton(): ReactNode {
   return (
     <Touchable onPress={() => router.push('/search')} style={[styles.box, { backgroundColor: colors.well }]}>
       <Icon icon={Search} size={20} color="soft" />
-      <Text color="soft" numberOfLines={1} style={styles.prompt}>
+      <Text color="soft" style={styles.prompt}>
         {t.prompt}
       </Text>
     </Touchable>
@@ -30,12 +31,13 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
   const t = useStrings(searchStrings);
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
+  const [hasFocus, setHasFocus] = useState(false);
   const clear = () => {
     onChange('');
     input.current?.focus();
   };
   return (
-    <View style={[styles.box, { backgroundColor: colors.well }]}>
+    <View style={[styles.box, { backgroundColor: colors.well }, hasFocus && { boxShadow: `0 0 0 2px ${colors.ink}` }]}>
       <Icon icon={Search} size={20} color="soft" />
       <TextInput
         ref={input}
@@ -50,7 +52,9 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
         placeholderTextColor={colors.soft}
         value={value}
         onChangeText={onChange}
-        style={[styles.input, { color: colors.text }]}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
+        {...getScaledTextProps([styles.input, { color: colors.text }])}
       />
       {value ? <IconButton icon={X} color="soft" label={t.clear} onPress={clear} /> : null}
     </View>

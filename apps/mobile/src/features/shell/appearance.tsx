@@ -8,6 +8,7 @@ import { useColorScheme } from 'react-native';
 import { type Language, LanguageContext } from '../../i18n/strings';
 import { applyColorScheme } from '../../platform/color-scheme';
 import { ThemeContext, themes } from '../../ui/theme';
+import { ReducedMotionContext, useSystemReducedMotion } from '../../ui/use-reduced-motion';
 
 interface Props extends Pick<Settings, 'language' | 'theme'> {
   children: ReactNode;
@@ -23,6 +24,7 @@ export function Appearance({ language, theme: choice, children }: Props): ReactN
   const deviceLanguage = useDeviceLanguage();
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[choice === 'system' ? deviceScheme : choice];
+  const isMotionReduced = useSystemReducedMotion();
   const dark = theme.scheme === 'dark';
   const background = theme.colors.page;
 
@@ -34,7 +36,7 @@ export function Appearance({ language, theme: choice, children }: Props): ReactN
       <ThemeContext value={theme}>
         <ThemeProvider value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}>
           <StatusBar style={dark ? 'light' : 'dark'} />
-          {children}
+          <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
         </ThemeProvider>
       </ThemeContext>
     </LanguageContext>

@@ -12,6 +12,7 @@ import { useSetting } from '../../data/records/use-records';
 import { useStrings } from '../../i18n/strings';
 import { useServices } from '../../services';
 import { showToast, ToastHost } from '../../ui/toast';
+import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { useReminderSchedule } from '../reminders/use-reminder-schedule';
 import { Appearance } from './appearance';
 import { ScreenCrash } from './crash-screen';
@@ -36,11 +37,16 @@ function App(): ReactNode {
   useEffect(() => hideSplash(), []);
   return (
     <Appearance language={language} theme={theme}>
-      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenCrash} />
+      <RootStack />
       <Toasts />
       <Reminders />
     </Appearance>
   );
+}
+
+function RootStack(): ReactNode {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return <Stack screenOptions={{ headerShown: false, animation }} unstable_screenErrorBoundary={ScreenCrash} />;
 }
 
 function Toasts(): ReactNode {

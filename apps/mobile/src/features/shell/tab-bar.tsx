@@ -10,7 +10,7 @@ import { useStrings } from '../../i18n/strings';
 import { Brand } from '../../ui/brand';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { fontScales, radius, space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useWide } from '../../ui/use-wide';
 import { shellStrings } from './strings';
@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <View style={!wide && [styles.pill, selected && { backgroundColor: colors.inkTint }]}>
                 <Icon icon={icon} color={color} />
               </View>
-              <Text variant={wide ? 'strong' : 'tiny'} color={color} maxFontSizeMultiplier={1.3}>
+              <Text variant={wide ? 'strong' : 'tiny'} color={color} maxFontSizeMultiplier={fontScales.maxInGrid}>
                 {t.tabs[name]}
               </Text>
               {name === 'review' && dueCount > 0 && (
@@ -66,7 +66,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                     { backgroundColor: colors.highlighter },
                   ]}
                 >
-                  <Text variant="tiny" color="onHighlighter" align="center" maxFontSizeMultiplier={1.3}>
+                  <Text
+                    variant="tiny"
+                    color="onHighlighter"
+                    align="center"
+                    maxFontSizeMultiplier={fontScales.maxInGrid}
+                  >
                     {dueCount}
                   </Text>
                 </View>

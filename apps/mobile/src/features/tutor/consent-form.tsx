@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { ErrorText } from '../../ui/error-text';
 import { List, Row, Section } from '../../ui/list';
 import { Notice } from '../../ui/notice';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -55,11 +56,7 @@ export function ConsentForm({ provider, onLeave }: { provider: string; onLeave: 
           />
         </List>
       )}
-      {isError && (
-        <Text role="alert" variant="caption" color="wrong">
-          {t.notSaved}
-        </Text>
-      )}
+      {isError && <ErrorText>{t.notSaved}</ErrorText>}
       {ageBand === 'under15' ? (
         <>
           <Notice icon={Lightbulb} tone="warning" title={t.tooYoung} message={t.tooYoungBody} />

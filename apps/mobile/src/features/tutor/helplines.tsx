@@ -3,10 +3,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 import { defineStrings, useStrings } from '../../i18n/strings';
+import { liveRegionProps } from '../../ui/announcements';
 import { List, Row } from '../../ui/list';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { TextLink } from '../../ui/text-link';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 const NUMBERS = ['3114', '3018', '119', '112'] as const;
 
@@ -45,6 +47,7 @@ export function Helplines({ isUrgent }: { isUrgent: boolean }): ReactNode {
   const t = useStrings(strings);
   const [open, setOpen] = useState(false);
   const [cannotCall, setCannotCall] = useState(false);
+  useAnnouncement(cannotCall ? t.cannotCall : undefined);
   const call = (number: string) => void Linking.openURL(`tel:${number}`).catch(() => setCannotCall(true));
   return (
     <>
@@ -56,7 +59,7 @@ export function Helplines({ isUrgent }: { isUrgent: boolean }): ReactNode {
         <TextLink label={t.title} onPress={() => setOpen(true)} />
       )}
       <Sheet visible={open} title={t.title} onClose={() => setOpen(false)}>
-        <Text aria-live="polite">{cannotCall ? t.cannotCall : t.intro}</Text>
+        <Text {...liveRegionProps}>{cannotCall ? t.cannotCall : t.intro}</Text>
         <List>
           {NUMBERS.map((number) => (
             <Row key={number} icon={Phone} title={number} subtitle={t.lines[number]} onPress={() => call(number)} />

@@ -1,12 +1,15 @@
 import { workOn } from '@cahier/core/practice/exercise-work';
+import { plainText } from '@cahier/richtext/plain-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import { liveRegionProps } from '../../ui/announcements';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { RichText } from '../../ui/rich-text/rich-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useChangeAnnouncement } from '../../ui/use-announcement';
 import { AnswerCard, Failure, QuestionBubble, Thinking } from './messages';
 import { tutorStrings } from './strings';
 import type { Conversation, Subject } from './use-conversation';
@@ -25,6 +28,8 @@ export function Thread({ subject, conversation, canAsk, scrollTo }: Props): Reac
   const { exchanges, isWaiting, error, ask } = conversation;
   // The composer says that the limit is reached.
   const unanswered = error?.code === 'daily_limit' ? undefined : conversation.unanswered;
+  const lastAnswer = exchanges.at(-1)?.document;
+  useChangeAnnouncement(lastAnswer && plainText(lastAnswer.blocks));
 
   const turns = exchanges.map((exchange) => (
     <View key={exchange.id} style={styles.turn}>
@@ -62,7 +67,7 @@ export function Thread({ subject, conversation, canAsk, scrollTo }: Props): Reac
       </Card>
       {turns.slice(0, -1)}
       <View
-        aria-live="polite"
+        {...liveRegionProps}
         style={styles.turn}
         onLayout={({ nativeEvent }) => latest && scrollTo(nativeEvent.layout.y)}
       >

@@ -1,8 +1,9 @@
 import type { Glyphs } from '@cahier/richtext/document';
 import { FIGURE_WIDTH, type Figure } from '@cahier/richtext/figures/figure';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useFontScale } from '../font-scale';
 import type { Blanks } from '../rich-text/blanks';
 import { useLook } from '../rich-text/look';
 import { SideScroll } from '../rich-text/side-scroll';
@@ -26,7 +27,7 @@ interface Props {
 export function FigureView({ figure, glyphs, blanks }: Props): ReactNode {
   const { left, top, width, height, shapes, slider } = figure;
   const look = useLook({ glyphs }, { blanks });
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // A preview or a drill may hand this view another figure, whose slider starts afresh.
   const [moved, setMoved] = useState<{ figure: Figure; position: number }>();
   const position = moved?.figure === figure ? moved.position : (slider?.start ?? 0);

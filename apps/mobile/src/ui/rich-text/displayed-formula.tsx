@@ -21,13 +21,17 @@ export function DisplayedFormula({ formula, look }: { formula: Formula; look: Lo
     ),
   );
   return (
-    <View {...spokenAs(formula.speech)} style={[styles.fitted, { alignItems: FLEX_ALIGN[look.align ?? 'center'] }]}>
+    <View style={[styles.fitted, { alignItems: FLEX_ALIGN[look.align ?? 'center'] }]}>
       {needsScrolling(Math.max(...lines.map(widthOf)), look) ? (
         <SideScroll style={styles.scroll}>
-          <View style={styles.scrolled}>{drawings}</View>
+          <View {...spokenAs(formula.speech)} style={styles.scrolled}>
+            {drawings}
+          </View>
         </SideScroll>
       ) : (
-        <View style={styles.fitted}>{drawings}</View>
+        <View {...spokenAs(formula.speech)} style={styles.fitted}>
+          {drawings}
+        </View>
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import type { Align, Glyphs, Images } from '@cahier/richtext/document';
 import { UNITS_PER_EM } from '@cahier/richtext/formula-path';
 import { createContext, use, useMemo } from 'react';
 import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
+import { useFontScale } from '../font-scale';
 import { type ColorName, type Colors, fonts, sizes, space, type, useTheme } from '../theme';
 import type { Blanks } from './blanks';
 
@@ -51,8 +52,8 @@ export function useLook(
   { size = type.reading.fontSize, color = 'text', align, blanks }: LookProps,
 ): Look {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const fontSize = size * fontScale;
+  const { width } = useWindowDimensions();
+  const fontSize = size * useFontScale();
   const room = Math.min(width, use(PaneWidthContext)) - GUTTERS;
   return useMemo(
     () => ({

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../icon';
+import { scrollRegionProps } from '../keyboard-access';
 import { radius, space, useTheme } from '../theme';
 
 interface Props {
@@ -16,9 +17,11 @@ export function SideScroll({ style, children }: Props): ReactNode {
   const [visible, setVisible] = useState(0);
   const [whole, setWhole] = useState(0);
   const [offset, setOffset] = useState(0);
+  const overflows = visible > 0 && whole > visible + 2;
   return (
     <View style={[styles.frame, style]}>
       <ScrollView
+        {...(overflows && scrollRegionProps)}
         horizontal
         nestedScrollEnabled
         alwaysBounceHorizontal={false}
@@ -30,7 +33,7 @@ export function SideScroll({ style, children }: Props): ReactNode {
       >
         {children}
       </ScrollView>
-      {visible > 0 && whole > visible + 2 ? (
+      {overflows ? (
         <View aria-hidden testID="side-scroll-cue" style={styles.cue}>
           <Icon icon={ChevronLeft} size={14} color="ink" />
           <View style={[styles.track, { backgroundColor: colors.line }]}>

@@ -1,6 +1,10 @@
 import { Platform, type ViewProps } from 'react-native';
 
-/** Makes a view one element for screen readers. A browser reads a label in place of the content only on an image. */
+/** Labels are French in every interface language. A browser reads a label in place of the content only on an image. */
+const FRENCH_LABEL_PROPS: ViewProps & { lang?: string } =
+  Platform.OS === 'web' ? { role: 'img', lang: 'fr' } : { accessibilityLanguage: 'fr-FR' };
+
+/** Makes a view one element for screen readers. */
 export function spokenAs(label: string): ViewProps {
-  return { accessible: true, 'aria-label': label, role: Platform.select({ web: 'img' }) };
+  return { accessible: true, 'aria-label': label, ...FRENCH_LABEL_PROPS };
 }

@@ -2,6 +2,7 @@ import type { Session } from '@cahier/core/api/accounts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
+import { liveRegionProps } from '../../../ui/announcements';
 import { Button } from '../../../ui/button';
 import { Form } from '../../../ui/form';
 import { Header } from '../../../ui/header';
@@ -10,6 +11,8 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextLink, TextLinks } from '../../../ui/text-link';
 import { sizes } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
+import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { LegalLinks } from '../../legal/legal-links';
 import { CredentialField } from './credential-field';
 import { signInStrings } from './strings';
@@ -27,11 +30,13 @@ export function SignInForm({ firstWay, onSession }: Props): ReactNode {
   const { way, step, fields, busy, begin, submit } = form;
   const { title, intro, action } = t.ways[way];
   const startOver = step === 'enterCode' ? () => begin(way) : undefined;
+  useHardwareBack(startOver);
+  useAnnouncement(step === 'enterCode' ? t.codeSent : undefined);
   const otherWay = { password: t.toSignUp, signUp: t.toSignIn, signIn: t.toPassword, reset: t.toPassword }[way];
 
   return (
     <Screen maxWidth={sizes.form} header={<Header onLeave={startOver} />} title={title}>
-      <Text color="soft" aria-live="polite">
+      <Text color="soft" {...liveRegionProps}>
         {step === 'enterCode' ? t.codeSent : intro}
       </Text>
       <Form onSubmit={submit}>

@@ -5,7 +5,7 @@ import { useStrings } from '../../../i18n/strings';
 import { haptic } from '../../../platform/haptics';
 import { keepsInputFocus } from '../../../platform/input-focus';
 import { Text } from '../../../ui/text';
-import { space, useTheme } from '../../../ui/theme';
+import { fontScales, space, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { Key, keyStyles } from './key';
 import { keyNames } from './strings';
@@ -57,7 +57,7 @@ export function Keypad({ layout, isCode, onKey, action }: Props): ReactNode {
           style={[keyStyles.target, styles.action]}
         >
           <View style={[keyStyles.cap, { backgroundColor: colors.ink }, action.disabled && styles.disabled]}>
-            <Text variant="strong" color="onInk" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="strong" color="onInk" numberOfLines={1} maxFontSizeMultiplier={fontScales.maxInGrid}>
               {action.label}
             </Text>
           </View>

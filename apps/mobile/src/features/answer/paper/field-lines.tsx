@@ -9,10 +9,12 @@ import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
+import { liveRegionProps } from '../../../ui/announcements';
 import { Icon, type IconShape } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import type { ColorName } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { useChangeAnnouncement } from '../../../ui/use-announcement';
 import { answerStrings } from '../strings';
 import { EntryLine } from './entry-line';
 import { Labelled, useFieldName } from './field-label';
@@ -48,6 +50,8 @@ export function FieldLines({ field, reply, state, isAlone, onEntry, onPick }: Pr
   const isOpen = state !== 'closed' && !isFieldRight(reply);
   const isWriting = isOpen && state === 'writing';
   const hasHeading = !isAlone && field.start !== undefined && (isWriting || lines.length > 0);
+  const lastLine = lines.at(-1);
+  useChangeAnnouncement(lastLine && `${t.status[lastLine.remark.status]} : ${lineText(field, lastLine.tokens)}`);
   const resting = (
     <PaperLine>
       <Labelled field={field}>
@@ -63,12 +67,14 @@ export function FieldLines({ field, reply, state, isAlone, onEntry, onPick }: Pr
   return (
     <>
       {hasHeading && isOpen && resting}
-      {lines.map((line, index) => (
-        <Fragment key={index}>
-          <JudgedLine field={field} line={line} onPick={isOpen ? onPick : undefined} />
-          {index === lines.length - 1 && !remark && <RemarkNote field={field} remark={line.remark} />}
-        </Fragment>
-      ))}
+      <View {...liveRegionProps}>
+        {lines.map((line, index) => (
+          <Fragment key={index}>
+            <JudgedLine field={field} line={line} onPick={isOpen ? onPick : undefined} />
+            {index === lines.length - 1 && !remark && <RemarkNote field={field} remark={line.remark} />}
+          </Fragment>
+        ))}
+      </View>
       {isWriting && <EntryLine field={field} entry={entry} onChange={onEntry} />}
       {isWriting && remark && <RemarkNote field={field} remark={remark} />}
       {isOpen && !isWriting && (

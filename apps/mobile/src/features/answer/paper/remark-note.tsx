@@ -2,6 +2,7 @@ import { mistakesFr } from '@cahier/core/practice/mistakes-fr';
 import { word } from '@cahier/core/practice/wording';
 import type { Field } from '@cahier/core/content/items';
 import type { Remark } from '@cahier/core/practice/judge-line';
+import { plainText } from '@cahier/richtext/plain-text';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defineStrings, useStrings } from '../../../i18n/strings';
@@ -10,6 +11,7 @@ import { RichText } from '../../../ui/rich-text/rich-text';
 import { useCompiler } from '../../../ui/rich-text/use-compiler';
 import { Text } from '../../../ui/text';
 import { radius, space } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { useRevealed } from '../reveal';
 import { answerStrings } from '../strings';
 import { mistakesEn } from '../wording/mistakes-en';
@@ -24,10 +26,11 @@ export function RemarkNote({ field, remark }: { field: Field; remark: Remark }):
   const sentence = useSentence(remark);
   const compiled = useMemo(() => (sentence ? compile?.(sentence).document : undefined), [compile, sentence]);
   const note = useRevealed(remark);
-  if (!sentence) return null;
-
   const authored = remark.status === 'wrong' ? field.mistakes[remark.knownMistake ?? -1]?.explanation : undefined;
   const document = authored ?? compiled;
+  useAnnouncement(document && plainText(document.blocks));
+  if (!sentence) return null;
+
   return (
     <View ref={note} collapsable={false}>
       <PaperLine>

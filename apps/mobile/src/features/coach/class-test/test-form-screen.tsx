@@ -8,11 +8,11 @@ import { useSave } from '../../../data/records/use-save';
 import { useStrings } from '../../../i18n/strings';
 import { randomId } from '../../../platform/random-id';
 import { Button } from '../../../ui/button';
+import { ErrorText } from '../../../ui/error-text';
 import { goBack } from '../../../ui/go-back';
 import { Header } from '../../../ui/header';
 import { List, Section } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { useCourse } from '../../content/use-course';
 import { ChapterChoice } from '../chapter-ticks';
 import { classTestHref } from '../links';
@@ -53,9 +53,9 @@ function TestForm({ student, testId }: { student: Student; testId?: string }): R
   const footer = (
     <>
       {wasSubmitted && fault && (
-        <Text role="alert" variant="label" color="wrong" align="center">
+        <ErrorText variant="label" align="center">
           {fault}
-        </Text>
+        </ErrorText>
       )}
       <Button label={t.save} onPress={() => void submit()} />
     </>

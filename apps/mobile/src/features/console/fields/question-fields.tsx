@@ -1,6 +1,7 @@
 import { EMPTY_QUESTION, type QuestionForm } from '@cahier/core/authoring/question-form';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
+import { ErrorText } from '../../../ui/error-text';
 import { SegmentedControl } from '../../../ui/segmented-control';
 import { Text } from '../../../ui/text';
 import { ChoiceFields } from './choice-fields';
@@ -60,11 +61,7 @@ function TruthField({ form, onChange, errorOf }: FormProps<QuestionForm>): React
         value={value}
         onChange={(truth) => onChange({ truth: truth === 'true' })}
       />
-      {error ? (
-        <Text role="alert" variant="caption" color="wrong">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
     </>
   );
 }

@@ -2,8 +2,9 @@ import type { Problem } from '@cahier/core/content/source';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
+import { getScaledTextProps } from '../../../ui/font-scale';
 import { Text } from '../../../ui/text';
-import { radius, space, useTheme } from '../../../ui/theme';
+import { fontScales, radius, space, useTheme } from '../../../ui/theme';
 import { useRevealed } from '../../answer/reveal';
 import { useInsertable } from '../insert/insertion';
 import { layout } from '../parts/layout';
@@ -56,7 +57,7 @@ export function SourceField({ body, onChange, problems, shownProblem }: Props): 
           onFocus?.(event);
         }}
         onBlur={() => setFocused(false)}
-        style={[codeStyles.text, styles.input, { color: colors.text }]}
+        {...getScaledTextProps([codeStyles.text, styles.input, { color: colors.text }])}
       />
     </View>
   );
@@ -71,7 +72,14 @@ const Line = memo(function Line(props: { number: number; text: string; isFaulty:
       collapsable={false}
       style={[styles.line, isFaulty && { backgroundColor: colors.wrongTint }]}
     >
-      <Text variant="tiny" color={isFaulty ? 'wrong' : 'soft'} align="right" numberOfLines={1} style={styles.number}>
+      <Text
+        variant="tiny"
+        color={isFaulty ? 'wrong' : 'soft'}
+        align="right"
+        numberOfLines={1}
+        maxFontSizeMultiplier={fontScales.maxInGrid}
+        style={styles.number}
+      >
         {number}
       </Text>
       <Text textBreakStrategy="simple" style={[codeStyles.text, layout.fill, styles.unseen]}>

@@ -26,9 +26,7 @@ export function Picker<Value extends string>({ label, options, value, onChange }
         onPress={() => setOpen(true)}
         style={[layout.row, styles.box, { backgroundColor: colors.card, borderColor: colors.outline }]}
       >
-        <Text numberOfLines={1} style={layout.fill}>
-          {shown}
-        </Text>
+        <Text style={layout.fill}>{shown}</Text>
         <Icon icon={ChevronDown} size={18} color="soft" />
       </Touchable>
       <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
