@@ -1,11 +1,10 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
-import type { Page } from '@playwright/test';
 import Fastify from 'fastify';
 import { generateServiceWorker } from '../../tools/web/service-worker.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { untilReadyForOffline } from '../support/offline.ts';
+import { hasUpdateWaiting, untilReadyForOffline } from '../support/offline.ts';
 
 /** Replaces the site by a page and a lazy chunk that both name their version. */
 async function deploy(site: string, version: string, chunk = version) {
@@ -15,13 +14,6 @@ async function deploy(site: string, version: string, chunk = version) {
   await writeFile(join(site, `${version}.js`), chunk);
   await generateServiceWorker(site);
 }
-
-const hasUpdateWaiting = (page: Page) =>
-  page.evaluate(async () => {
-    const registration = await navigator.serviceWorker.ready;
-    await registration.update();
-    return registration.waiting !== null;
-  });
 
 test.describe('the service worker', { tag: '@production' }, () => {
   test('keeps the old version for open tabs, and updates when the only tab reloads', async ({ page, context }) => {

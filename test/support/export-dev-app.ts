@@ -4,7 +4,6 @@ import { mkdir, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { exportWeb } from '../../tools/build/export-web.ts';
 
-const EXPORTS = resolve('dev/mobile/dist');
 const SOURCES = ['apps/mobile', 'dev/mobile', 'packages', 'tools/build', 'tools/web'];
 const NOT_BUNDLED = /^(node_modules|dist|test|\..*)$|\.test\.|\.tsbuildinfo$/;
 const KEPT_MS = 2 * 60 * 60 * 1000;
@@ -24,25 +23,29 @@ async function hashSources(): Promise<string> {
   return hash.digest('hex').slice(0, 12);
 }
 
-async function removeOldExports(): Promise<void> {
-  await mkdir(EXPORTS, { recursive: true });
-  for (const name of await readdir(EXPORTS)) {
-    const { mtimeMs } = await stat(join(EXPORTS, name));
-    if (Date.now() - mtimeMs > KEPT_MS) await rm(join(EXPORTS, name), { recursive: true, force: true });
+async function removeOldExports(exportsDirectory: string): Promise<void> {
+  await mkdir(exportsDirectory, { recursive: true });
+  for (const name of await readdir(exportsDirectory)) {
+    const { mtimeMs } = await stat(join(exportsDirectory, name));
+    if (Date.now() - mtimeMs > KEPT_MS) await rm(join(exportsDirectory, name), { recursive: true, force: true });
   }
 }
 
-/** The folder of the dev app's web export, which is made again only when its sources have changed. */
-export async function exportDevApp(): Promise<string> {
-  if (process.env.E2E_WEB_DIR) return resolve(process.env.E2E_WEB_DIR);
-  const directory = join(EXPORTS, await hashSources());
+/** The directory of a project's web export, which is made again only when its sources have changed. */
+export async function exportApp(project: 'apps/mobile' | 'dev/mobile'): Promise<string> {
+  const exportsDirectory = resolve(project, 'dist');
+  const directory = join(exportsDirectory, await hashSources());
   if (existsSync(directory)) return directory;
 
-  console.error(`Exporting the dev app to ${directory}…`);
-  await removeOldExports();
+  console.error(`Exporting ${project} to ${directory}…`);
+  await removeOldExports(exportsDirectory);
   // Renamed once complete, so that an interrupted or simultaneous run never serves half an export.
-  const partial = join(EXPORTS, randomUUID());
-  await exportWeb('dev/mobile', partial);
+  const partial = join(exportsDirectory, randomUUID());
+  await exportWeb(project, partial);
   if (!existsSync(directory)) await rename(partial, directory);
   return directory;
+}
+
+export async function exportDevApp(): Promise<string> {
+  return process.env.E2E_WEB_DIR ? resolve(process.env.E2E_WEB_DIR) : exportApp('dev/mobile');
 }
