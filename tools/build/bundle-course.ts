@@ -12,7 +12,7 @@ const DEADLINE_MS = 300_000;
 export async function bundleCourse(
   contentDirectory: string,
   outputDirectory: string,
-  threads?: number,
+  { threads }: { threads?: number } = {},
 ): Promise<{ itemCount: number; compiledCount: number }> {
   await cp(contentDirectory, join(outputDirectory, 'content'), { recursive: true });
   const { chapters } = await readCourse(join(outputDirectory, 'content'));
