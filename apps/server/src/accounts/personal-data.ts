@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
+import { readInSnapshot } from '../database/snapshot.ts';
 import type { Services } from '../services.ts';
 import { cancelCodes } from './codes.ts';
 import type { User } from './users.ts';
 
 /** A user's rows, by table: exactly those that deletion removes. PostgreSQL lists the tables, so none is forgotten. */
 export function readPersonalData(db: Database, userId: string): Promise<Record<string, unknown[]>> {
-  const readAll = async (snapshot: Database) => {
+  return readInSnapshot(db, async (snapshot) => {
     const links = await sql<{ name: string; userColumn: string }>`
       select conrelid::regclass::text as name, attname as user_column
       from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
@@ -21,8 +22,7 @@ export function readPersonalData(db: Database, userId: string): Promise<Record<s
       data[name] = rows;
     }
     return data;
-  };
-  return db.transaction().setIsolationLevel('repeatable read').execute(readAll);
+  });
 }
 
 /** Foreign keys take the user's rows with them, and unlink their sessions. */

@@ -12,5 +12,5 @@ const REFUSALS: Record<AccountErrorCode, [status: number, message: string]> = {
 
 export function refusal(code: AccountErrorCode, headers?: Record<string, string>): ApiError {
   const [status, message] = REFUSALS[code];
-  return new ApiError(status, code, message, headers);
+  return new ApiError(status, code, message, { headers });
 }

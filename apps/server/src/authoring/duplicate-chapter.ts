@@ -1,29 +1,19 @@
-import { randomBytes } from 'node:crypto';
 import type { ChapterRecord } from '@cahier/core/api/authoring';
 import { createCopyTitle } from '@cahier/core/authoring/copy-title';
-import { newId } from '@cahier/core/authoring/new-id';
 import { changeChapter } from '../publishing/change-chapter.ts';
 import type { Publisher } from '../publishing/publish.ts';
 import { saveChapter } from './chapters.ts';
+import { createId } from './create-id.ts';
 import { addDrafts } from './items.ts';
 import { expectRevision } from './lifecycle.ts';
-import { findChapter } from './records.ts';
-
-const createId = (name: string) => newId(name, randomBytes(6).toString('hex'));
+import { findChapter, listItemDrafts } from './records.ts';
 
 /** Copies the drafts of a chapter and its items. Skills get new ids too, since each belongs to one chapter. */
 export function duplicateChapter(services: Publisher, id: string, revision: number): Promise<ChapterRecord> {
   return changeChapter(services, id, async (transaction) => {
     await expectRevision(transaction, 'chapters', id, revision);
     const { draft: original } = await findChapter(transaction, id);
-    const items = await transaction
-      .selectFrom('items')
-      .select('draft')
-      .where('chapterId', '=', id)
-      .where('deletedAt', 'is', null)
-      .orderBy('position')
-      .orderBy('id')
-      .execute();
+    const drafts = await listItemDrafts(transaction, id);
 
     const copiedSkillIds = new Map(original.skills.map((skill) => [skill.id, createId(skill.title)]));
     const mapSkillId = (skillId: string) => copiedSkillIds.get(skillId) ?? skillId;
@@ -41,7 +31,7 @@ export function duplicateChapter(services: Publisher, id: string, revision: numb
     await addDrafts(
       transaction,
       source.id,
-      items.map(({ draft }) => ({ ...draft, id: createId(source.id), skills: draft.skills.map(mapSkillId) })),
+      drafts.map((draft) => ({ ...draft, id: createId(source.id), skills: draft.skills.map(mapSkillId) })),
     );
     return findChapter(transaction, source.id);
   });

@@ -1,6 +1,7 @@
 import type { ChapterRecord, ItemList, ItemQuery, ItemRecord, PastVersion, Status } from '@cahier/core/api/authoring';
 import { AUTHORING_LIMITS, type ItemFilter } from '@cahier/core/authoring/limits';
 import { labelOf } from '@cahier/core/content/label';
+import type { ItemSource } from '@cahier/core/content/source';
 import { fold } from '@cahier/core/text/fold';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/database.ts';
@@ -70,6 +71,19 @@ export function findItem(db: Database, id: string): Promise<ItemRecord> {
     .select(['chapterId', 'draft', 'revision', 'offered', 'reviewer', ITEM_STATUS.as('status')])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
+}
+
+/** The drafts of a chapter's items that are not deleted, in the chapter's order. */
+export async function listItemDrafts(db: Database, chapterId: string): Promise<ItemSource[]> {
+  const rows = await db
+    .selectFrom('items')
+    .select('draft')
+    .where('chapterId', '=', chapterId)
+    .where('deletedAt', 'is', null)
+    .orderBy('position')
+    .orderBy('id')
+    .execute();
+  return rows.map(({ draft }) => draft);
 }
 
 /** A chapter's items are all listed. A search across chapters stops at a limit. */

@@ -11,7 +11,7 @@ const REFUSALS: Record<BillingErrorCode, [status: number, message: string]> = {
 
 export function billingRefusal(code: BillingErrorCode, cause?: unknown): ApiError {
   const [status, message] = REFUSALS[code];
-  return Object.assign(new ApiError(status, code, message), { cause });
+  return new ApiError(status, code, message, { cause });
 }
 
 export function isInvalidReceipt(error: unknown): boolean {

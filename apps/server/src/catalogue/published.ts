@@ -8,6 +8,7 @@ import type { Macros } from '@cahier/richtext/document';
 import { type NotNull, sql } from 'kysely';
 import { decodeCompiled } from '../compiler/compiled-item.ts';
 import type { Database } from '../database/database.ts';
+import { readInSnapshot } from '../database/snapshot.ts';
 import { loadChapterImages } from './images.ts';
 
 // Every read made for a student starts from these two queries, which never select a draft.
@@ -37,13 +38,8 @@ function toSummary({ settings, reviewer }: ItemRow, index: number): ItemSummary 
   return summarise({ ...settings, order: index + 1, ...(reviewer && { reviewer }) });
 }
 
-/** A version and the items read with it must come from the same moment. */
-function inSnapshot<Result>(db: Database, read: (snapshot: Database) => Promise<Result>): Promise<Result> {
-  return db.transaction().setIsolationLevel('repeatable read').execute(read);
-}
-
 export function loadCatalogue(db: Database): Promise<Catalogue> {
-  return inSnapshot(db, async (snapshot) => {
+  return readInSnapshot(db, async (snapshot) => {
     const rows = await publishedChapters(snapshot).orderBy(sql`published -> 'order'`).orderBy('id').execute();
     const items = await publishedItems(snapshot).execute();
     const chapters = rows.map(({ published, version, updatedAt }) => ({
@@ -63,7 +59,7 @@ export function loadChapter(
   chapterId: string,
   tier: Tier,
 ): Promise<{ chapter: ChapterSource; pack: Pack } | undefined> {
-  return inSnapshot(db, async (snapshot) => {
+  return readInSnapshot(db, async (snapshot) => {
     const chapter = await publishedChapters(snapshot).where('id', '=', chapterId).executeTakeFirst();
     if (!chapter) return undefined;
     const rows = await publishedItems(snapshot)

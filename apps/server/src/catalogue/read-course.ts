@@ -1,10 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+import { CHAPTER_FILE } from '@cahier/core/content/files/keywords';
 import { readChapterFile } from '@cahier/core/content/files/read-chapter';
 import { readItemFile, type WrittenItem } from '@cahier/core/content/files/read-items';
 import type { ChapterSource, Problem } from '@cahier/core/content/source';
-
-const CHAPTER_FILE = 'chapitre.yaml';
 
 export interface FileProblem extends Problem {
   file: string;

@@ -1,14 +1,18 @@
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isUnavailable, isUnstorableValue } from '../database/failures.ts';
 
+interface ApiErrorOptions extends ErrorOptions {
+  headers?: Record<string, string>;
+}
+
 /** Thrown anywhere under a route to answer `{ error: code, message }`. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly headers: Record<string, string>;
 
-  constructor(status: number, code: string, message: string, headers: Record<string, string> = {}) {
-    super(message);
+  constructor(status: number, code: string, message: string, { headers = {}, cause }: ApiErrorOptions = {}) {
+    super(message, { cause });
     this.status = status;
     this.code = code;
     this.headers = headers;

@@ -18,5 +18,5 @@ const REFUSALS: Record<TutorErrorCode, [status: number, message: string]> = {
 
 export function tutorRefusal(code: TutorErrorCode, cause?: unknown): ApiError {
   const [status, message] = REFUSALS[code];
-  return Object.assign(new ApiError(status, code, message), { cause });
+  return new ApiError(status, code, message, { cause });
 }

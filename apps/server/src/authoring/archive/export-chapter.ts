@@ -9,21 +9,13 @@ import type { Database } from '../../database/database.ts';
 import { ApiError } from '../../http/errors.ts';
 import { macrosUsedBy, readMacros } from '../../publishing/macros.ts';
 import { hashSource } from '../../publishing/shipped.ts';
-import { findChapter } from '../records.ts';
+import { findChapter, listItemDrafts } from '../records.ts';
 import { MACRO_FILE, writeDefinitions } from './macro-file.ts';
 
 /** A chapter's drafts as a zipped content folder, with the images and the macros that they use. */
 export async function exportChapter(db: Database, chapterId: string): Promise<Uint8Array> {
   const chapter = await findChapter(db, chapterId);
-  const rows = await db
-    .selectFrom('items')
-    .select('draft')
-    .where('chapterId', '=', chapterId)
-    .where('deletedAt', 'is', null)
-    .orderBy('position')
-    .orderBy('id')
-    .execute();
-  const items = rows.map(({ draft }) => draft);
+  const items = await listItemDrafts(db, chapterId);
   items.forEach(refuseIfAltered);
 
   const bodies = items.map(({ body }) => body);

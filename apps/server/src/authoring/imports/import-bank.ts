@@ -1,12 +1,12 @@
-import { randomBytes } from 'node:crypto';
 import type { ImportOrder, ImportReply, ImportRow } from '@cahier/core/api/authoring';
 import { isImportable } from '@cahier/core/authoring/import-preview';
-import { newId } from '@cahier/core/authoring/new-id';
 import { changeChapter } from '../../publishing/change-chapter.ts';
 import { readMacros } from '../../publishing/macros.ts';
 import type { Publisher } from '../../publishing/publish.ts';
+import { createId } from '../create-id.ts';
 import { addDrafts } from '../items.ts';
 import { notFound } from '../lifecycle.ts';
+import { listItemDrafts } from '../records.ts';
 import type { BankFile } from './read-bank.ts';
 
 /** Adds a file's questions or cards to a chapter, as drafts. Those that it already has are not added twice. */
@@ -21,13 +21,8 @@ export async function importBank(
   const type = format === 'cards' ? 'card' : 'question';
 
   return changeChapter(services, chapterId, async (transaction) => {
-    const stored = await transaction
-      .selectFrom('items')
-      .select('draft')
-      .where('chapterId', '=', chapterId)
-      .where('deletedAt', 'is', null)
-      .execute();
-    const known = new Set(stored.map(({ draft }) => draft.body));
+    const drafts = await listItemDrafts(transaction, chapterId);
+    const known = new Set(drafts.map(({ body }) => body));
     const rows = bank.rows.map((row): ImportRow => {
       const effect = known.has(row.body) ? 'unchanged' : 'new';
       known.add(row.body);
@@ -39,7 +34,7 @@ export async function importBank(
     const sources = rows
       .filter(({ effect }) => effect === 'new')
       .map((row) => ({
-        id: newId(chapterId, randomBytes(6).toString('hex')),
+        id: createId(chapterId),
         type: row.type,
         title: '',
         isPremium,
