@@ -1,7 +1,8 @@
 import type { Response } from '@cahier/core/content/items';
 import type { ItemSource, SourceText } from '@cahier/core/content/source';
+import { rightChoices } from '@cahier/core/practice/check-reply';
 import { drawItem, hasQuestions } from './draws.ts';
-import { asExercise, rightChoices } from './questions.ts';
+import { asExercise } from './questions.ts';
 
 export interface Sample {
   id: string;

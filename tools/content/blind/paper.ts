@@ -1,10 +1,10 @@
 import { FORM_KEYWORDS, KIND_KEYWORDS } from '@cahier/core/content/body/answer-line';
 import type { Field, Response } from '@cahier/core/content/items';
 import type { ItemSource, SourceText } from '@cahier/core/content/source';
+import { rightChoices, shuffledChoices } from '@cahier/core/practice/check-reply';
 import type { AnswerSpec } from '@cahier/maths/answers/spec';
-import { createRandom, shuffle } from '@cahier/maths/random';
 import { drawItem, hasQuestions } from '../draws.ts';
-import { asExercise, rightChoices } from '../questions.ts';
+import { asExercise } from '../questions.ts';
 
 /** One thing for the solver to answer. */
 export type Entry = { key: string; prompt: string; expected: string } & (
@@ -39,7 +39,7 @@ function entriesOf(response: Response<SourceText>, key: string): Entry[] {
       typedEntry(field, length > 1 ? `${key}.${letterAt(index).toLowerCase()}` : key),
     );
   }
-  const shuffled = shuffle([...response.choices.entries()], createRandom(key));
+  const shuffled = shuffledChoices(response, key);
   const offer = shuffled.map(([, { text }], place) => `\n  ${letterAt(place)}. ${text}`).join('');
   const expected = shuffled
     .flatMap(([index], place) => (rightChoices(response).includes(index) ? letterAt(place) : []))

@@ -9,7 +9,14 @@ import {
 } from '../authoring/limits.ts';
 import { GRADES } from '../content/grades.ts';
 import { CONTENT_LIMITS, ID_PATTERN } from '../content/limits.ts';
-import { type ChapterSource, ITEM_TYPES, type ItemSource, type ItemType, type Problem } from '../content/source.ts';
+import {
+  type ChapterSource,
+  ITEM_TYPES,
+  type ItemSource,
+  type ItemType,
+  LEVELS,
+  type Problem,
+} from '../content/source.ts';
 import { QUERY_MAX_LENGTH } from '../search/search.ts';
 
 // The routes under `/authoring`. A write names the revision that it replaces, and gets 409 `stale` if that has moved on.
@@ -28,7 +35,7 @@ const itemSourceSchema = z.object({
   title: line,
   isPremium: z.boolean(),
   skills: skillIds,
-  level: z.literal([1, 2, 3]).optional(),
+  level: z.literal(LEVELS).optional(),
   minutes: z.int().min(1).max(CONTENT_LIMITS.minutes).optional(),
   slot: id.optional(),
   body: z

@@ -51,13 +51,19 @@ export interface ExerciseBody<Text = Document> {
   questions: ExerciseQuestion<Text>[];
 }
 
+export interface QuestionBody<Text = Document> {
+  prompt: Text;
+  response: Response<Text>;
+  explanation: Text;
+}
+
 export type ItemBody<Text = Document> =
   | { type: 'lesson'; body: Text }
   | { type: 'sheet'; body: Text }
   | ({ type: 'exercise' } & ExerciseBody<Text>)
   /** Drawn from a seed into the body of an exercise, where it is needed. */
   | { type: 'drill'; template: string }
-  | { type: 'question'; prompt: Text; response: Response<Text>; explanation: Text }
+  | ({ type: 'question' } & QuestionBody<Text>)
   | { type: 'card'; front: Text; back: Text }
   | { type: 'video'; videoId: string; channel: string };
 

@@ -9,7 +9,8 @@ export function hasTitle(type: ItemType): boolean {
 }
 
 /** 1: getting started, 2: practice, 3: test or exam standard. */
-export type Level = 1 | 2 | 3;
+export const LEVELS = [1, 2, 3] as const;
+export type Level = (typeof LEVELS)[number];
 
 export interface Skill {
   id: string;

@@ -19,8 +19,8 @@ import { EmptyState } from '../../ui/states';
 import { TabStrip } from '../../ui/tab-strip';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { WaitingScreen } from '../content/gates';
 import { CHAPTER_TABS, type ChapterTab, TAB_OF_TYPE } from '../content/links';
-import { NotReady } from '../content/not-ready';
 import { contentStrings } from '../content/strings';
 import { DownloadToggle } from '../downloads/download-toggle';
 import { CardsAction, CardsTab } from './cards-tab';
@@ -43,14 +43,8 @@ const PARTS: Record<ChapterTab, { Body: Part; Action?: Part }> = {
 
 export function ChapterScreen({ chapterId, tab }: { chapterId: string; tab?: string }): ReactNode {
   const chapter = useChapter(chapterId);
-  if (chapter.status === 'ready') {
-    return <Chapter chapter={chapter.data} tab={CHAPTER_TABS.find((name) => name === tab) ?? 'lesson'} />;
-  }
-  return (
-    <Screen header={<Header />}>
-      <NotReady {...chapter} />
-    </Screen>
-  );
+  if (chapter.status !== 'ready') return <WaitingScreen {...chapter} />;
+  return <Chapter chapter={chapter.data} tab={CHAPTER_TABS.find((name) => name === tab) ?? 'lesson'} />;
 }
 
 function Chapter({ chapter, tab }: { chapter: CatalogueChapter; tab: ChapterTab }): ReactNode {

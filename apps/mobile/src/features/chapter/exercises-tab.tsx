@@ -1,5 +1,6 @@
 import { canOpen } from '@cahier/core/content/access';
 import type { CatalogueChapter } from '@cahier/core/content/catalogue';
+import { LEVELS } from '@cahier/core/content/source';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -13,8 +14,6 @@ import { ItemRow } from '../content/item-row';
 import { paywallHref } from '../content/links';
 import { contentStrings } from '../content/strings';
 import { chapterStrings } from './strings';
-
-const LEVELS = [1, 2, 3] as const;
 
 export function ExercisesTab({ chapter }: { chapter: CatalogueChapter }): ReactNode {
   const t = useStrings(chapterStrings);

@@ -22,7 +22,7 @@ interface Sitting {
 }
 
 /** Endless practice: of one drill if `itemId` is given, else of all those that the chapter opens to this student. */
-export default function DrillScreen({ chapterId, itemId }: { chapterId: string; itemId?: string }): ReactNode {
+export function DrillScreen({ chapterId, itemId }: { chapterId: string; itemId?: string }): ReactNode {
   if (itemId) {
     return (
       <ItemGate itemId={itemId} type="drill">

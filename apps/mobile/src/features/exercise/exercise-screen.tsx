@@ -30,7 +30,7 @@ interface Sitting {
   round?: number;
 }
 
-export default function ExerciseScreen({ itemId }: { itemId: string }): ReactNode {
+export function ExerciseScreen({ itemId }: { itemId: string }): ReactNode {
   return (
     <ItemGate itemId={itemId} type="exercise">
       {({ item, chapter }) => <OpenExercise key={item.id} exercise={item} chapter={chapter} />}

@@ -5,7 +5,7 @@ import { QuizQuestionScreen } from './quiz-question';
 import { QuizScore } from './quiz-score';
 import { useQuiz } from './use-quiz';
 
-export default function QuizScreen({ chapterId }: { chapterId: string }): ReactNode {
+export function QuizScreen({ chapterId }: { chapterId: string }): ReactNode {
   return (
     <ChapterGate chapterId={chapterId} needs="question">
       {({ pack }) => <OpenQuiz pack={pack} />}

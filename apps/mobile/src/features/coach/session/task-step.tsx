@@ -1,5 +1,6 @@
-import type { Drill, Exercise, ExerciseBody, QuizQuestion } from '@cahier/core/content/items';
+import type { Drill, Exercise, QuizQuestion } from '@cahier/core/content/items';
 import type { OpenPack } from '@cahier/core/content/pack';
+import { convertQuestionToExercise } from '@cahier/core/content/question-to-exercise';
 import {
   changesOfMove,
   EXERCISE_WORK_FORMAT,
@@ -43,7 +44,7 @@ export function TaskStep({ item, pack, seed, turn, header, next }: Props): React
     return (
       <DrillPlayer drill={item} pack={pack} seed={seed} work={work} onChange={keep} header={header} next={leave} />
     );
-  const exercise = item.type === 'question' ? { ...item, ...asExercise(item) } : item;
+  const exercise = item.type === 'question' ? { ...item, ...convertQuestionToExercise(item) } : item;
   return (
     <ExercisePlayer
       source={{ itemId: item.id }}
@@ -62,8 +63,4 @@ export function TaskStep({ item, pack, seed, turn, header, next }: Props): React
       <ItemFooter item={item} />
     </ExercisePlayer>
   );
-}
-
-function asExercise({ prompt, response, explanation }: QuizQuestion): ExerciseBody {
-  return { statement: prompt, questions: [{ response, hints: [], steps: [explanation], rubric: [] }] };
 }

@@ -1,4 +1,5 @@
 import { CONTENT_LIMITS } from '@cahier/core/content/limits';
+import { LEVELS } from '@cahier/core/content/source';
 import { blueprintsOf } from '@cahier/core/exams/blueprints';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -11,8 +12,6 @@ import { consoleStrings } from '../strings';
 import { useSlotName } from '../use-slot-name';
 import type { Editing } from './editing';
 import { editorStrings } from './strings';
-
-const LEVELS = [1, 2, 3] as const;
 
 export function ItemSettings({ copy: { source, change }, chapter }: Editing): ReactNode {
   const t = useStrings(editorStrings);

@@ -1,4 +1,5 @@
 import type { Skill } from '@cahier/core/content/source';
+import { toggled } from '@cahier/core/practice/reply';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ interface Props {
 export function SkillChips({ label, suggested = [], value, onChange }: Props): ReactNode {
   const t = useStrings(consoleStrings);
   const all = useAllSkills();
-  const toggle = (id: string) => onChange(value.includes(id) ? value.filter((each) => each !== id) : [...value, id]);
+  const toggle = (id: string) => onChange(toggled(value, id));
   return (
     <View role="group" aria-label={label ?? t.skills}>
       <Text variant="label">{label ?? t.skills}</Text>

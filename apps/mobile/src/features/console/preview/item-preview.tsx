@@ -1,4 +1,5 @@
 import type { ExerciseBody, ItemBody } from '@cahier/core/content/items';
+import { convertQuestionToExercise } from '@cahier/core/content/question-to-exercise';
 import { canCheck, checkReply } from '@cahier/core/practice/check-reply';
 import { NO_EXERCISE_WORK, questionKeys, resumeWork } from '@cahier/core/practice/exercise-work';
 import { finalAnswersOnly, EMPTY_REPLY } from '@cahier/core/practice/reply';
@@ -16,7 +17,7 @@ import { quizStrings } from '../../quiz/strings';
 import { videoStrings } from '../../video/strings';
 import { VideoStage } from '../../video/video-stage';
 import { FollowingPage } from './following-page';
-import { asExercise, SolutionView } from './solution-view';
+import { SolutionView } from './solution-view';
 import { previewStrings } from './strings';
 
 interface Props<Body = ItemBody> {
@@ -42,8 +43,8 @@ export function ItemPreview({ body, ...props }: Props): ReactNode {
     case 'exercise':
       return props.showsSolution ? <SolutionView exercise={body} /> : <ExerciseTrial body={body} {...props} />;
     case 'question':
-      if (props.showsSolution) return <SolutionView exercise={asExercise(body)} />;
-      return <QuestionTrial key={questionKeys(asExercise(body)).join()} body={body} {...props} />;
+      if (props.showsSolution) return <SolutionView exercise={convertQuestionToExercise(body)} />;
+      return <QuestionTrial key={questionKeys(convertQuestionToExercise(body)).join()} body={body} {...props} />;
     case 'card':
       return <CardTrial body={body} {...props} />;
     case 'video':

@@ -1,4 +1,4 @@
-import type { ExerciseBody, ExerciseQuestion, QuizQuestion } from '@cahier/core/content/items';
+import type { ExerciseBody, ExerciseQuestion } from '@cahier/core/content/items';
 import { NO_WORK } from '@cahier/core/practice/question-work';
 import { EMPTY_REPLY } from '@cahier/core/practice/reply';
 import { type ReactNode, useState } from 'react';
@@ -12,14 +12,6 @@ import { Hints, Steps } from '../../exercise/guidance';
 import { QuestionBlock } from '../../exercise/question-block';
 import { FollowingPage } from './following-page';
 import { previewStrings } from './strings';
-
-export function asExercise({
-  prompt,
-  response,
-  explanation,
-}: Pick<QuizQuestion, 'prompt' | 'response' | 'explanation'>): ExerciseBody {
-  return { statement: prompt, questions: [{ response, hints: [], steps: [explanation], rubric: [] }] };
-}
 
 /** All that a student could ever be shown of an exercise, on one page, for reading it through. */
 export function SolutionView({ exercise: { statement, questions } }: { exercise: ExerciseBody }): ReactNode {

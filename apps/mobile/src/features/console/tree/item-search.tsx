@@ -1,6 +1,7 @@
 import type { ChapterRecord, ItemList } from '@cahier/core/api/authoring';
 import { ITEM_FILTERS, type ItemFilter } from '@cahier/core/authoring/limits';
 import type { Grade } from '@cahier/core/content/grades';
+import { toggled } from '@cahier/core/practice/reply';
 import { QUERY_MAX_LENGTH } from '@cahier/core/search/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -48,14 +49,13 @@ export function SearchControls({
       <View style={layout.wrap}>
         {ITEM_FILTERS.map((filter) => {
           const selected = filters.includes(filter);
-          const toggled = selected ? filters.filter((each) => each !== filter) : [...filters, filter];
           return (
             <Chip
               key={filter}
               label={t.filters[filter]}
               tone={selected ? 'solid' : 'neutral'}
               selected={selected}
-              onPress={() => onChange({ text, filters: toggled })}
+              onPress={() => onChange({ text, filters: toggled(filters, filter) })}
             />
           );
         })}
