@@ -96,6 +96,10 @@ describe('the layout', () => {
   });
 });
 
+it('draws an unsupported pasted symbol as a question mark', () => {
+  expect(entryTex(typeText(EMPTY_ENTRY, '2§').tokens)).toBe('2\\text{?}');
+});
+
 it('can draw whatever is pressed or pasted, and erase it all', () => {
   const typeset = createTypesetter();
   const keys = Object.values(layoutFor({ spec: { kind: 'number', expected: '1' }, mistakes: [] })).flat(2);

@@ -43,7 +43,7 @@ export function entryTex(tokens: string[], caret?: number): string {
     // TeX refuses two exponents, or two indexes, on one base.
     if (/^<(power|index)$/.test(token) && /^(power>|index>|'|°|ou|et)$/.test(previous ?? '')) tex += '{}';
     // A pasted symbol that cannot be drawn still shows, and the checker names it.
-    tex += TEX[token] ?? (DRAWS_ITSELF.test(token) ? token : '\text{?}');
+    tex += TEX[token] ?? (DRAWS_ITSELF.test(token) ? token : '\\text{?}');
   }
   return tex;
 }
