@@ -1,18 +1,10 @@
+import stableStringify from 'fast-json-stable-stringify';
 import type { Attempt, Entity, Records, RecordTypes, SkillEvidence, StudyRecord } from './records.ts';
 import { type CardState, replayCard, worstByDay } from './scheduling.ts';
 
-/** JSON with sorted keys: PostgreSQL does not keep their order. */
-function canonical(value: unknown): string {
-  return JSON.stringify(value, (_key, part: unknown) =>
-    part && typeof part === 'object' && !Array.isArray(part)
-      ? Object.fromEntries(Object.entries(part).sort(([a], [b]) => (a < b ? -1 : 1)))
-      : part,
-  );
-}
-
-/** An arbitrary choice, but the same one on every device. */
+/** An arbitrary choice, but the same one on every device. Keys are sorted because PostgreSQL reorders them. */
 function either<Value>(a: Value, b: Value): Value {
-  return canonical(a) <= canonical(b) ? a : b;
+  return stableStringify(a) <= stableStringify(b) ? a : b;
 }
 
 function newer<Value extends { updatedAt: number }>(a: Value, b: Value): Value {
