@@ -54,6 +54,10 @@ export class File extends Entry {
     return text;
   }
 
+  async base64() {
+    return Buffer.from(await this.text()).toString('base64');
+  }
+
   write(text: string) {
     if (!disk.folders.has(this.uri.slice(0, this.uri.lastIndexOf('/')))) throw new Error('No such directory');
     disk.files.set(this.uri, disk.isFull ? text.slice(0, text.length / 2) : text);

@@ -7,7 +7,7 @@ import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { pickFile } from '../pick-file';
+import { pickImage } from '../pick-file';
 import { useAction } from '../server';
 import type { InsertSheetProps } from './snippet-sheet';
 import { insertStrings } from './strings';
@@ -20,8 +20,8 @@ export function ImageSheet({ onInsert, onClose }: InsertSheetProps): ReactNode {
 
   const choose = () =>
     run(async (post) => {
-      const file = await pickFile(['image/png', 'image/jpeg']);
-      if (file) setImage(await post<StoredImage>('/images', { file: file.base64 }));
+      const file = await pickImage();
+      if (file) setImage(await post<StoredImage>('/images', { file }));
     });
   // The bracket of an interval would end the description.
   const escaped = description.trim().replaceAll('[', '&#91;').replaceAll(']', '&#93;');
