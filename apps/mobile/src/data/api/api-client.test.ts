@@ -23,6 +23,30 @@ test('a reply that stalls times out', async () => {
   expect(await failure).toMatchObject({ status: 0, code: 'timeout' });
 });
 
+test('a timeout is reported when the aborted body resolves, as on Android', async () => {
+  globalThis.fetch = jest.fn(async (_url, { signal }) => {
+    const body = new Promise((resolve) => signal.addEventListener('abort', () => resolve('{"format":')));
+    return { ok: true, status: 200, text: () => body };
+  });
+  const failure = createApiClient({ apiUrl: '' })
+    .request('GET', '/catalogue', { timeoutMs: 500 })
+    .catch((error) => error);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(await failure).toMatchObject({ code: 'timeout' });
+});
+
+test('a 200 with an empty body is a dropped connection', async () => {
+  answerWith(200, '');
+  await expect(createApiClient({ apiUrl: '' }).request('GET', '/account/export')).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+});
+
+test('a 204 resolves to undefined', async () => {
+  answerWith(204, '');
+  await expect(createApiClient({ apiUrl: '' }).request('DELETE', '/account')).resolves.toBeUndefined();
+});
+
 test('a request ends with the account that made it', async () => {
   stallAfterHeaders();
   const lifetime = new AbortController();

@@ -6,14 +6,11 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
-  /** The server's whole reply, for the refusals that say more. */
-  readonly body: unknown;
 
-  constructor(status: number, code: string, message: string, body?: unknown) {
+  constructor(status: number, code: string, message: string) {
     super(message);
     this.status = status;
     this.code = code;
-    this.body = body;
   }
 }
 
@@ -62,6 +59,9 @@ export function createApiClient({ apiUrl, token, lifetime, onReachable, onTokenR
         signal: controller.signal,
       });
       const text = await response.text();
+      // On Android, `text()` resolves with the bytes received so far when the request is aborted or the connection drops.
+      const isBodyMissing = response.status === 200 && text === '';
+      if (controller.signal.aborted || isBodyMissing) throw new Error('The response body is incomplete.');
       onReachable?.(true);
       return { ok: response.ok, status: response.status, text };
     } catch {
@@ -89,7 +89,7 @@ export function createApiClient({ apiUrl, token, lifetime, onReachable, onTokenR
       // What a guest may read stays readable.
       if (options.retryAsGuest ?? method === 'GET') return send(method, path, options);
     }
-    throw new ApiError(status, reply?.error ?? 'unknown', reply?.message ?? `The server answered ${status}.`, reply);
+    throw new ApiError(status, reply?.error ?? 'unknown', reply?.message ?? `The server answered ${status}.`);
   }
 
   return {
