@@ -45,6 +45,11 @@ async function filesOf(owner: string): Promise<string[]> {
   return (await fileStore.names()).filter((name) => name.startsWith(prefixOf(owner)));
 }
 
+/** Whether `owner` has a stored draft whose key starts with `keyPrefix`. */
+export function hasDrafts(owner: string, keyPrefix: string): Promise<boolean> {
+  return inTurn(async () => (await filesOf(owner)).some((file) => file.startsWith(fileOf(owner, keyPrefix))));
+}
+
 export function moveDrafts(from: string, to: string): Promise<void> {
   return inTurn(async () => {
     for (const file of await filesOf(from)) {

@@ -9,14 +9,16 @@ import { Row } from '../../ui/list';
 import { uiStrings } from '../../ui/strings';
 import { showToast } from '../../ui/toast';
 import { accountStrings } from './strings';
+import { useSignOutWarnings } from './use-sign-out-warnings';
 
 export function SignOutRow(): ReactNode {
   const t = useStrings(accountStrings);
   const { errorTitle } = useStrings(uiStrings);
-  const { waiting, refused, syncNow } = useSync();
+  const { syncNow } = useSync();
   const [asking, setAsking] = useState(false);
   const signOut = useMutation({ mutationFn: useSession().signOut, onError: () => showToast(errorTitle, 'error') });
-  const unsent = waiting + refused.length;
+  const warnings = useSignOutWarnings(asking);
+  const hasWarnings = warnings.length > 0;
 
   // The question does not wait for the sync, which can hang on a poor network. Its warning goes when the sync ends.
   const ask = () => {
@@ -29,9 +31,9 @@ export function SignOutRow(): ReactNode {
       <ConfirmDialog
         visible={asking}
         title={t.signOutQuestion}
-        message={unsent > 0 ? t.signOutUnsent(unsent) : t.signOutSafe}
-        confirmLabel={unsent > 0 ? t.signOutAnyway : t.signOut}
-        destructive={unsent > 0}
+        message={hasWarnings ? warnings.join(' ') : t.signOutSafe}
+        confirmLabel={hasWarnings ? t.signOutAnyway : t.signOut}
+        destructive={hasWarnings}
         busy={signOut.isPending}
         onConfirm={signOut.mutate}
         onCancel={() => setAsking(false)}
