@@ -13,7 +13,7 @@ export function hashSource(source: ChapterSource | ItemSource): string {
   return createHash('sha256').update(stableStringify(source)).digest('base64url');
 }
 
-export function isUntouched(row: ShippedState): boolean {
+function isUntouched(row: ShippedState): boolean {
   return row.revision === row.shippedRevision;
 }
 

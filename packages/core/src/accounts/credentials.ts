@@ -1,6 +1,6 @@
 // The app's forms and the server share these rules. They use no zod, which the app does not bundle.
 
-export const EMAIL_MAX_LENGTH = 254;
+const EMAIL_MAX_LENGTH = 254;
 export const PASSWORD_MIN_LENGTH = 10;
 export const PASSWORD_MAX_LENGTH = 200;
 export const CODE_LENGTH = 6;

@@ -8,7 +8,7 @@ export function tokenise(tex: string): string[] {
   return tex.replace(/\s+/g, ' ').match(TOKEN) ?? [];
 }
 
-export function isWordCommand(token: string): boolean {
+function isWordCommand(token: string): boolean {
   return /^\\[a-zA-Z]+$/.test(token);
 }
 

@@ -7,7 +7,6 @@ interface SyncStatus {
   waiting: number;
   refused: PendingWrite[];
   syncing: boolean;
-  lastSyncedAt: number | undefined;
   syncNow: () => Promise<boolean>;
   retry: (writeId: string) => void;
   /** Gives up a refused write, which undoes its action. */
@@ -23,7 +22,6 @@ export function useSync(): SyncStatus {
     waiting: study.queue.length - refused.length,
     refused,
     syncing,
-    lastSyncedAt: study.syncPoint?.reading?.serverTime,
     syncNow: sync.syncNow,
     retry: (writeId) => void replica.setRefusal(writeId, undefined).then(sync.syncNow, report),
     discard: (writeId) => void replica.drop([writeId]).catch(report),
