@@ -63,11 +63,18 @@ export const mistakesFr: Wording<Mistake> = {
   andOrConfused: 'Faut-il les deux conditions à la fois (« et »), ou au moins l’une des deux (« ou ») ?',
   wrongDiscriminant: ({ a, b, c }) => `Recalcule $\\Delta = b^2 - 4ac$ avec $a = ${a}$, $b = ${b}$ et $c = ${c}$.`,
   notARoot: ({ value }) => `$${value}$ n’est pas une racine : remplace pour vérifier.`,
+  falseStatement: ({ at }) => (at ? `Cette affirmation est fausse pour $${at}$.` : 'Cette affirmation est fausse.'),
   differentValue: ({ at, before, after }) =>
     at
-      ? `Pour $${at}$, la ligne d’avant donne $${before}$ et la tienne $${after}$.`
-      : 'Cette ligne n’a pas la même valeur que celle d’avant. Reprends le calcul.',
+      ? `Pour $${at}$, on doit trouver $${before}$, mais ta ligne donne $${after}$.`
+      : 'Cette ligne n’a pas la bonne valeur. Reprends le calcul.',
   undefinedValue: 'Ce calcul n’existe pas : vérifie les dénominateurs, les racines et les logarithmes.',
-  solutionLost: ({ at }) => `Pour $${at}$, la ligne d’avant est vraie, mais pas la tienne.`,
-  solutionAdded: ({ at }) => `Pour $${at}$, ta ligne est vraie, mais pas celle d’avant.`,
+  solutionLost: ({ at, start }) =>
+    start
+      ? `Pour $${at}$, on a bien $${start}$, mais ta ligne est fausse.`
+      : `Pour $${at}$, la ligne d’avant est vraie, mais pas la tienne.`,
+  solutionAdded: ({ at, start }) =>
+    start
+      ? `Pour $${at}$, ta ligne est vraie, mais on n’a pas $${start}$.`
+      : `Pour $${at}$, ta ligne est vraie, mais pas celle d’avant.`,
 };

@@ -1,5 +1,11 @@
 import { toTex } from '../print/to-tex.ts';
-import { EQUIVALENCE } from '../read/phrases.ts';
+import { EQUIVALENCE, withoutPhrases } from '../read/phrases.ts';
+import { MAX_LENGTH } from '../read/read-maths.ts';
+import { findWords } from '../read/words.ts';
+import { negate } from '../tree/build.ts';
+import { holdsBar } from '../tree/shapes.ts';
+import type { Tree } from '../tree/tree.ts';
+import { mapChildren, ungroup } from '../tree/walk.ts';
 import { readAsTyped } from './read-answer.ts';
 import { readSign } from './read-sign.ts';
 import type { AnswerKind } from './spec.ts';
@@ -12,6 +18,8 @@ export function answerToTex(kind: AnswerKind | 'working', text: string, unit?: s
     return sign.ok ? (sign.tree.type === 'negate' ? '-' : '+') : undefined;
   }
   if (kind === 'working') {
+    // A word would be typeset as a product of variables.
+    if (text.length > MAX_LENGTH || findWords(withoutPhrases(text)).length > 0) return undefined;
     const steps = text
       .split(EQUIVALENCE)
       .filter((step) => step.trim() !== '')
@@ -21,7 +29,20 @@ export function answerToTex(kind: AnswerKind | 'working', text: string, unit?: s
   // A bare four-digit integer may be a year, which takes no thousands separator.
   if (/^\d{4}$/.test(text)) return text;
   const reading = readAsTyped(text, { kind, unit });
-  return reading.ok ? toTex(reading.tree) : undefined;
+  return reading.ok ? toTex(ungroupFractions(reading.tree)) : undefined;
+}
+
+/** `(1/2)x` and a leading `(-1/2)x` need their brackets only on one line. `toTex` restores those that a power needs. */
+function ungroupFractions(tree: Tree, isLeading = true): Tree {
+  if (tree.type === 'group' && tree.operand.type === 'divide') return ungroupFractions(tree.operand);
+  if (tree.type !== 'multiply' && tree.type !== 'add' && tree.type !== 'subtract') {
+    return mapChildren(tree, (child) => ungroupFractions(child, tree.type !== 'negate'));
+  }
+  const left = ungroupFractions(tree.left, isLeading);
+  const right = ungroupFractions(tree.right, false);
+  const factor = ungroup(left);
+  const hasLeadingMinus = isLeading && tree.type === 'multiply' && factor.type === 'negate' && holdsBar(factor.operand);
+  return hasLeadingMinus ? negate({ ...tree, left: factor.operand, right }) : { ...tree, left, right };
 }
 
 function stepToTex(text: string): string | undefined {

@@ -89,3 +89,13 @@ it.each([
   ['sign', '−', '-'],
   ['number', '3+', undefined],
 ] as const)('previews the %s %s', (kind, text, tex) => expect(answerToTex(kind, text)).toBe(tex));
+
+it.each([
+  ['(1/6)(2x-1)^3', '\\dfrac{1}{6} \\left(2 x - 1\\right)^{3}'],
+  ['(-1/6)x+(2/3)', '-\\dfrac{1}{6} x + \\dfrac{2}{3}'],
+  ['5(1/6)', '5 \\times \\dfrac{1}{6}'],
+  ['5(1/6)^n', '5 \\left(\\dfrac{1}{6}\\right)^{n}'],
+  ['1-(-1/6)x', '1 - \\left(-\\dfrac{1}{6}\\right) x'],
+])('brackets a fraction only where it is needed in %s', (text, tex) =>
+  expect(answerToTex('expression', text)).toBe(tex),
+);

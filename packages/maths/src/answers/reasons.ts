@@ -13,6 +13,8 @@ export type UnreadableReason =
   | { code: 'tooLarge' }
   /** `X` or `x2` where the question says `x`. */
   | { code: 'otherLetter'; typed: string; wanted: string }
+  /** A unit after the number. `expected` is the unit of the question, if it declares one. */
+  | { code: 'unexpectedUnit'; typed: string; expected?: string }
   | { code: 'reversedBounds' }
   /** In Python: `^` for `**`, `=` for `==`, `0,5` for `0.5`. */
   | { code: 'pythonPower' | 'pythonEquals' | 'pythonComma' };

@@ -2,6 +2,9 @@ import { FUNCTIONS } from './vocabulary.ts';
 
 const NAME = /^[|‖]*[a-zA-ZÀ-ÖĀ-žα-ωΑ-Ωℓ][\wÀ-Öà-öĀ-žα-ωΑ-Ω\u0300-\u036f\u20d7₀-ₜ'’′″".·⋅|‖\s]*$/;
 const RATIO_OF_ANGLE = /^(cos|sin|tan)[\s(]*[A-ZÀ-Öα-ορ-ω]+\)?$/;
+/** `u_(n+1)`, typed without its brackets. */
+const NEXT_TERM = /^[uvwUVW]_?n\+1$/;
+const LIMIT = /^lim/i;
 
 /**
  * Splits off the name that students put before a value: `x =`, `f'(x) =`, `P(A∩B) ≈`, `AB² =`, or a bare `=`.
@@ -24,7 +27,8 @@ export function splitLabel(text: string): { label?: string; rest: string } {
 }
 
 function isLabel(label: string, outsideBrackets: string): boolean {
-  if (label === '' || /^[A-Z]{2}(²|\^2|\^\(2\))$/.test(label)) return true;
+  if (label === '' || NEXT_TERM.test(label) || LIMIT.test(label) || /^[A-Z]{2}(²|\^2|\^\(2\))$/.test(label))
+    return true;
   const head = /^[a-zA-Z]*/.exec(label)?.[0] ?? '';
   // x(x − 3) = 0 and ln(x) = 2 are equations.
   const isProduct = head.length === 1 && /[+-]/.test(label) && label.includes(head, 1);

@@ -1,6 +1,6 @@
 import { toText } from '../print/to-text.ts';
 import { call, divide, INFINITY, literal, multiply, power, variable } from '../tree/build.ts';
-import { holdsBar } from '../tree/shapes.ts';
+import { holdsBar, isExpression } from '../tree/shapes.ts';
 import type { Comparator, Connective, Tree } from '../tree/tree.ts';
 import { ungroup } from '../tree/walk.ts';
 import { Cursor } from './cursor.ts';
@@ -60,7 +60,10 @@ export class Parser extends Cursor {
     let left = this.intersection();
     while (this.sees('∪') || this.sees('\\')) {
       const type: Connective['type'] = this.advance().text === '∪' ? 'union' : 'without';
-      left = { type, left, right: this.intersection() };
+      const right = this.intersection();
+      // « ℝ privé de 1 » leaves out the braces.
+      const isElement = type === 'without' && isExpression(right);
+      left = { type, left, right: isElement ? { type: 'set', items: [right] } : right };
     }
     return left;
   }

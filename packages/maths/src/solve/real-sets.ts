@@ -3,7 +3,7 @@ import { readMaths } from '../read/read-maths.ts';
 import { compare, ONE, variable, ZERO } from '../tree/build.ts';
 import { infinitySign, isExpression, splitOn } from '../tree/shapes.ts';
 import type { Comparison, Interval, Tree } from '../tree/tree.ts';
-import { isConstant, someNode, ungroup } from '../tree/walk.ts';
+import { isConstant, someNode, substitute, ungroup } from '../tree/walk.ts';
 import { requirementsOf } from './conditions.ts';
 
 const ALWAYS = compare(ZERO, '=', ZERO);
@@ -88,6 +88,7 @@ export function spellOutMembership(tree: Tree): Tree {
   }
   if (node.type === 'compare') return withoutInfiniteEnds(node);
   const isMembership = node.type === 'member' && isRealSet(node.right);
+  if (isMembership && isConstant(node.left)) return substitute(membership(node.right, 'x'), { x: node.left });
   return isMembership && node.left.type === 'variable' ? membership(node.right, node.left.name) : node;
 }
 

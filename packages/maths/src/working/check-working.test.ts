@@ -1,15 +1,5 @@
+import { marksOf } from '../../test/marks.ts';
 import { checkWorking } from './check-working.ts';
-
-const MARKS = { ok: '✓', wrong: '✗', undecided: '?', unreadable: '!' };
-
-/** Lines are separated by ` | `. The result has one mark for each line after the start. */
-function marksOf(working: string, options = {}) {
-  const { lines } = checkWorking({ lines: working.split(' | '), final: true, ...options });
-  return lines
-    .slice(1)
-    .map(({ status }) => MARKS[status])
-    .join('');
-}
 
 it.each([
   'A = (x+2)² - (x-1)(x+3) | A = x²+4x+4-(x²+2x-3) | = x²+4x+4-x²-2x+3 = 2x+7',

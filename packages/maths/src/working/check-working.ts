@@ -1,5 +1,7 @@
 import type { UnreadableReason } from '../answers/reasons.ts';
+import { toTex } from '../print/to-tex.ts';
 import { readRealSet } from '../solve/real-sets.ts';
+import type { Tree } from '../tree/tree.ts';
 import { mainLetter, variablesOf } from '../tree/walk.ts';
 import { combine, OK, UNDECIDED } from './exercise.ts';
 import { Follower, TOO_LONG } from './follower.ts';
@@ -7,7 +9,13 @@ import { readStart } from './read-line.ts';
 import type { LineResult, Working, WorkingResult } from './results.ts';
 
 const MAX_LINES = 40;
-const VERDICTS = { ok: 'correct', wrong: 'incorrect', unreadable: 'unreadable', undecided: 'undecided' } as const;
+const VERDICTS = {
+  ok: 'correct',
+  comment: 'correct',
+  wrong: 'incorrect',
+  unreadable: 'unreadable',
+  undecided: 'undecided',
+} as const;
 
 /** Checks that each line follows from the one before. An unusable start or domain makes line 0 unreadable. */
 export function checkWorking(working: Working): WorkingResult {
@@ -31,10 +39,22 @@ function checkLines({ lines: [first = '', ...lines], domain: domainText, final }
   if (domainText && !domain) return withoutStart({ code: 'wrongKind', kind: 'interval' });
 
   const follower = new Follower({ start: start.tree, letter: mainLetter(variablesOf(start.tree)), domain });
-  return [
+  const results = [
     OK,
     ...lines.map((line, index) =>
-      index < MAX_LINES ? follower.check(line, final && index === lines.length - 1) : TOO_LONG,
+      index < MAX_LINES ? follower.check(line, index + 1, final && index === lines.length - 1) : TOO_LONG,
     ),
   ];
+  for (const { lineIndex, result } of follower.finish(final)) {
+    results[lineIndex] = combine([results[lineIndex] ?? OK, result]);
+  }
+  return results.map((result, index) => (index === 1 ? attachStart(result, start.tree) : result));
+}
+
+/** The student's first line has no line above it on screen, so its counterexample quotes the start. */
+function attachStart(result: LineResult, start: Tree): LineResult {
+  if (result.status !== 'wrong') return result;
+  const { mistake } = result;
+  if (mistake.code !== 'solutionLost' && mistake.code !== 'solutionAdded') return result;
+  return { status: 'wrong', mistake: { ...mistake, start: toTex(start) } };
 }

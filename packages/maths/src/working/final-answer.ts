@@ -1,12 +1,14 @@
 import { resultOfChain } from '../answers/chains.ts';
 import type { AnswerKind } from '../answers/spec.ts';
+import { findUnit } from '../answers/units.ts';
 import { toText } from '../print/to-text.ts';
 import { splitLabel } from '../read/label.ts';
-import { EQUIVALENCE, withoutPhrases } from '../read/phrases.ts';
+import { MAX_LENGTH } from '../read/read-maths.ts';
 import { INTEGER_LETTER } from '../solve/probes.ts';
 import type { Comparison, Tree } from '../tree/tree.ts';
 import { isConstant, mapChildren, someNode, variablesOf } from '../tree/walk.ts';
 import { linksOf } from './calculation.ts';
+import { splitClauses } from './clauses.ts';
 import { relationOf } from './mistakes/faulty-step.ts';
 import { readLine } from './read-line.ts';
 
@@ -17,8 +19,8 @@ const SINGLE_VALUES: AnswerKind[] = ['number', 'expression', 'limit', 'antideriv
  * takes the exact value, unless a rounded one is wanted. An unsolved `2x = 6` is left whole, and so is refused.
  */
 export function finalAnswerOf(kind: AnswerKind, lastLine: string, wantsRounded = false): string {
-  if (kind === 'python') return lastLine;
-  const text = withoutPhrases(lastLine.split(EQUIVALENCE).at(-1) ?? '').trim();
+  if (kind === 'python' || lastLine.length > MAX_LENGTH) return lastLine;
+  const text = getLastStep(lastLine).trim();
   if (!SINGLE_VALUES.includes(kind)) {
     const reading = readLine(text, { sets: true });
     return reading.ok && someNode(reading.tree, isWorkedOut) ? toText(shortened(reading.tree, wantsRounded)) : text;
@@ -32,6 +34,16 @@ export function finalAnswerOf(kind: AnswerKind, lastLine: string, wantsRounded =
       ? resultWithoutLabel(reading.tree, kind, wantsRounded)
       : linksOf(reading.tree) && resultOfChain(reading.tree, wantsRounded);
   return result ? toText(result) : text;
+}
+
+/** A line that rejects a value is left whole. A unit in words is kept, for `checkAnswer` to judge. */
+function getLastStep(line: string): string {
+  const clauses = splitClauses(line) ?? [];
+  const steps = clauses.filter(({ role }) => role === 'step');
+  const lastStep = steps.at(-1)?.text;
+  if (!lastStep || clauses.some(({ role }) => role === 'rejection')) return line;
+  const unit = findUnit(line);
+  return unit && !findUnit(lastStep) ? `${lastStep.trim()} ${unit}` : lastStep;
 }
 
 function resultWithoutLabel(line: Comparison, kind: AnswerKind, wantsRounded: boolean): Tree | undefined {

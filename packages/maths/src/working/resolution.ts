@@ -5,7 +5,7 @@ import { isCondition, isDefined } from '../solve/conditions.ts';
 import { probesFor } from '../solve/probes.ts';
 import { isRealSet, isSolved, joinConditions, membership, spellOutMembership } from '../solve/real-sets.ts';
 import { compare, fromFloat, variable } from '../tree/build.ts';
-import { isExpression } from '../tree/shapes.ts';
+import { isExpression, sidesOfEquation, splitOn } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
 import { childrenOf, isConstant, mapChildren, someNode } from '../tree/walk.ts';
 import { type Exercise, OK, UNDECIDED } from './exercise.ts';
@@ -14,7 +14,8 @@ import type { LineResult } from './results.ts';
 
 /** Reads `S = …`, `x ∈ …`, systems and lists as a condition on the letters. Undefined for anything else. */
 export function asCondition(line: Tree, letters: string[]): Tree | undefined {
-  const node = unnamed(line);
+  const isNamedPoint = line.type === 'multiply' && line.left.type === 'variable' && line.right.type === 'tuple';
+  const node = isNamedPoint ? line.right : unnamed(line);
   if (isRealSet(node)) return membership(node, letters[0] ?? 'x');
   if (node.type === 'tuple') {
     if (node.items.length !== letters.length) return undefined;
@@ -35,6 +36,18 @@ export function asCondition(line: Tree, letters: string[]): Tree | undefined {
   }
   const condition = spellOutMembership(node);
   return isCondition(condition) ? condition : undefined;
+}
+
+/** Reads `2`, `1 et 2` and `x = 1 ou 2` as solutions for `letter`. Any other line is returned unchanged. */
+export function withNamedSolutions(line: Tree, letter: string): Tree {
+  const parts = splitOn(line, 'list', 'or', 'and');
+  const isNumber = (part: Tree): boolean => isExpression(part) && isConstant(part);
+  if (!parts.some(isNumber)) return line;
+  const [subject = variable(letter)] = parts.flatMap((part) => sidesOfEquation(part) ?? []);
+  return joinConditions(
+    'or',
+    parts.map((part) => (isNumber(part) ? compare(subject, '=', part) : part)),
+  );
 }
 
 function isEquality(tree: Tree): boolean {

@@ -71,6 +71,8 @@ export type Mistake =
   | { code: 'wrongDiscriminant'; a: string; b: string; c: string }
   /** A side line `x1 = …` whose value is not a root. */
   | { code: 'notARoot'; value: string }
+  /** A justification, a quoted formula or a sign that does not hold. `at` is a counterexample. */
+  | { code: 'falseStatement'; at?: string }
   | Counterexample;
 
 /** When no known mistake fits. `at` reads `x = 2`, and is missing when the lines hold no letter. */
@@ -79,11 +81,12 @@ export type Counterexample =
   | { code: 'differentValue'; at?: string; before: string; after: string }
   /** The line has no value: a division by zero, the root or logarithm of a negative number. */
   | { code: 'undefinedValue' }
-  /** The line before holds at `at` and this one does not, or the reverse. */
-  | { code: 'solutionLost' | 'solutionAdded'; at: string };
+  /** The line before holds at `at` and this one does not, or the reverse. `start` is set on the first line only. */
+  | { code: 'solutionLost' | 'solutionAdded'; at: string; start?: string };
 
 export type LineResult =
-  | { status: 'ok' | 'undecided' }
+  /** A `comment` is words alone, such as « on factorise »: it gets no mark and leaves the verdict unchanged. */
+  | { status: 'ok' | 'undecided' | 'comment' }
   | { status: 'wrong'; mistake: Mistake }
   | { status: 'unreadable'; reason: UnreadableReason };
 

@@ -1,11 +1,13 @@
-import { toText } from '../print/to-text.ts';
-import { splitOn } from '../tree/shapes.ts';
+import { areEqual } from '../compare/are-equal.ts';
+import { compare, power, TWO, ZERO } from '../tree/build.ts';
+import { isSum, splitOn, termsOf } from '../tree/shapes.ts';
 import type { Comparator, Tree } from '../tree/tree.ts';
-import { substitute, variablesOf } from '../tree/walk.ts';
-import { checkLinks, type Link, linksOf } from './calculation.ts';
-import { combine, type Exercise, UNDECIDED } from './exercise.ts';
+import { isConstant, nodesOf, substitute, variablesOf } from '../tree/walk.ts';
+import { checkLinks, type Link, linksOf, splitTrailingSign } from './calculation.ts';
+import { combine, type Exercise, OK, UNDECIDED } from './exercise.ts';
 import type { LineResult } from './results.ts';
-import { checkAboutTrinomial, isAboutTrinomial } from './trinomial.ts';
+import { checkAlwaysTrue, FALSE_STATEMENT } from './statements.ts';
+import { checkAboutTrinomial, isAboutTrinomial, ROOT_NAME } from './trinomial.ts';
 
 /** The letters that the student has introduced, such as X for eˣ, or u and u′. */
 export type Definitions = Readonly<Record<string, Tree>>;
@@ -21,50 +23,85 @@ export interface Remark {
 /** The remarks of a line that steps aside from the working, as `Δ = 25` or `u = x ; v = eˣ` do. Otherwise undefined. */
 export function remarksOf(line: Tree, { start }: Exercise, canDefine: (name: string) => boolean): Remark[] | undefined {
   const remarks = splitOn(line, 'list', 'and', 'or').map((part) => {
-    const aboutSign = remarkOnSign(part);
-    if (aboutSign) return aboutSign;
-    const [head, ...links] = linksOf(part) ?? [];
+    const signed = splitTrailingSign(part);
+    const [head, ...links] = linksOf(signed?.chain ?? part) ?? [];
     const [first] = links;
-    if (head?.value.type !== 'variable' || !first || variablesOf(start).includes(head.value.name)) return undefined;
+    if (head?.value.type !== 'variable' || !(first || signed) || variablesOf(start).includes(head.value.name))
+      return undefined;
     const { name } = head.value;
     const isDefinition =
-      canDefine(name) && (name.endsWith("'") || start.type === 'derivative' || variablesOf(first.value).length > 0);
-    return isAboutTrinomial(name) || isDefinition ? { name, links } : undefined;
+      first && canDefine(name) && (name.endsWith("'") || start.type === 'derivative' || !isConstant(first.value));
+    return isAboutTrinomial(name) || isDefinition
+      ? { name, links, comparedWithZero: signed?.sign.comparators[0] }
+      : undefined;
   });
   return remarks.every((remark) => remark !== undefined) ? remarks : undefined;
 }
 
-function remarkOnSign(part: Tree): Remark | undefined {
-  if (part.type !== 'compare') return undefined;
-  const [head, ...links] =
-    linksOf({ ...part, items: part.items.slice(0, -1), comparators: part.comparators.slice(0, -1) }) ?? [];
-  const [last, comparator] = [part.items.at(-1), part.comparators.at(-1)];
-  const isAboutSign = head && toText(head.value) === 'Δ' && last && toText(last) === '0' && comparator !== '=';
-  return isAboutSign ? { name: 'Δ', links, comparedWithZero: comparator } : undefined;
+/** Defines `name` and its derivative. */
+export function defineFunction(name: string, value: Tree): Definitions {
+  return { [name]: value, [`${name}'`]: { type: 'derivative', operand: value } };
 }
 
-export function checkRemarks(
-  remarks: Remark[],
-  before: Tree,
-  known: Definitions,
-  exercise: Exercise,
-): { result: LineResult; definitions: Definitions } {
-  const definitions = { ...known };
-  const results = remarks.map(({ name, links, comparedWithZero }) => {
-    if (isAboutTrinomial(name)) return checkAboutTrinomial(name, links, before, comparedWithZero);
-    const spelledOut = links.map((link) => ({ ...link, value: substitute(link.value, definitions) }));
-    const [first] = links;
-    // A definition is in the letters of the exercise, so that definitions cannot pile up into a huge tree.
-    if (
-      first &&
-      !name.endsWith("'") &&
-      variablesOf(first.value).every((letter) => variablesOf(exercise.start).includes(letter))
-    ) {
-      definitions[name] = first.value;
-      definitions[`${name}'`] = { type: 'derivative', operand: first.value };
-    }
-    const meaning = definitions[name];
-    return meaning ? checkLinks(meaning, spelledOut, exercise).result : UNDECIDED;
+interface Outcome {
+  result: LineResult;
+  definitions: Definitions;
+}
+
+export function checkRemarks(remarks: Remark[], before: Tree, known: Definitions, exercise: Exercise): Outcome {
+  let definitions = known;
+  const results = remarks.map((remark) => {
+    const outcome = isAboutTrinomial(remark.name)
+      ? checkTrinomialRemark(remark, before, definitions)
+      : checkDefinition(remark, definitions, exercise);
+    definitions = outcome.definitions;
+    return outcome.result;
   });
   return { result: combine(results), definitions };
+}
+
+function checkDefinition({ name, links, comparedWithZero }: Remark, known: Definitions, exercise: Exercise): Outcome {
+  const value = links[0]?.value;
+  // A definition is in the letters of the exercise, so that definitions cannot pile up into a huge tree.
+  const isNew =
+    value && !name.endsWith("'") && variablesOf(value).every((letter) => variablesOf(exercise.start).includes(letter));
+  const definitions = isNew ? { ...known, ...defineFunction(name, value) } : known;
+  const meaning = definitions[name];
+  if (!meaning) return { result: UNDECIDED, definitions };
+
+  const spelledOut = links.map((link) => ({ ...link, value: substitute(link.value, known) }));
+  const signResult = comparedWithZero ? checkAlwaysTrue(compare(meaning, comparedWithZero, ZERO), exercise) : OK;
+  return { result: combine([checkLinks(meaning, spelledOut, exercise).result, signResult]), definitions };
+}
+
+function checkTrinomialRemark({ name, links, comparedWithZero }: Remark, before: Tree, known: Definitions): Outcome {
+  const result = checkAboutTrinomial(name, links, before, comparedWithZero);
+  const value = links.filter(({ sign }) => sign === '=').at(-1)?.value;
+  if (!value) return { result, definitions: known };
+  const definitions = { ...known, [name]: value };
+
+  if (ROOT_NAME.test(name) && result.status === 'ok' && isConstant(value)) {
+    const firstRoot = name.endsWith('2') ? known[name.replace('2', '1')] : undefined;
+    const isRepeated = firstRoot && areEqual(firstRoot, value) === 'equal';
+    const missesRoot = isRepeated && checkAboutTrinomial('Δ', [], before, '=').status === 'wrong';
+    return { result: missesRoot ? FALSE_STATEMENT : result, definitions };
+  }
+  // Under a written-out trinomial a constant is a coefficient, unless it follows an `a` that is an operand.
+  const isWrittenOut = nodesOf(before).some((node) => termsOf(node).length > 2);
+  const isCoefficient = result.status === 'ok' || (result.status === 'wrong' && isWrittenOut && !('a' in known));
+  const namesOperand = !isCoefficient && /^[ab]$/.test(name) && links.length === 1 && !comparedWithZero;
+  return namesOperand && isOperandOfIdentity(value, before)
+    ? { result: OK, definitions }
+    : { result, definitions: known };
+}
+
+/** Whether `value` can be the a or the b of (a + b)² or a² − b² in `line`. */
+function isOperandOfIdentity(value: Tree, line: Tree): boolean {
+  const hasTerm = (sum: Tree, term: Tree): boolean => termsOf(sum).some(({ tree }) => areEqual(tree, term) === 'equal');
+  return (
+    value.type !== 'negate' &&
+    nodesOf(line).some(
+      (node) => (node.type === 'group' && hasTerm(node, value)) || (isSum(node) && hasTerm(node, power(value, TWO))),
+    )
+  );
 }

@@ -12,12 +12,13 @@ import { childrenOf, isConstant, substitute, variablesOf } from '../tree/walk.ts
 import { checkLinks, type Link } from './calculation.ts';
 import { type Exercise, UNDECIDED } from './exercise.ts';
 import type { LineResult } from './results.ts';
+import { FALSE_STATEMENT } from './statements.ts';
 
 type Trinomial = Record<'a' | 'b' | 'c' | 'Δ' | 'α' | 'β', Tree>;
 
 const NUMBERS_ONLY: Exercise = { start: ZERO, letter: 'x' };
 const MAX_TRINOMIALS = 4;
-const ROOT_NAME = /^[a-zA-Z]_[012]$/;
+export const ROOT_NAME = /^[a-zA-Z]_[012]$/;
 const QUANTITIES = new Map<string, keyof Trinomial>([
   ['a', 'a'],
   ['b', 'b'],
@@ -39,7 +40,7 @@ export function checkAboutTrinomial(
   before: Tree,
   comparedWithZero?: Comparator,
 ): LineResult {
-  const expressions = [...signTestsOf(before).map(({ expression }) => expression), ...outerSums(before)];
+  const expressions = listExpressions(before);
   const trinomials = expressions.flatMap((one) => trinomialOf(one) ?? []).slice(0, MAX_TRINOMIALS);
   const quantity = QUANTITIES.get(name);
   const using = (values: Record<string, Tree>): Link[] =>
@@ -48,6 +49,21 @@ export function checkAboutTrinomial(
     ? trinomials.map((trinomial) => checkQuantity(quantity, using(trinomial), trinomial, comparedWithZero))
     : [...trinomials, {}].map((trinomial) => checkRoot(using(trinomial), expressions));
   return results.find(({ status }) => status === 'ok') ?? results[0] ?? UNDECIDED;
+}
+
+/** The values that `names` have for the first trinomial of `before`. Other names are left out. */
+export function getTrinomialValues(before: Tree, names: string[]): Record<string, Tree> {
+  const [trinomial] = listExpressions(before).flatMap((expression) => trinomialOf(expression) ?? []);
+  return Object.fromEntries(
+    names.flatMap((name) => {
+      const quantity = QUANTITIES.get(name);
+      return trinomial && quantity ? [[name, trinomial[quantity]] as const] : [];
+    }),
+  );
+}
+
+function listExpressions(line: Tree): Tree[] {
+  return [...signTestsOf(line).map(({ expression }) => expression), ...outerSums(line)];
 }
 
 function outerSums(tree: Tree, isInSum = false): Tree[] {
@@ -76,7 +92,8 @@ function checkQuantity(
   if (figures.length === 0 && !comparedWithZero) return UNDECIDED;
   const { result } = checkLinks(trinomial[quantity], figures, NUMBERS_ONLY);
   const hasWrongSign = comparedWithZero && !holds(compare(trinomial[quantity], comparedWithZero, ZERO), {});
-  if ((result.status !== 'wrong' && !hasWrongSign) || quantity !== 'Δ') return result;
+  if (result.status !== 'wrong' && !hasWrongSign) return result;
+  if (quantity !== 'Δ') return hasWrongSign ? FALSE_STATEMENT : result;
   return {
     status: 'wrong',
     mistake: { code: 'wrongDiscriminant', a: toTex(trinomial.a), b: toTex(trinomial.b), c: toTex(trinomial.c) },

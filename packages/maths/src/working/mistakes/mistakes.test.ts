@@ -77,7 +77,12 @@ it.each([
   ['7×8', '54', { code: 'differentValue', before: '56', after: '54' }],
   ['√2', '1,414', { code: 'differentValue', before: '\\approx 1{,}414214', after: '1{,}414' }],
   ['2-2', '1/0', { code: 'undefinedValue' }],
-  ['x²=-9', 'S={-3;3}', { code: 'solutionAdded', at: 'x = -3' }],
-  ['7x=56', 'x=7', { code: 'solutionAdded', at: 'x = 7' }],
-  ['x²-3x+2=0', 'x=1', { code: 'solutionLost', at: 'x = 2' }],
+  ['x²=-9', 'S={-3;3}', { code: 'solutionAdded', at: 'x = -3', start: 'x^{2} = -9' }],
+  ['7x=56', 'x=7', { code: 'solutionAdded', at: 'x = 7', start: '7 x = 56' }],
+  ['x²-3x+2=0', 'x=1', { code: 'solutionLost', at: 'x = 2', start: 'x^{2} - 3 x + 2 = 0' }],
 ])('explains %s → %s', (before, after, mistake) => expect(mistakeOf(before, after)).toEqual(mistake));
+
+it('does not quote the start after the first line', () => {
+  const { lines } = checkWorking({ lines: ['7x+1=57', '7x=56', 'x=7'], final: true });
+  expect(lines[2]).toEqual({ status: 'wrong', mistake: { code: 'solutionAdded', at: 'x = 7' } });
+});

@@ -62,11 +62,18 @@ export const mistakesEn: Wording<Mistake> = {
   wrongDiscriminant: ({ a, b, c }) =>
     `Work out $\\Delta = b^2 - 4ac$ again with $a = ${a}$, $b = ${b}$ and $c = ${c}$.`,
   notARoot: ({ value }) => `$${value}$ is not a root. Substitute it to see.`,
+  falseStatement: ({ at }) => (at ? `This statement is false at $${at}$.` : 'This statement is false.'),
   differentValue: ({ at, before, after }) =>
     at
-      ? `At $${at}$, the line before gives $${before}$ and yours gives $${after}$.`
-      : 'This line does not have the value of the one before. Go over the calculation.',
+      ? `At $${at}$, the value should be $${before}$, but your line gives $${after}$.`
+      : 'This line does not have the right value. Go over the calculation.',
   undefinedValue: 'This has no value. Check the denominators, roots and logarithms.',
-  solutionLost: ({ at }) => `At $${at}$, the line before is true and yours is not.`,
-  solutionAdded: ({ at }) => `At $${at}$, your line is true and the one before is not.`,
+  solutionLost: ({ at, start }) =>
+    start
+      ? `At $${at}$, your line is false, although $${start}$ holds.`
+      : `At $${at}$, the line before is true and yours is not.`,
+  solutionAdded: ({ at, start }) =>
+    start
+      ? `At $${at}$, your line is true, but $${start}$ is not.`
+      : `At $${at}$, your line is true and the one before is not.`,
 };

@@ -83,6 +83,10 @@ export const reasonStrings = defineStrings<Wording<Reason>>({
     wrongKind: ({ kind }) => `On attend ${kinds.fr[kind]}.`,
     severalValues: 'Écris seulement le résultat.',
     otherLetter: ({ typed, wanted }) => `Tu as écrit \`${typed}\`, mais l’énoncé utilise \`${wanted}\`.`,
+    unexpectedUnit: ({ typed, expected }) =>
+      expected
+        ? `On attend une réponse en \`${expected}\`, pas en \`${typed}\`.`
+        : `Écris seulement le nombre, dans l’unité de l’énoncé, sans \`${typed}\`.`,
     reversedBounds: 'Dans un intervalle, la plus petite borne s’écrit en premier.',
     pythonPower: 'En Python, la puissance s’écrit `**`.',
     pythonEquals: 'En Python, un test d’égalité s’écrit `==`.',
@@ -121,6 +125,10 @@ export const reasonStrings = defineStrings<Wording<Reason>>({
     wrongKind: ({ kind }) => `The answer should be ${kinds.en[kind]}.`,
     severalValues: 'Write the result alone.',
     otherLetter: ({ typed, wanted }) => `You wrote \`${typed}\`, but the question uses \`${wanted}\`.`,
+    unexpectedUnit: ({ typed, expected }) =>
+      expected
+        ? `The answer should be in \`${expected}\`, not in \`${typed}\`.`
+        : `Write the number alone, in the question’s unit, without \`${typed}\`.`,
     reversedBounds: 'An interval starts with its smaller bound.',
     pythonPower: 'In Python, a power is written `**`.',
     pythonEquals: 'In Python, equality is tested with `==`.',
