@@ -39,6 +39,10 @@ test('macros work outside dollars', () => {
   ]);
 });
 
+test('a unit stays on the line of the formula before it', () => {
+  expect(blocksOf('$AB = 80$ m au total')[0].content[1]).toBe('\u00A0m au total');
+});
+
 test('French typography applies to words and never to code', () => {
   expect(blocksOf("L'**aire** : «12 500 m» ? `a : '$b$'` 3 \\$")).toEqual([
     paragraph(

@@ -12,6 +12,8 @@ import { type Part, spokenText, type Word, wordsOf } from './words';
 
 /** The width of a space in Figtree. */
 const SPACE_EM = 0.25;
+/** Inline code up to this many characters does not wrap at its spaces. */
+const MAX_UNBROKEN_CODE_LENGTH = 22;
 
 interface Props {
   content: Inline[];
@@ -36,7 +38,7 @@ export function InlineText({ content, look, headingLevel, marker }: Props): Reac
             span
           ) : (
             <Text key={index} style={emphasisOf(span, look)}>
-              {span.text}
+              {isShortCode(span) ? span.text.replaceAll(' ', '\u00A0') : span.text}
             </Text>
           ),
         )}
@@ -65,6 +67,10 @@ export function InlineText({ content, look, headingLevel, marker }: Props): Reac
 
 function isText(inline: Inline): inline is string | StyledText {
   return typeof inline === 'string' || inline.type === 'text';
+}
+
+function isShortCode({ code, text }: StyledText): boolean {
+  return code === true && text.length <= MAX_UNBROKEN_CODE_LENGTH;
 }
 
 function emphasisOf({ bold, italic, code }: StyledText, look: Look): TextStyle | undefined {
