@@ -10,7 +10,7 @@ compétences:
     titre: Trouver une valeur finale ou initiale
     prérequis: [2-auto-coefficient, 2-evol-taux]
   - id: 1-auto-calculer-taux
-    titre: Calculer un taux d'évolution
+    titre: Calculer un taux d’évolution
     prérequis: [2-evol-taux, 2-auto-ecritures]
   - id: 1-auto-successives
     titre: Enchaîner des évolutions
@@ -22,7 +22,7 @@ compétences:
     titre: Résoudre une équation produit nul
     prérequis: [2-equa-produit]
   - id: 1-auto-signe
-    titre: Déterminer le signe d'une expression
+    titre: Déterminer le signe d’une expression
     prérequis: [2-signe-affine, 2-signe-produit]
   - id: 1-auto-developper
     titre: Développer, factoriser, réduire
@@ -37,7 +37,7 @@ compétences:
     titre: Tracer une droite
     prérequis: [2-droite-tracer]
   - id: 1-auto-lire-droite
-    titre: Lire l'équation réduite d'une droite
+    titre: Lire l’équation réduite d’une droite
     prérequis: [2-droite-directeur, 2-var-affine]
   - id: 1-auto-pente
     titre: Calculer un coefficient directeur
@@ -55,5 +55,5 @@ compétences:
     titre: Calculer une probabilité conditionnelle
     prérequis: [2-proba-conditionnelle, 2-proba-arbre]
   - id: 1-auto-distinguer
-    titre: Distinguer « et » de « sachant que »
+    titre: Distinguer « et » de « sachant que »
     prérequis: [1-auto-conditionnelle, 2-proba-inversion]

@@ -13,7 +13,7 @@ compétences:
     titre: Appliquer la formule des probabilités totales
     prérequis: [1-proba-conditionnelle]
   - id: 1-proba-independance
-    titre: Justifier ou utiliser l'indépendance
+    titre: Justifier ou utiliser l’indépendance
     prérequis: [1-proba-conditionnelle, 2-proba-union]
   - id: 1-proba-deux-epreuves
     titre: Enchaîner deux épreuves indépendantes

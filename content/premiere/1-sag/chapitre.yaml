@@ -13,10 +13,10 @@ compétences:
     titre: Étudier une suite géométrique
     prérequis: [1-suite-generer, 1-suite-variation, 2-calc-puissances]
   - id: 1-sag-somme-arith
-    titre: Additionner les termes d'une suite arithmétique
+    titre: Additionner les termes d’une suite arithmétique
     prérequis: [1-sag-arithmetique]
   - id: 1-sag-somme-geo
-    titre: Additionner les termes d'une suite géométrique
+    titre: Additionner les termes d’une suite géométrique
     prérequis: [1-sag-geometrique, 2-calc-fractions]
   - id: 1-sag-modeliser
     titre: Modéliser une évolution linéaire ou exponentielle

@@ -13,7 +13,7 @@ compétences:
     titre: Placer un réel sur le cercle
     prérequis: [1-trigo-radian]
   - id: 1-trigo-cos-sin
-    titre: Lire le cosinus et le sinus d'un réel
+    titre: Lire le cosinus et le sinus d’un réel
     prérequis: [1-trigo-placer, 2-auto-trigo]
   - id: 1-trigo-valeurs
     titre: Connaître les valeurs remarquables

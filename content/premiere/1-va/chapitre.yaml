@@ -16,7 +16,7 @@ compétences:
     titre: Calculer et interpréter une espérance
     prérequis: [1-va-loi, 2-stat-moyenne]
   - id: 1-va-linearite
-    titre: Utiliser la linéarité de l'espérance
+    titre: Utiliser la linéarité de l’espérance
     prérequis: [1-va-esperance]
   - id: 1-va-variance
     titre: Calculer une variance et un écart type

@@ -16,7 +16,7 @@ compétences:
     titre: Déterminer un extremum
     prérequis: [1-var-signe-derivee, 2-var-extremum]
   - id: 1-var-optimiser
-    titre: Résoudre un problème d'optimisation
+    titre: Résoudre un problème d’optimisation
     prérequis: [1-var-extremum, 1-deriv-quotient, 2-fonc-modeliser]
   - id: 1-var-inegalite
     titre: Prouver une inégalité, comparer deux courbes

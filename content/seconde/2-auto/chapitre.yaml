@@ -12,7 +12,7 @@ compétences:
     titre: Calculer une puissance
     prérequis: []
   - id: 2-auto-ecritures
-    titre: Passer d'une écriture d'un nombre à une autre
+    titre: Passer d’une écriture d’un nombre à une autre
     prérequis: [2-auto-fractions]
   - id: 2-auto-comparer
     titre: Comparer deux nombres
@@ -36,7 +36,7 @@ compétences:
     titre: Lire une abscisse sur une droite graduée
     prérequis: []
   - id: 2-auto-coordonnees
-    titre: Lire les coordonnées d'un point
+    titre: Lire les coordonnées d’un point
     prérequis: [2-auto-abscisse]
   - id: 2-auto-unites
     titre: Convertir des unités
@@ -51,7 +51,7 @@ compétences:
     titre: Utiliser cosinus, sinus et tangente
     prérequis: [2-auto-pythagore-thales]
   - id: 2-auto-formule
-    titre: Remplacer les lettres d'une formule
+    titre: Remplacer les lettres d’une formule
     prérequis: [2-auto-puissances]
   - id: 2-auto-litteral
     titre: Simplifier une écriture littérale
@@ -69,7 +69,7 @@ compétences:
     titre: Lire une image ou des antécédents
     prérequis: [2-auto-coordonnees]
   - id: 2-auto-courbe
-    titre: Utiliser l'équation d'une courbe
+    titre: Utiliser l’équation d’une courbe
     prérequis: [2-auto-coordonnees, 2-auto-formule]
   - id: 2-auto-affine
     titre: Reconnaître une fonction affine ou linéaire
@@ -90,7 +90,7 @@ compétences:
     titre: Additionner les probabilités des issues
     prérequis: [2-auto-proba-bornes]
   - id: 2-auto-contraire
-    titre: Utiliser l'événement contraire
+    titre: Utiliser l’événement contraire
     prérequis: [2-auto-somme-issues]
   - id: 2-auto-equiprobabilite
     titre: Calculer une probabilité en comptant les issues

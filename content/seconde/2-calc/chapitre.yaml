@@ -12,7 +12,7 @@ compétences:
     titre: Calculer avec des racines carrées
     prérequis: [2-calc-puissances, 2-reel-distance]
   - id: 2-calc-developper
-    titre: Développer une expression
+    titre: Développer, avec les identités remarquables
     prérequis: [2-auto-litteral]
   - id: 2-calc-factoriser
     titre: Factoriser une expression

@@ -6,7 +6,7 @@ thème: Nombres et calculs
 ordre: 1
 compétences:
   - id: 2-reel-ensembles
-    titre: Reconnaître la nature d'un nombre
+    titre: Reconnaître la nature d’un nombre
     prérequis: [2-auto-ecritures, 2-auto-fractions]
   - id: 2-reel-droite
     titre: Lire et placer un nombre sur la droite

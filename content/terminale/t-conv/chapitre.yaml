@@ -10,16 +10,16 @@ compétences:
     titre: Dériver une fonction composée
     prérequis: [1-deriv-usuelles, 1-exp-derivee]
   - id: t-conv-etude
-    titre: Mener l'étude complète d'une fonction
+    titre: Mener l’étude complète d’une fonction
     prérequis: [t-conv-composee, 1-var-signe-derivee, t-limfonc-operations]
   - id: t-conv-seconde
     titre: Calculer une dérivée seconde
     prérequis: [t-conv-composee, 1-deriv-somme-produit]
   - id: t-conv-convexite
-    titre: Étudier la convexité d'une fonction
+    titre: Étudier la convexité d’une fonction
     prérequis: [t-conv-seconde, 1-var-signe-derivee]
   - id: t-conv-inflexion
-    titre: Trouver un point d'inflexion
+    titre: Trouver un point d’inflexion
     prérequis: [t-conv-convexite]
   - id: t-conv-graphique
     titre: Lire la convexité sur un graphique

@@ -13,7 +13,7 @@ compétences:
     titre: Compter des k-uplets et des parties
     prérequis: [t-denom-principes, 2-calc-puissances]
   - id: t-denom-permutations
-    titre: Compter des listes sans répétition
+    titre: Compter des arrangements et des permutations
     prérequis: [t-denom-uplets]
   - id: t-denom-combinaisons
     titre: Compter des combinaisons

@@ -7,7 +7,7 @@ ordre: 9
 poids: 69
 compétences:
   - id: t-ed-verifier
-    titre: Vérifier qu'une fonction est solution
+    titre: Vérifier qu’une fonction est solution
     prérequis: [t-prim-verifier, t-conv-composee]
   - id: t-ed-homogene
     titre: Résoudre y′ = ay

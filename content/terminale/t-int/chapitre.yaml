@@ -25,11 +25,11 @@ compétences:
     titre: Intégrer par parties
     prérequis: [t-int-calculer, t-int-proprietes, 1-deriv-somme-produit]
   - id: t-int-entre-courbes
-    titre: Calculer l'aire entre deux courbes
+    titre: Calculer l’aire entre deux courbes
     prérequis: [t-int-aire, t-int-calculer, 1-var-inegalite]
   - id: t-int-moyenne
     titre: Calculer et interpréter une valeur moyenne
     prérequis: [t-int-calculer]
   - id: t-int-suite
-    titre: Étudier une suite d'intégrales
+    titre: Étudier une suite d’intégrales
     prérequis: [t-int-inegalites, t-int-ipp, t-limsuite-comparaison]

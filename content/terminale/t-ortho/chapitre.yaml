@@ -7,7 +7,7 @@ ordre: 12
 poids: 90
 compétences:
   - id: t-ortho-produit
-    titre: Calculer un produit scalaire dans l'espace
+    titre: Calculer un produit scalaire dans l’espace
     prérequis: [1-ps-regles, 1-ps-cosinus, t-vec-combinaison]
   - id: t-ortho-norme
     titre: Calculer une longueur ou un angle

@@ -1,6 +1,6 @@
 format: 1
 id: t-vec
-titre: Vecteurs, droites et plans de l'espace
+titre: Vecteurs, droites et plans de l’espace
 classe: Terminale
 thème: Géométrie
 ordre: 11
@@ -16,7 +16,7 @@ compétences:
     titre: Reconnaître des points ou des vecteurs coplanaires
     prérequis: [t-vec-droite, 2-vec-decomposer]
   - id: t-vec-base
-    titre: Utiliser une base et un repère de l'espace
+    titre: Utiliser une base et un repère de l’espace
     prérequis: [t-vec-plan, 2-vec-coordonnees]
   - id: t-vec-positions
     titre: Étudier la position de droites et de plans
