@@ -24,7 +24,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-catalogue': catalogueMigration,
   '003-sync': syncMigration,
   '004-billing': billingMigration,
-  '007-tutor': tutorMigration,
-  '008-reports': reportsMigration,
-  '009-authoring': authoringMigration,
+  '005-tutor': tutorMigration,
+  '006-reports': reportsMigration,
+  '007-authoring': authoringMigration,
 };
