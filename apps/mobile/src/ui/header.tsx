@@ -29,14 +29,14 @@ export function Header({ title, leave = 'back', fallback, onLeave, children, tra
   const t = useStrings(uiStrings);
   const isLargeText = useLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrapping]}>
       {title ? <PageTitle title={title} /> : null}
       <IconButton
         icon={leave === 'back' ? ArrowLeft : X}
         label={t[leave]}
         onPress={onLeave ?? (() => goBack(fallback))}
       />
-      <View style={styles.middle}>
+      <View style={[styles.middle, isLargeText && title !== undefined && styles.wideTitle]}>
         {children ??
           (title ? (
             <Text
@@ -63,5 +63,7 @@ const styles = StyleSheet.create({
     paddingLeft: 6,
     paddingRight: space.lg,
   },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', paddingVertical: space.xs },
+  wideTitle: { minWidth: '40%' },
   middle: { flex: 1, marginRight: space.xs },
 });

@@ -7,6 +7,7 @@ import { Text } from './text';
 import { type ColorName, space, useTheme } from './theme';
 import type { Tone } from './tones';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 import { useRenderLimit } from './use-render-limit';
 
 /** About one screen. */
@@ -52,7 +53,7 @@ interface RowProps {
   /** A small line above the title. */
   overline?: string;
   subtitle?: string;
-  /** Cuts a long subtitle short. */
+  /** Truncates a long subtitle, except with large text. */
   subtitleLines?: number;
   /** Goes under the subtitle. */
   detail?: ReactNode;
@@ -73,29 +74,31 @@ interface RowProps {
 export function Row(props: RowProps): ReactNode {
   const { title, overline, subtitle, icon, iconColor = 'ink', titleColor, leading, trailing, checked, onPress } = props;
   const { colors } = useTheme();
+  const isLargeText = useLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.largeTextRow];
   const choiceRole = props.multiple ? 'checkbox' : 'radio';
   const content = (
     <>
       <Divider />
       {leading ?? (icon && <Icon icon={icon} color={iconColor} />)}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.largeTexts]}>
         <Caption text={overline} />
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>
-        <Caption text={subtitle} lines={props.subtitleLines} />
+        <Caption text={subtitle} lines={isLargeText ? undefined : props.subtitleLines} />
         {props.detail}
       </View>
       {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} color="soft" /> : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       role={checked === undefined ? 'button' : choiceRole}
       aria-checked={checked}
       onPress={() => onPress()}
-      style={styles.row}
+      style={rowStyle}
       activeStyle={{ backgroundColor: colors.well }}
     >
       {content}
@@ -134,4 +137,6 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   texts: { flex: 1, gap: 1 },
+  largeTextRow: { flexWrap: 'wrap', alignContent: 'center', gap: space.sm, paddingHorizontal: space.md },
+  largeTexts: { minWidth: '55%' },
 });

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import { createContext, type ReactNode, type Ref, use, useLayoutEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
@@ -20,25 +20,41 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Lets a nested sheet hide its parent from screen readers. */
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+
 /** Rises from the bottom of a phone; sits in the middle of a wide screen. */
 export function Sheet(props: Props): ReactNode {
+  return props.visible ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal(props: Props): ReactNode {
   const { colors } = useTheme();
   const wide = useWide();
   const insets = useSafeAreaInsets();
-  if (!props.visible) return null;
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = use(SetCoveredContext);
+  useLayoutEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
+      aria-hidden={isCovered}
       onRequestClose={props.onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, wide && styles.centred, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
       >
-        <Panel {...props} />
+        <SetCoveredContext value={setIsCovered}>
+          <Panel {...props} />
+        </SetCoveredContext>
         <Backdrop onPress={props.onClose} />
       </KeyboardAvoidingView>
     </Modal>

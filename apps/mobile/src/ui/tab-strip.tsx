@@ -4,6 +4,7 @@ import type { ChoiceProps } from './segmented-control';
 import { Text } from './text';
 import { sizes, space, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useLargeText } from './use-large-text';
 import { useReducedMotion } from './use-reduced-motion';
 
 const ROOM_BEFORE_SELECTED = 120;
@@ -14,6 +15,7 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
   const scroll = useRef<ScrollView>(null);
   const [starts, setStarts] = useState<Record<string, number>>({});
   const start = value === undefined ? 0 : (starts[value] ?? 0);
+  const isLargeText = useLargeText();
   const animated = !useReducedMotion();
   useEffect(() => {
     scroll.current?.scrollTo({ x: Math.max(0, start - ROOM_BEFORE_SELECTED), animated });
@@ -31,7 +33,7 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
               aria-selected={selected}
               onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [option.value]: layout.x }))}
               onPress={() => onChange(option.value)}
-              style={[styles.tab, selected && { borderColor: colors.ink }]}
+              style={[styles.tab, isLargeText && styles.largeTextTab, selected && { borderColor: colors.ink }]}
             >
               <Text variant="label" color={selected ? 'ink' : 'soft'}>
                 {option.label}
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
   // It takes the screen's margins too, so that six short names fit the smallest phone.
   strip: { marginHorizontal: -space.lg, borderBottomWidth: 1 },
   tabs: { flexGrow: 1, paddingHorizontal: 6 },
+  largeTextTab: { paddingHorizontal: space.md },
   tab: {
     flexGrow: 1,
     minHeight: sizes.target,

@@ -6,7 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 export function useHardwareBack(onBack: (() => void) | undefined): void {
   useFocusEffect(
     useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return;
+      if (!onBack || Platform.OS === 'web') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         onBack();
         return true;

@@ -1,9 +1,11 @@
 import type { CSSProperties } from 'react';
-import { fonts, radius, sizes, space, useTheme } from './theme';
+import { useFontScale } from './font-scale';
+import { fontScales, fonts, radius, sizes, space, useTheme } from './theme';
 
 /** For the browser's own date and time inputs. */
 export function usePickerStyle(): CSSProperties {
   const { colors, scheme } = useTheme();
+  const fontScale = Math.min(useFontScale(), fontScales.max);
   return {
     minHeight: sizes.target,
     padding: `0 ${space.md}px`,
@@ -13,6 +15,6 @@ export function usePickerStyle(): CSSProperties {
     color: colors.ink,
     colorScheme: scheme,
     fontFamily: fonts.semibold,
-    fontSize: 16,
+    fontSize: 16 * fontScale,
   };
 }

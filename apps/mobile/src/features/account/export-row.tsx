@@ -43,7 +43,7 @@ export function ExportRow(): ReactNode {
       icon={FileDown}
       title={t.export}
       subtitle={t.exportNote}
-      trailing={isPending && <ActivityIndicator />}
+      trailing={isPending && <ActivityIndicator aria-hidden />}
       onPress={start}
     />
   );

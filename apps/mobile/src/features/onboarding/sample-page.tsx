@@ -31,7 +31,7 @@ export function SamplePage(): ReactNode {
           <View key={after} style={[styles.line, { borderColor: colors.rule }]}>
             <View style={styles.tick}>{index > 0 && <Icon icon={Check} color="right" />}</View>
             <View style={[styles.writing, isAnswer && { backgroundColor: colors.highlighter }]}>
-              <Text color={color} maxFontSizeMultiplier={1} style={styles.maths}>
+              <Text color={color} allowFontScaling={false} style={styles.maths}>
                 {before}
                 <Text color={color} style={[styles.maths, styles.unknown]}>
                   x

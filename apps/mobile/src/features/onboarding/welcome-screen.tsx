@@ -10,6 +10,7 @@ import { PageTitle } from '../../ui/page-title';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { sizes, space } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { signInHref, signUpHref } from '../account/links';
 import { SamplePage } from './sample-page';
 import { onboardingStrings } from './strings';
@@ -19,6 +20,7 @@ const ROOM_FOR_PICTURE = 660;
 export function WelcomeScreen(): ReactNode {
   const t = useStrings(onboardingStrings);
   const { height } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const { user } = useSession();
   if (useSetting('grade')) return <Redirect href="/" />;
   if (user) return <Redirect href="/grade" />;
@@ -27,7 +29,7 @@ export function WelcomeScreen(): ReactNode {
       <PageTitle />
       <Brand />
       <View style={styles.pitch}>
-        {height >= ROOM_FOR_PICTURE && <SamplePage />}
+        {height >= ROOM_FOR_PICTURE && !isLargeText && <SamplePage />}
         <Text variant="title" style={styles.headline}>
           {t.headline}
         </Text>

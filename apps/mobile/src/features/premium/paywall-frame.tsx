@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '../../i18n/strings';
+import { useFontScale } from '../../ui/font-scale';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -21,7 +22,7 @@ interface Props {
 
 export function PaywallFrame({ trailing, footer, children }: Props): ReactNode {
   const t = useStrings(premiumStrings);
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT * useFontScale();
   return (
     <Screen
       maxWidth={sizes.form}

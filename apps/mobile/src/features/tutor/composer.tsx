@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
+import { useLargeText } from '../../ui/use-large-text';
 import { tutorStrings } from './strings';
 import type { Conversation } from './use-conversation';
 
@@ -30,6 +31,8 @@ interface Props {
 /** The field stays open offline and over the limit: a student in distress must be able to write, and be shown help. */
 export function Composer({ conversation, questionsLeft, isDistressed, onUpgrade }: Props): ReactNode {
   const t = useStrings(tutorStrings);
+  // With large text, the placeholder would wrap out of the one-line field.
+  const isLargeText = useLargeText();
   const online = useOnline();
   const isFree = useTier() === 'free';
   const { draft, setDraft, unanswered, isWaiting, ask } = conversation;
@@ -57,7 +60,7 @@ export function Composer({ conversation, questionsLeft, isDistressed, onUpgrade 
       )}
       <TextField
         label={t.yourQuestion}
-        placeholder={t.placeholder}
+        placeholder={isLargeText ? undefined : t.placeholder}
         multiline
         numberOfLines={text.length > SHORT_QUESTION ? 3 : 1}
         blurOnSubmit

@@ -34,10 +34,10 @@ export function FigureView({ figure, glyphs, blanks }: Props): ReactNode {
 
   // Outside a card there is more room than a block can count on. Inside one, `maxWidth` takes it back.
   const room = look.room + 2 * space.lg;
-  const scrolls = width * LEAST_SCALE > room;
+  const scrolls = width * LEAST_SCALE * fontScale > room;
   const scale = scrolls
     ? SCROLLING_SCALE * fontScale
-    : Math.min(GREATEST_SCALE * fontScale, room / Math.max(width, FIGURE_WIDTH));
+    : Math.min(GREATEST_SCALE * fontScale, room / Math.max(width, FIGURE_WIDTH / fontScale));
   const answers = shapes.flatMap((shape) =>
     shape.type === 'blank' && blanks?.[shape.name]?.text ? [spokenText([shape], blanks)] : [],
   );

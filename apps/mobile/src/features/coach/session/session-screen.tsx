@@ -57,9 +57,7 @@ function CurrentStep({ title, run, step, onChange }: Props): ReactNode {
     leave: 'close',
     children: (
       <View style={styles.progress}>
-        <Text variant="label" numberOfLines={1}>
-          {t.reasons[step.kind === 'card' ? 'card' : step.reason]}
-        </Text>
+        <Text variant="label">{t.reasons[step.kind === 'card' ? 'card' : step.reason]}</Text>
         <ProgressBar value={position / count} label={t.progress} />
       </View>
     ),

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFontScale } from '../../../ui/font-scale';
 import { TextField } from '../../../ui/text-field';
 import { useWide } from '../../../ui/use-wide';
 import { useInsertable } from '../insert/insertion';
@@ -17,9 +18,10 @@ interface Props {
 
 /** A field of Markdown, which takes the insert buttons and grows with its text. */
 export function RichField({ value, onChange, leastLines = 2, ...field }: Props): ReactNode {
-  const charactersPerLine = useWide() ? 60 : 26;
+  const fontScale = useFontScale();
+  const charactersPerLine = (useWide() ? 60 : 26) / fontScale;
   const lines = value.split('\n').reduce((sum, line) => sum + (Math.ceil(line.length / charactersPerLine) || 1), 0);
-  const height = PADDING + LINE_HEIGHT * Math.max(leastLines, lines);
+  const height = PADDING + LINE_HEIGHT * fontScale * Math.max(leastLines, lines);
   return (
     <TextField
       {...field}

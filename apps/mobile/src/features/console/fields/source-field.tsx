@@ -32,7 +32,13 @@ export function SourceField({ body, onChange, problems, shownProblem }: Props): 
   const { onFocus, ...input } = useInsertable(body, onChange);
   const faultyLines = new Set(problems.map(({ line }) => line));
   return (
-    <View style={[styles.box, { backgroundColor: colors.card, borderColor: focused ? colors.ink : colors.outline }]}>
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor: colors.outline },
+        focused && { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
+      ]}
+    >
       <View aria-hidden style={styles.copy}>
         {body.split('\n').map((text, index) => (
           <Line

@@ -2,6 +2,7 @@ import type { SnippetMenu } from '@cahier/core/authoring/snippet-menus';
 import { insertSnippet, type Snippet } from '@cahier/core/authoring/snippets';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../../ui/font-scale';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { radius, space, useTheme } from '../../../ui/theme';
@@ -13,6 +14,8 @@ export interface InsertSheetProps {
   onClose: () => void;
 }
 
+const TILE_WIDTH = 135;
+
 interface Props extends InsertSheetProps {
   title: string;
   menu: SnippetMenu;
@@ -21,6 +24,7 @@ interface Props extends InsertSheetProps {
 
 export function SnippetSheet({ title, menu, isDrawn, onInsert, onClose }: Props): ReactNode {
   const { colors } = useTheme();
+  const flexBasis = TILE_WIDTH * useFontScale();
   return (
     <Sheet visible title={title} onClose={onClose}>
       <View style={styles.tiles}>
@@ -29,7 +33,7 @@ export function SnippetSheet({ title, menu, isDrawn, onInsert, onClose }: Props)
             key={snippet.title}
             aria-label={snippet.title}
             onPress={() => onInsert(snippet)}
-            style={[styles.tile, { backgroundColor: colors.card, borderColor: colors.line }]}
+            style={[styles.tile, { flexBasis, backgroundColor: colors.card, borderColor: colors.line }]}
             activeStyle={{ borderColor: colors.ink }}
           >
             {isDrawn && <Markdown align="center" text={insertSnippet('', { start: 0, end: 0 }, snippet).text} />}
@@ -47,7 +51,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 135,
+    flexShrink: 1,
     minHeight: 56,
     justifyContent: 'center',
     gap: space.xs,

@@ -6,6 +6,7 @@ import { useStrings } from '../../../i18n/strings';
 import { Section } from '../../../ui/list';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
+import { useLargeText } from '../../../ui/use-large-text';
 import { Option } from '../../answer/option';
 import { examStrings } from '../strings';
 
@@ -13,6 +14,7 @@ type Levels = Sitting['language'];
 
 export function LanguageGrid({ levels, onChange }: { levels: Levels; onChange: (levels: Levels) => void }): ReactNode {
   const t = useStrings(examStrings);
+  const flexBasis = useLargeText() ? '100%' : '40%';
   return (
     <>
       <Text>{t.languageBody}</Text>
@@ -25,7 +27,7 @@ export function LanguageGrid({ levels, onChange }: { levels: Levels; onChange: (
                 role="radio"
                 checked={levels[criterion] === level}
                 onPress={() => onChange({ ...levels, [criterion]: level })}
-                style={styles.level}
+                style={[styles.level, { flexBasis }]}
               >
                 <Text variant="label">{name}</Text>
               </Option>
@@ -39,5 +41,5 @@ export function LanguageGrid({ levels, onChange }: { levels: Levels; onChange: (
 
 const styles = StyleSheet.create({
   levels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  level: { flexGrow: 1, flexBasis: '40%', gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  level: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });
