@@ -123,12 +123,12 @@ test.describe('the production build', { tag: '@production' }, () => {
     await deployNextRelease(join(deployment.buildDirectory, 'web'));
     await deployment.startServer({ PORT: new URL(server.url).port });
     await expect.poll(() => hasUpdateWaiting(page)).toBe(true);
-    await page.goto('/', { waitUntil: 'commit' });
+    await page.reload({ waitUntil: 'commit' });
     await expect(page.locator('#next-release')).toBeAttached();
     expect(await readStoredProgress(server)).toEqual([]);
 
     await context.unroute(SYNC_URL);
-    await page.reload();
+    await page.goto('/');
     await untilSynced(page);
     expect(await readStoredProgress(server)).toMatchObject([{ value: { itemId: 't-demo-cours', state: 'read' } }]);
   });
