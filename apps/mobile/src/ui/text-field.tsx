@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { ErrorText } from './error-text';
-import { getScaledTextProps } from './font-scale';
+import { useScaledTextProps } from './font-scale';
 import { Text } from './text';
 import { fonts, radius, space, useTheme } from './theme';
 
@@ -19,6 +19,12 @@ export function TextField({ label, hint, error, trailing, style, onFocus, onBlur
   const [focused, setFocused] = useState(false);
   const restingEdge = focused ? colors.ink : colors.outline;
   const edge = error ? colors.wrong : restingEdge;
+  const scaledProps = useScaledTextProps([
+    styles.input,
+    props.multiline && styles.multiline,
+    { color: colors.text },
+    style,
+  ]);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -43,7 +49,7 @@ export function TextField({ label, hint, error, trailing, style, onFocus, onBlur
             setFocused(false);
             onBlur?.(event);
           }}
-          {...getScaledTextProps([styles.input, props.multiline && styles.multiline, { color: colors.text }, style])}
+          {...scaledProps}
         />
         {trailing}
       </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { getScaledTextProps } from './font-scale';
+import { useScaledTextProps } from './font-scale';
 import { type ColorName, fontScales, type Theme, useTheme } from './theme';
 
 interface Props extends TextProps {
@@ -12,11 +12,6 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props): ReactNode {
   const { type, colors } = useTheme();
   const maxScale = props.maxFontSizeMultiplier ?? (variant === 'title' ? fontScales.maxTitle : fontScales.max);
-  return (
-    <NativeText
-      role={variant === 'title' ? 'heading' : undefined}
-      {...props}
-      {...getScaledTextProps([type[variant], { color: colors[color], textAlign: align }, style], maxScale)}
-    />
-  );
+  const scaledProps = useScaledTextProps([type[variant], { color: colors[color], textAlign: align }, style], maxScale);
+  return <NativeText role={variant === 'title' ? 'heading' : undefined} {...props} {...scaledProps} />;
 }

@@ -30,6 +30,7 @@ export function Touchable({ style, activeStyle, ...props }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.88 },
+  // Not `opacity`, which would take tinted labels below a contrast of 4.5.
+  hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: 0.65 },
 });

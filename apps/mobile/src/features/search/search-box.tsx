@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
-import { getScaledTextProps } from '../../ui/font-scale';
+import { useScaledTextProps } from '../../ui/font-scale';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -36,6 +36,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
     onChange('');
     input.current?.focus();
   };
+  const scaledProps = useScaledTextProps([styles.input, { color: colors.text }]);
   return (
     <View style={[styles.box, { backgroundColor: colors.well }, hasFocus && { boxShadow: `0 0 0 2px ${colors.ink}` }]}>
       <Icon icon={Search} size={20} color="soft" />
@@ -54,7 +55,7 @@ export function SearchField({ value, onChange }: { value: string; onChange: (val
         onChangeText={onChange}
         onFocus={() => setHasFocus(true)}
         onBlur={() => setHasFocus(false)}
-        {...getScaledTextProps([styles.input, { color: colors.text }])}
+        {...scaledProps}
       />
       {value ? <IconButton icon={X} color="soft" label={t.clear} onPress={clear} /> : null}
     </View>

@@ -7,6 +7,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Language, LanguageContext } from '../../i18n/strings';
 import { applyColorScheme } from '../../platform/color-scheme';
+import { FontScaleProvider } from '../../ui/font-scale';
 import { ThemeContext, themes } from '../../ui/theme';
 import { ReducedMotionContext, useSystemReducedMotion } from '../../ui/use-reduced-motion';
 
@@ -36,7 +37,9 @@ export function Appearance({ language, theme: choice, children }: Props): ReactN
       <ThemeContext value={theme}>
         <ThemeProvider value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }}>
           <StatusBar style={dark ? 'light' : 'dark'} />
-          <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+          <ReducedMotionContext value={isMotionReduced}>
+            <FontScaleProvider>{children}</FontScaleProvider>
+          </ReducedMotionContext>
         </ThemeProvider>
       </ThemeContext>
     </LanguageContext>

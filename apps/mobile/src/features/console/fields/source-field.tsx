@@ -2,7 +2,7 @@ import type { Problem } from '@cahier/core/content/source';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
-import { getScaledTextProps } from '../../../ui/font-scale';
+import { useScaledTextProps } from '../../../ui/font-scale';
 import { Text } from '../../../ui/text';
 import { fontScales, radius, space, useTheme } from '../../../ui/theme';
 import { useRevealed } from '../../answer/reveal';
@@ -31,6 +31,7 @@ export function SourceField({ body, onChange, problems, shownProblem }: Props): 
   const [focused, setFocused] = useState(false);
   const { onFocus, ...input } = useInsertable(body, onChange);
   const faultyLines = new Set(problems.map(({ line }) => line));
+  const scaledProps = useScaledTextProps([codeStyles.text, styles.input, { color: colors.text }]);
   return (
     <View
       style={[
@@ -63,7 +64,7 @@ export function SourceField({ body, onChange, problems, shownProblem }: Props): 
           onFocus?.(event);
         }}
         onBlur={() => setFocused(false)}
-        {...getScaledTextProps([codeStyles.text, styles.input, { color: colors.text }])}
+        {...scaledProps}
       />
     </View>
   );
