@@ -1,29 +1,7 @@
 import { expect, test } from '../support/fixtures.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
+import { STUDY_SCREENS } from '../support/screens.ts';
 import { button, shown, startAsGuest, tab } from '../support/study.ts';
-
-const SCREENS = {
-  '/': 'Probabilités et statistiques',
-  '/grade': 'Tu es en quelle classe',
-  '/search?q=urne': 'Tirer une boule',
-  '/chapter/t-demo': 'Équiprobabilité',
-  '/chapter/t-demo?tab=sheet': 'Ce qu’il faut savoir faire',
-  '/chapter/t-demo?tab=exercises': 'S’entraîner sans fin',
-  '/chapter/t-demo?tab=quiz': '2 questions',
-  '/chapter/t-demo?tab=cards': '1 carte à voir',
-  '/chapter/t-demo?tab=videos': 'Les probabilités en vidéo',
-  '/read/t-demo-cours': 'Passer au contraire',
-  '/exercise/t-demo-ex': 'Une urne contient',
-  '/drill/t-demo': 'On donne',
-  '/quiz/t-offert': 'Quelle est la solution',
-  '/cards/t-demo': 'Voir la réponse',
-  '/video/t-demo-video': 'Lancer la vidéo',
-  '/review': 'Voir la réponse',
-  '/progress': '1 jour de suite',
-  '/settings': 'Affichage',
-  '/downloads': 'Télécharger toute mon année',
-  '/about': 'relecture d’un professeur',
-};
 
 test.describe('layout', { tag: '@study' }, () => {
   test('every screen opens from its address and fits 320 px', async ({ page }) => {
@@ -36,7 +14,7 @@ test.describe('layout', { tag: '@study' }, () => {
     await button(page, 'Marquer comme lu').click();
     await expect(page.getByRole('switch', { name: 'Lu' })).toBeChecked();
 
-    for (const [path, text] of Object.entries(SCREENS)) {
+    for (const [path, text] of Object.entries(STUDY_SCREENS)) {
       await test.step(path, async () => {
         await page.goto(path);
         await expect(shown(page, text).first()).toBeVisible();

@@ -31,3 +31,39 @@ export function findOverflow(): string[] {
 export async function expectNoSidewaysScroll(page: Page): Promise<void> {
   await expect.poll(() => page.evaluate(findOverflow), { message: 'content past the edge', timeout: 5000 }).toEqual([]);
 }
+
+/** Runs in the page. Lists the text that extends past a clipping ancestor or its own control, or wraps inside a word. */
+export function findClippedText(): string[] {
+  const TOLERANCE_PX = 4;
+  const range = document.createRange();
+  const hasSplitWord = (text: Node) =>
+    [...(text.textContent ?? '').matchAll(/\p{L}+/gu)].some((match) => {
+      range.setStart(text, match.index);
+      range.setEnd(text, match.index + match[0].length);
+      return range.getClientRects().length > 1;
+    });
+  const isClipped = (text: Node) => {
+    range.selectNodeContents(text);
+    const { left, right, top, bottom } = range.getBoundingClientRect();
+    for (let ancestor = text.parentElement; ancestor; ancestor = ancestor.parentElement) {
+      const { overflow } = getComputedStyle(ancestor);
+      if (/auto|scroll/.test(overflow)) return false;
+      if (overflow === 'visible' && ancestor.tabIndex < 0) continue;
+      const box = ancestor.getBoundingClientRect();
+      if (Math.max(box.left - left, right - box.right, box.top - top, bottom - box.bottom) > TOLERANCE_PX) return true;
+    }
+    return false;
+  };
+
+  const clippedTexts: string[] = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let text = walker.nextNode(); text; text = walker.nextNode()) {
+    const content = text.textContent?.trim();
+    if (!content || !text.parentElement?.checkVisibility({ opacityProperty: true })) continue;
+    // A textarea's child node is its default value, which is never laid out.
+    if (text.parentElement.localName === 'textarea') continue;
+    // An e-mail address may wrap anywhere.
+    if (isClipped(text) || (hasSplitWord(text) && !content.includes('@'))) clippedTexts.push(content);
+  }
+  return clippedTexts;
+}
