@@ -1,6 +1,7 @@
 import type { OpenPack } from '@cahier/core/content/pack';
 import { type UseQueryOptions, type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { refreshCatalogue } from '../catalogue/catalogue-query';
 import { useCatalogue } from '../catalogue/use-catalogue';
 import { useDevice, useDeviceFields, useDeviceState } from '../device-context';
@@ -62,12 +63,9 @@ export function usePack(chapterId: string): Loadable<OpenPack> {
   return toLoadable(query, useOnline());
 }
 
-function combine(queries: UseQueryResult<OpenPack>[]) {
-  return {
-    packs: queries.flatMap(({ data }) => data ?? []),
-    failed: queries.map(({ data, isError, isFetching }) => !data && isError && !isFetching),
-  };
-}
+const selectPacks = (queries: UseQueryResult<OpenPack>[]) => queries.flatMap(({ data }) => data ?? []);
+const selectFailures = (queries: UseQueryResult<OpenPack>[]) =>
+  queries.map(({ data, isError, isFetching }) => !data && isError && !isFetching);
 
 /** For a sitting that draws on several chapters. Repeated ids count once. */
 export function usePacks(chapterIds: readonly string[]): Packs {
@@ -75,7 +73,10 @@ export function usePacks(chapterIds: readonly string[]): Packs {
   const reader = useReader();
   const joinedIds = [...new Set(chapterIds)].join('\n');
   const ids = useMemo(() => (joinedIds ? joinedIds.split('\n') : []), [joinedIds]);
-  const { packs, failed } = useQueries({ queries: ids.map((id) => packQuery(library, id, reader)), combine });
+  // Not the `combine` option: it compares its results field by field, which for packs takes longer than rendering.
+  const queries = useQueries({ queries: ids.map((id) => packQuery(library, id, reader)) });
+  const packs = useShallow(selectPacks)(queries);
+  const failed = useShallow(selectFailures)(queries);
   useNewest(packs, reader);
   return useMemo(() => {
     const unavailable = ids.filter((_id, index) => failed[index]);

@@ -7,13 +7,18 @@ import { useWide } from '../../ui/use-wide';
 import { loadDeferredScreens } from './deferred';
 import { TabBar } from './tab-bar';
 
+/** Lets Home read its drafts and paint before the deferred chunk is evaluated. */
+const PRELOAD_DELAY_MS = 300;
+
 export function TabsLayout(): ReactNode {
   const grade = useSetting('grade');
   const wide = useWide();
   const insets = useSafeAreaInsets();
   // Once Home is drawn, the other screens are fetched ahead of the first tap.
   useEffect(() => {
-    if (grade) loadDeferredScreens();
+    if (!grade) return;
+    const timer = setTimeout(loadDeferredScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [grade]);
   if (!grade) return <Redirect href="/welcome" />;
 
