@@ -15,6 +15,7 @@ import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { useShortcuts } from '../../ui/use-shortcuts';
+import { useStableHandler } from '../../ui/use-stable-handler';
 import { Keypad } from './keypad/keypad';
 import { WritingContext } from './paper/writing';
 import { RevealContext, useScrollReveal } from './reveal';
@@ -51,13 +52,14 @@ export function AnswerScreen({ header, answering, action, footer, children }: Pr
   const [requests, setRequests] = useState(0);
   const { scrollRef, scrollProps, reveal } = useScrollReveal();
 
-  const submit = () => {
+  const submit = useStableHandler(() => {
     if (!action?.disabled) action?.onPress();
-  };
-  const startWriting = () => {
+  });
+  const startWriting = useStableHandler(() => {
     setWantsKeypad(true);
     setRequests(requests + 1);
-  };
+  });
+  const writing = useMemo(() => ({ startWriting, submit, requests }), [startWriting, submit, requests]);
   useShortcuts({ Enter: submit });
 
   const field = answering?.response.kind === 'typed' ? answering.response.fields[answering.reply.focus] : undefined;
@@ -93,7 +95,7 @@ export function AnswerScreen({ header, answering, action, footer, children }: Pr
       scrollProps={scrollProps}
     >
       <RevealContext value={reveal}>
-        <WritingContext value={{ startWriting, submit, requests }}>{children}</WritingContext>
+        <WritingContext value={writing}>{children}</WritingContext>
       </RevealContext>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { KeypadLayout } from '@cahier/core/keypad/layout';
-import { type ReactNode, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
 import { haptic } from '../../../platform/haptics';
@@ -7,6 +7,7 @@ import { keepsInputFocus } from '../../../platform/input-focus';
 import { Text } from '../../../ui/text';
 import { fontScales, space, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { useStableHandler } from '../../../ui/use-stable-handler';
 import { Key, keyStyles } from './key';
 import { keyNames } from './strings';
 
@@ -28,7 +29,7 @@ export function Keypad({ layout, isCode, onKey, action }: Props): ReactNode {
   const [page, setPage] = useState<Page>('main');
   const [shifted, setShifted] = useState(false);
 
-  const onPress = useStableHandler((key) => {
+  const onPress = useStableHandler((key: string) => {
     haptic('tap');
     setShifted(key === 'shift' && !shifted);
     if (key === 'shift') return;
@@ -65,15 +66,6 @@ export function Keypad({ layout, isCode, onKey, action }: Props): ReactNode {
       </View>
     </View>
   );
-}
-
-/** Keeps one identity across renders, so that a key press redraws the line and not forty keys. */
-function useStableHandler(handler: (key: string) => void): (key: string) => void {
-  const latest = useRef(handler);
-  useLayoutEffect(() => {
-    latest.current = handler;
-  });
-  return useCallback((key) => latest.current(key), []);
 }
 
 const styles = StyleSheet.create({

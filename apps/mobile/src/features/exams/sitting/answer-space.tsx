@@ -1,21 +1,30 @@
 import { type AskedQuestion, isUnreadable } from '@cahier/core/exams/answers';
 import { NO_FOCUS, type Reply } from '@cahier/core/practice/reply';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useStrings } from '../../../i18n/strings';
 import { Text } from '../../../ui/text';
 import { ResponseView } from '../../answer/response-view';
 import { useRevealed } from '../../answer/reveal';
 import { examStrings } from '../strings';
 
-/** Takes an answer and says nothing of it, unless it cannot be read. */
-export function AnswerSpace({
-  asked,
-  onChange,
-}: {
+interface Props {
   asked: AskedQuestion;
-  onChange?: (reply: Reply) => void;
-}): ReactNode {
+  onChange?: (asked: AskedQuestion, reply: Reply) => void;
+}
+
+/** The reply is compared by value, so that a key press renders only its own question. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.onChange === next.onChange &&
+    previous.asked.question === next.asked.question &&
+    shallow(previous.asked.reply, next.asked.reply)
+  );
+}
+
+/** Takes an answer and says nothing of it, unless it cannot be read. */
+export const AnswerSpace = memo(function AnswerSpace({ asked, onChange }: Props): ReactNode {
   const t = useStrings(examStrings);
   const { key, question, reply } = asked;
   const { response, rubric } = question;
@@ -27,7 +36,12 @@ export function AnswerSpace({
     <>
       {response && (
         <View ref={paper} collapsable={false}>
-          <ResponseView response={response} reply={reply} seed={key} onChange={onChange} />
+          <ResponseView
+            response={response}
+            reply={reply}
+            seed={key}
+            onChange={onChange && ((changed) => onChange(asked, changed))}
+          />
         </View>
       )}
       {warns && onChange && (
@@ -42,4 +56,4 @@ export function AnswerSpace({
       )}
     </>
   );
-}
+}, arePropsEqual);

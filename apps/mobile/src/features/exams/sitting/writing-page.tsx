@@ -10,6 +10,7 @@ import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
+import { useStableHandler } from '../../../ui/use-stable-handler';
 import { AnswerScreen } from '../../answer/answer-screen';
 import { examStrings } from '../strings';
 import type { Exam } from '../use-exam';
@@ -29,15 +30,15 @@ export function WritingPage({ exam }: { exam: Exam }): ReactNode {
   const isTimeUp = useIsTimeUp(sitting);
   const nextPage = usePageNames(exam)[sitting.page + 1];
   const [pickedKey, setPickedKey] = useState<string>();
+  const write = (key: string, reply: Reply) => update({ replies: { ...sitting.replies, [key]: reply } });
+  const pick = useStableHandler(({ key, question }: AskedQuestion, reply: Reply) => {
+    write(key, reply);
+    setPickedKey(question.response?.kind === 'typed' ? key : undefined);
+  });
   const section = sectionsOf(paper)[sitting.page];
   if (!section) return null;
 
   const keyInHand = isTimeUp ? undefined : pickedKey;
-  const write = (key: string, reply: Reply) => update({ replies: { ...sitting.replies, [key]: reply } });
-  const pick = ({ key, question }: AskedQuestion, reply: Reply) => {
-    write(key, reply);
-    setPickedKey(question.response?.kind === 'typed' ? key : undefined);
-  };
   const questionsOf = (exercise: Exercise) =>
     askedIn(exercise, sitting).map((asked) =>
       asked.key === keyInHand ? asked : { ...asked, reply: { ...asked.reply, focus: NO_FOCUS } },
@@ -77,9 +78,7 @@ export function WritingPage({ exam }: { exam: Exam }): ReactNode {
         section={section}
         questionsOf={questionsOf}
         pointsOf={({ question }) => format.points(worthOf([question]))}
-        answerOf={(asked) => (
-          <AnswerSpace asked={asked} onChange={isTimeUp ? undefined : (reply) => pick(asked, reply)} />
-        )}
+        answerOf={(asked) => <AnswerSpace asked={asked} onChange={isTimeUp ? undefined : pick} />}
       />
       <PrintChips exam={exam}>
         <AbandonButton exam={exam} />
