@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, type Ref, use, useLayoutEffect, useState } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
 import { IconButton } from './icon-button';
@@ -45,7 +45,8 @@ function SheetModal(props: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
-      aria-hidden={isCovered}
+      // Only a browser portals a nested modal out of its parent. On a phone, the system hides the covered one.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={props.onClose}
     >
       <KeyboardAvoidingView
