@@ -1,4 +1,4 @@
-import { overwrite } from '../read/phrases.ts';
+import { mayContainWord, overwrite } from '../read/phrases.ts';
 
 /** The words that open a final answer written as a sentence. None of them negates or compares. */
 const INTRODUCTIONS: RegExp[] = [
@@ -15,5 +15,6 @@ const PRECISION =
   /\(?(arrondie? )?(à (0,0*1|10\^?[-⁻][\d¹²³⁴]) près|(à l['’]unité|au (dix|cent|mill)ième)( près)?)\)?\s*$/i;
 
 export function withoutSentence(text: string): string {
+  if (!mayContainWord(text)) return text;
   return [...INTRODUCTIONS, PRECISION].reduce((result, pattern) => overwrite(result, pattern), text);
 }

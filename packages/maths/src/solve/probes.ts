@@ -1,8 +1,9 @@
 import { compareConstants } from '../compare/constants.ts';
-import { estimateOf } from '../evaluate/approximate.ts';
+import { approximate, estimateOf } from '../evaluate/approximate.ts';
 import { fromFloat } from '../tree/build.ts';
+import { exponentOfE } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
-import { nodesOf } from '../tree/walk.ts';
+import { mentions, nodesOf } from '../tree/walk.ts';
 import type { Span } from './angles.ts';
 import { holds, requirementsOf, signTestsOf } from './conditions.ts';
 import type { Point } from './point.ts';
@@ -21,6 +22,8 @@ export interface Probes {
 
 /** Tried as counterexamples when the roots are not all known. */
 const GUESSES = [0, 1, -1, 2, -2, 3, -3, 4, 5, -5, 10, -10, 0.5, -0.5, 1.5, -1.5, 0.1, -0.1, 30, -30, 100, -100];
+
+const DECIMAL_SCALES = Array.from({ length: 16 }, (_, decimalCount) => 10 ** decimalCount);
 
 /** The letter that stands for a positive integer. */
 export const INTEGER_LETTER = 'n';
@@ -44,7 +47,17 @@ export function probesFor(conditions: Tree[], unknown: string, domain?: Tree): P
     };
   }
 
-  const gaps = [undefined, ...points].map((low, index) => between(low, points[index]));
+  const exponentials = conditions
+    .flatMap((condition) => nodesOf(condition))
+    .filter((node) => isExponentialIn(node, unknown));
+  const isInFloatRange = (value: number): boolean =>
+    exponentials.every((node) => ![0, Infinity].includes(approximate(node, { [unknown]: estimateOf(value) }).value));
+  const gaps = [undefined, ...points].map((low, index) => {
+    const candidates = listValuesBetween(low, points[index]);
+    // e^(5730k) overflows at k = 1, so its sign is tested nearer to the root.
+    const value = candidates.find(isInFloatRange) ?? candidates[0];
+    return value === undefined ? undefined : probeAt(value);
+  });
   const probes = gaps.flatMap((gap, index) => {
     const bound = points[index];
     return [...(gap ? [gap] : []), ...(bound ? [{ ...bound, isBound: true }] : [])];
@@ -79,15 +92,17 @@ function distinct(zeros: Zeros): Zeros {
   return { ...zeros, points };
 }
 
-/** The simplest number in the gap, since it may be shown to the student. Undefined when the gap is too narrow. */
-function between(below?: Point, above?: Point): Probe | undefined {
+function isExponentialIn(node: Tree, unknown: string): boolean {
+  const exponent = node.type === 'power' ? node.right : exponentOfE(node);
+  return !!exponent && mentions(exponent, unknown);
+}
+
+/** Numbers in the gap, simplest first, since one may be shown to the student. Empty when the gap is too narrow. */
+function listValuesBetween(below?: Point, above?: Point): number[] {
   const low = below ? below.value + below.error : -Infinity;
   const high = above ? above.value - above.error : Infinity;
-  if (low < 0 && high > 0) return probeAt(0);
-  for (let scale = 1; scale < 1e16; scale *= 10) {
-    const value = (low >= 0 ? Math.floor(low * scale) + 1 : Math.ceil(high * scale) - 1) / scale;
-    if (low < value && value < high) return probeAt(value);
-  }
-  const value = [(low + high) / 2, 2 * low, 2 * high].find((one) => low < one && one < high);
-  return value === undefined ? undefined : probeAt(value);
+  const decimals = DECIMAL_SCALES.map(
+    (scale) => (low >= 0 ? Math.floor(low * scale) + 1 : Math.ceil(high * scale) - 1) / scale,
+  );
+  return [0, ...decimals, (low + high) / 2, 2 * low, 2 * high].filter((value) => low < value && value < high);
 }

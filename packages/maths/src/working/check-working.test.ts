@@ -124,3 +124,20 @@ it('blames an unreadable start on line 0, and judges nothing else', () => {
   const { lines } = checkWorking({ lines: ['2x=', 'x=3'], final: true });
   expect(lines.map(({ status }) => status)).toEqual(['unreadable', 'undecided']);
 });
+
+it.each([
+  ['e^(-5730k)=1/2 | e^(5730k)=2', '✓'],
+  ['exp(-1600t)<1/4 | exp(1600t)>4', '✓'],
+  ['2^(3000x)=1 | x=0', '✓'],
+  ['e^(-5730k)<1/2 | e^(5730k)<2', '✗'],
+])('decides an exponential that overflows far from its root: %s is %s', (working, marks) =>
+  expect(marksOf(working)).toBe(marks),
+);
+
+it.each([
+  ["f(x)=x³-5x | f'(x)=3x²-5", '✓'],
+  ['g(t)=t e^t | u=t ; v=e^t | g’(t)=e^t+te^t | =(t+1)e^t', '✓✓✓'],
+  ["f(x)=e^(4x) | f'(x)=e^(4x)", '✗'],
+])('differentiates a function whose next line names its derivative: %s is %s', (working, marks) =>
+  expect(marksOf(working)).toBe(marks),
+);

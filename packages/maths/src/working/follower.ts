@@ -13,6 +13,7 @@ import { checkCalculation, checkSideCalculation } from './calculation.ts';
 import { type Clause, splitClauses } from './clauses.ts';
 import { checkDomainLine } from './domain-lines.ts';
 import { combine, compareValues, type Exercise, OK, UNDECIDED } from './exercise.ts';
+import { checkNumericSideLine, NumericSideLines } from './numeric-side-lines.ts';
 import { checkQuotedFormula, inferFunctions, usesFunctionLetters } from './quoted-formulas.ts';
 import { readLine } from './read-line.ts';
 import { asCondition, givesSolutions, withExactValues, withNamedSolutions } from './resolution.ts';
@@ -35,6 +36,7 @@ export class Follower {
   private readonly exercise: Exercise;
   private readonly letters: string[];
   private readonly resolution: ResolutionState;
+  private readonly numericSideLines: NumericSideLines;
   /** The last step of the main line, as typed, with the student's own letters. */
   private reached: Tree;
   /** The steps typed since then in branches of a resolution, latest first. */
@@ -45,6 +47,7 @@ export class Follower {
     this.exercise = exercise;
     this.letters = variablesOf(exercise.start);
     this.resolution = new ResolutionState(exercise);
+    this.numericSideLines = new NumericSideLines(exercise);
     this.reached = exercise.start;
   }
 
@@ -65,13 +68,13 @@ export class Follower {
 
   /** The results of earlier lines that depend on how the working ends. */
   finish(isHandedIn: boolean): DeferredResult[] {
-    return this.resolution.finish(isHandedIn);
+    return [...this.resolution.finish(isHandedIn), ...this.numericSideLines.finish(isHandedIn)];
   }
 
   private checkClause({ role, text: typed }: Clause, lineIndex: number, isHandedIn: boolean): LineResult {
     const { start } = this.exercise;
     const text = start.type === 'derivative' ? typed.replace(/([uvw]['’′]?)\([a-z]\)/g, '$1   ') : typed;
-    if (role === 'step' && isExpression(start)) return this.calculate(text);
+    if (role === 'step' && isExpression(start)) return this.calculate(text, lineIndex);
 
     const vocabulary = { sets: !this.letters.includes('R'), sequences: sequencesOf(start) };
     const reading = readLine(role === 'rejection' ? text.replace(ROOT_INDEX, '') : text, vocabulary);
@@ -80,7 +83,7 @@ export class Follower {
       role !== 'rejection' &&
       (this.stepAside(reading.tree) ?? (isHandedIn ? undefined : checkDomainLine(reading.tree, this.exercise)));
     if (aside) return aside;
-    if (role === 'step') return this.resolve(reading.tree, lineIndex);
+    if (role === 'step') return this.resolve(reading.tree, lineIndex, isHandedIn);
 
     const condition = asCondition(withNamedSolutions(reading.tree, this.exercise.letter), this.letters);
     if (!condition) return NOT_A_CONDITION;
@@ -92,7 +95,7 @@ export class Follower {
       : this.resolution.checkRejection(statement);
   }
 
-  private calculate(text: string): LineResult {
+  private calculate(text: string, lineIndex: number): LineResult {
     const { start } = this.exercise;
     const isDerivative = start.type === 'derivative';
     const whole = readLine(text, {});
@@ -116,15 +119,23 @@ export class Follower {
     const recallsFunction =
       isDerivative && label && !/['’′]/.test(label) && compareValues(start.operand, line, this.exercise) === 'equal';
     if (recallsFunction) return OK;
-    const sideResult = (label === undefined || isMember) && checkSideCalculation(this.reached, line, this.exercise);
+    const sideResult =
+      (label === undefined || isMember) &&
+      (checkSideCalculation(this.reached, line, this.exercise) ??
+        this.numericSideLines.check(line, lineIndex, this.reached));
     if (sideResult) return sideResult;
     const firstSign = label !== undefined && /^[^=]*≈/.test(text.replace(label, '')) ? '≈' : '=';
     const { result, reached = this.reached } = checkCalculation(this.reached, line, firstSign, this.exercise);
     this.reached = reached;
+    this.numericSideLines.recordStep(reached);
     return result;
   }
 
-  private resolve(line: Tree, lineIndex: number): LineResult {
+  private resolve(line: Tree, lineIndex: number, isHandedIn: boolean): LineResult {
+    const sideResult = checkNumericSideLine(line, this.expandLetters(this.reached), this.exercise);
+    // A side calculation does not conclude an unsolved equation.
+    if (sideResult) return isHandedIn && !givesSolutions(this.reached) ? combine([sideResult, UNDECIDED]) : sideResult;
+
     const { start, letter } = this.exercise;
     const typed = sidesOfEquation(start) ? withNamedSolutions(line, letter) : line;
     const condition = asCondition(typed, this.letters);
