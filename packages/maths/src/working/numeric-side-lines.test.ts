@@ -26,7 +26,8 @@ it.each([
 
 it.each([
   ['x/7=8 | 7×8=56', '?'],
-  ['(x+2)(x+9) | 2×9=18', '✗'],
+  ['(x+2)(x+9) | 2×9=18', '?'],
+  ['1/6+1/7 | 6×7=42', '✗'],
 ])('does not accept working that ends on a side calculation: %s is %s', (working, marks) =>
   expect(marksOf(working)).toBe(marks),
 );

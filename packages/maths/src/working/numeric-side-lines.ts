@@ -39,7 +39,7 @@ interface PendingSideLine extends DeferredResult {
 
 /**
  * The numeric side lines of a calculation, such as `6 × 4 = 24` under `5/6 − 3/4`. A true one is accepted provisionally:
- * `finish` marks it wrong if the working ends on it, or continues from its value.
+ * `finish` revises its result if the working ends on it, or continues from its value.
  */
 export class NumericSideLines {
   private readonly exercise: Exercise;
@@ -78,7 +78,9 @@ export class NumericSideLines {
   }
 
   finish(isHandedIn: boolean): DeferredResult[] {
-    if (this.pending && isHandedIn) return [...this.failures, this.pending];
-    return this.pending?.isAmbiguous ? [...this.failures, { ...this.pending, result: UNDECIDED }] : this.failures;
+    const { pending, failures } = this;
+    if (!pending) return failures;
+    if (pending.isAmbiguous && isHandedIn) return [...failures, pending];
+    return pending.isAmbiguous || isHandedIn ? [...failures, { ...pending, result: UNDECIDED }] : failures;
   }
 }
