@@ -19,8 +19,6 @@ const MAX_THREADS = 8;
 const IDLE_MS = 30_000;
 /** Includes starting a thread. */
 const DEADLINE_MS = 30_000;
-/** V8 lets garbage accumulate in proportion to these limits, which default to gigabytes. */
-const HEAP_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 8 };
 
 export interface PoolOptions {
   threads?: number;
@@ -30,7 +28,7 @@ export interface PoolOptions {
 /** Compiles off the main thread, so that no text can hold up other requests. */
 export function createCompilerPool(workerFile: URL, options: PoolOptions = {}): CompilerPool {
   const { threads = Math.min(availableParallelism(), MAX_THREADS), deadlineMs = DEADLINE_MS } = options;
-  const pool = new Piscina({ minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS, resourceLimits: HEAP_LIMITS });
+  const pool = new Piscina({ minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
   // A thread that dies fails its own task and is replaced. Unheard, this event would end the process too.
   pool.on('error', () => {});
   // Tasks queue here, not in the pool, so that waiting for a thread does not count against the deadline.
