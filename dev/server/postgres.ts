@@ -27,7 +27,7 @@ async function administer(statement: RawBuilder<unknown>): Promise<void> {
 const createDatabase = (name: string, template = EMPTY_TEMPLATE): Promise<void> =>
   administer(sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`);
 
-function dropDatabase(name: string): Promise<void> {
+export function dropDatabase(name: string): Promise<void> {
   return administer(sql`drop database if exists ${sql.id(name)} with (force)`);
 }
 
