@@ -45,7 +45,7 @@ export async function playSession(page: Page, { fails = '', withHint = '' } = {}
   for (;;) {
     const position = shown(page, new RegExp(`^${steps.length + 1} / \\d+$`));
     await expect(position.or(button(page, 'Terminer'))).toBeVisible();
-    if (!(await position.isVisible())) return steps;
+    if (await button(page, 'Terminer').isVisible()) return steps;
 
     const reason = await main.getByRole('progressbar', { name: 'Avancement de la séance' }).locator('..').innerText();
     if (reason === 'Carte à revoir') {
