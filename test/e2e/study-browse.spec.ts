@@ -74,7 +74,7 @@ test.describe('finding one’s way', { tag: '@study' }, () => {
 
     await context.setOffline(true);
     await page.getByRole('searchbox').fill('urne');
-    await expect(shown(page, 'Hors ligne, la recherche')).toBeVisible();
+    await expect(shown(page, 'Sans réponse du serveur, la recherche')).toBeVisible();
     await expect(button(page, 'Tirer une boule')).toBeVisible();
   });
 

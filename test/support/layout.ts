@@ -62,8 +62,8 @@ export function findClippedText(): string[] {
     if (!content || !text.parentElement?.checkVisibility({ opacityProperty: true })) continue;
     // A textarea's child node is its default value, which is never laid out.
     if (text.parentElement.localName === 'textarea') continue;
-    // An e-mail address may wrap anywhere.
-    if (isClipped(text) || (hasSplitWord(text) && !content.includes('@'))) clippedTexts.push(content);
+    // E-mail addresses and TeX source may wrap anywhere.
+    if (isClipped(text) || (hasSplitWord(text) && !/[@\\]/.test(content))) clippedTexts.push(content);
   }
   return clippedTexts;
 }

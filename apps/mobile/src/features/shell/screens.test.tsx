@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { asyncStorage } from '../../../test/doubles/async-storage';
 import { erasePhone } from '../../../test/doubles/erase-phone';
 import { fixtureReplies, renderApp, tap } from '../../../test/render-app';
@@ -91,6 +92,31 @@ test('a rating that cannot be stored is reported, and leaves the card on show', 
   await tap('button', /^Good/);
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   await sees('1 card left');
+});
+
+test.each([
+  ['a hint', '/exercise/t-demo-ex', 'Hint', 'Compte toutes les boules.'],
+  ['a step, with its formula in words', '/exercise/t-demo-ex', 'Show next step', '1 plus 3 égale 4'],
+  ['the back of a card', '/cards/t-demo', 'Show the answer', '1 moins P de A'],
+  ['a validation error', '/sign-in', 'Sign in', 'e-mail address'],
+])('the screen reader announces %s', async (_subject, path, buttonName, expectedMessage) => {
+  await renderApp(path, replies);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  await tap('button', buttonName);
+  expect(announce).toHaveBeenCalledWith(expect.stringContaining(expectedMessage), { queue: true });
+});
+
+test('the hardware back button returns from the code step to the e-mail step', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp('/sign-up', { ...replies, '/api/auth/codes': {} });
+  fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'eleve@example.com');
+  fireEvent.changeText(screen.getByLabelText('Choose a password'), 'une phrase assez longue');
+  await tap('button', 'Send my code');
+  expect(screen.queryByRole('button', { name: 'Send my code' })).toBeNull();
+  const [, onBackPress] = addListener.mock.lastCall;
+  act(() => void expect(onBackPress()).toBe(true));
+  expect(screen.getByRole('button', { name: 'Send my code' })).toBeVisible();
+  addListener.mockRestore();
 });
 
 test('a screen that crashes offers a way out', async () => {
