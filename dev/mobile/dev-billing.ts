@@ -54,7 +54,7 @@ async function reachStore() {
   return { outcome, ...account };
 }
 
-const listPurchases = async () => (await reachStore()).receipts.map(purchaseOf);
+const listPurchases = async (): Promise<StorePurchase[]> => (await reachStore()).receipts.map(purchaseOf);
 
 /** A store with fixed plans, worked from the dev panel. */
 export const devBilling: Billing = {
