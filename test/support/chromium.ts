@@ -3,6 +3,20 @@ import which from 'which';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
 
+/**
+ * The toolbar's WebUI pages cost CPU in every new context. This list replaces Playwright's own, so it repeats the two
+ * features that would delay input and navigation.
+ */
+const DISABLED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PaintHolding',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+];
+
 function findChromium(): string {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : COMMANDS;
   const found = candidates.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -14,6 +28,10 @@ function findChromium(): string {
 export function chromiumOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+    args: [
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   };
 }
