@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { FormulaView } from '../../ui/rich-text/formula-view';
-import { useCompiler } from '../../ui/rich-text/use-compiler';
+import { useTypeset } from '../../ui/rich-text/use-compiler';
 import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
 
@@ -14,7 +14,7 @@ interface Props {
 
 /** Maths made on the device. */
 export const Tex = memo(function Tex({ tex, plain, size, color }: Props): ReactNode {
-  const result = useCompiler().typeset?.(tex);
+  const result = useTypeset(tex);
   if (!result?.ok) {
     return (
       <Text color={color} style={{ fontSize: size, lineHeight: size * 1.5 }}>

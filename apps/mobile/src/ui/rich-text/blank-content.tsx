@@ -5,7 +5,7 @@ import { G, Path, Text } from 'react-native-svg';
 import { fonts } from '../theme';
 import { BLANK_COLORS } from './blanks';
 import type { Look } from './look';
-import { useCompiler } from './use-compiler';
+import { useTypeset } from './use-compiler';
 
 /** From the vertical centre of a line of text down to its baseline, in em. */
 const BASELINE_OFFSET_EM = 0.35;
@@ -21,10 +21,9 @@ interface Props {
 
 /** SVG content of a blank: its typeset value, or its name. The box has a fixed size, so a long value is scaled down. */
 export function BlankContent({ box: { name, x, y, width, height }, fontSize, look }: Props): ReactNode {
-  const { typeset } = useCompiler();
   const { text, tex, state } = look.blanks?.[name] ?? {};
   const color = look.colors[BLANK_COLORS[state ?? 'idle'].text];
-  const result = tex ? typeset?.(tex) : undefined;
+  const result = useTypeset(tex);
 
   if (!result?.ok) {
     const label = text || name;

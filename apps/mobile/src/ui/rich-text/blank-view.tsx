@@ -7,16 +7,15 @@ import { fonts, radius, space } from '../theme';
 import { BLANK_COLORS } from './blanks';
 import { FormulaDrawing } from './formula-drawing';
 import type { Look } from './look';
-import { useCompiler } from './use-compiler';
+import { useTypeset } from './use-compiler';
 
 export const BLANK_WIDTH_EM = 2.4;
 
 /** A box that shows its name until the student fills it in. */
 export function BlankView({ name, look }: { name: string; look: Look }): ReactNode {
   const { colors, fontSize } = look;
-  const { typeset } = useCompiler();
   const { text, tex, state } = look.blanks?.[name] ?? {};
-  const result = tex ? typeset?.(tex) : undefined;
+  const result = useTypeset(tex);
   const tone = BLANK_COLORS[state ?? 'idle'];
   const box = {
     minWidth: fontSize * BLANK_WIDTH_EM,

@@ -1,4 +1,4 @@
-import type { Macros } from '@cahier/richtext/document';
+import type { Macros, TypesetResult } from '@cahier/richtext/document';
 import { useEffect, useMemo, useState } from 'react';
 import type { Compiler, compilerFor } from './compiler';
 
@@ -11,12 +11,12 @@ export type CompilerState = { retry: () => void } & (
 let loaded: { compilerFor: typeof compilerFor } | undefined;
 
 /** Loads the compiler, for text that is made on the device. `compile` and `typeset` keep their identity. */
-export function useCompiler(macros: Macros = {}): CompilerState {
+export function useCompiler(macros: Macros = {}, { isEnabled = true } = {}): CompilerState {
   const [module, setModule] = useState(loaded);
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    if (module || failed) return;
+    if (module || failed || !isEnabled) return;
     import('./compiler').then(
       (imported) => {
         loaded = imported;
@@ -24,7 +24,7 @@ export function useCompiler(macros: Macros = {}): CompilerState {
       },
       () => setFailed(true),
     );
-  }, [module, failed]);
+  }, [module, failed, isEnabled]);
 
   // Compared by content, so that callers need not memoise their table.
   const macrosJson = JSON.stringify(macros);
@@ -33,4 +33,10 @@ export function useCompiler(macros: Macros = {}): CompilerState {
     if (!module) return { status: failed ? 'error' : 'loading', retry };
     return { status: 'ready', retry, ...module.compilerFor(JSON.parse(macrosJson) as Macros) };
   }, [module, failed, macrosJson]);
+}
+
+/** Undefined until the compiler has loaded. Without `tex`, the compiler is not loaded. */
+export function useTypeset(tex: string | undefined): TypesetResult | undefined {
+  const { typeset } = useCompiler({}, { isEnabled: tex !== undefined });
+  return tex === undefined ? undefined : typeset?.(tex);
 }
