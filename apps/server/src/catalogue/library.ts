@@ -11,6 +11,10 @@ import { findEdition, listEditions } from './editions.ts';
 import { loadCatalogue, loadChapter } from './published.ts';
 
 const MEGABYTE = 1024 * 1024;
+/** Frees the entries of replaced editions, which are never read again. */
+const UNUSED_ENTRY_TTL_MS = 24 * 60 * 60 * 1000;
+/** A search reads every chapter's index, so a limit below their total size would reload them all each time. */
+const MAX_INDEX_BYTES = 256 * MEGABYTE;
 
 export interface Library {
   catalogue(): Promise<Precompressed | undefined>;
@@ -29,6 +33,9 @@ function createCache<Value extends object>(maxBytes: number, bytesOf: (value: Va
     sizeCalculation: bytesOf,
     fetchMethod: (_key, _stale, { context: load }) => limitLoads(load),
     ignoreFetchAbort: true,
+    ttl: UNUSED_ENTRY_TTL_MS,
+    ttlAutopurge: true,
+    updateAgeOnGet: true,
   });
   return (key: string, load: Load<Value>) => cache.fetch(key, { context: load });
 }
@@ -40,7 +47,7 @@ function createCache<Value extends object>(maxBytes: number, bytesOf: (value: Va
 export function createLibrary(db: Database): Library {
   const replies = createCache<Precompressed>(64 * MEGABYTE, ({ br, gzip }) => br.length + gzip.length);
   // Each text is held twice, as written and folded, at two bytes a character.
-  const indexes = createCache<SearchEntry[]>(48 * MEGABYTE, (entries) => 2 * JSON.stringify(entries).length);
+  const indexes = createCache<SearchEntry[]>(MAX_INDEX_BYTES, (entries) => 2 * JSON.stringify(entries).length);
 
   return {
     async catalogue() {
