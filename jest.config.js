@@ -1,3 +1,8 @@
+import { availableParallelism } from 'node:os';
+
+/** More workers could exceed PostgreSQL's default of 100 connections. */
+const MAX_WORKERS = 6;
+
 const onNode = (displayName, roots) => ({
   displayName,
   roots,
@@ -34,6 +39,8 @@ const onPhone = (platform) => ({
 export default {
   // Tests that make a database or start a worker need more than five seconds on a busy computer.
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core computer.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
   projects: [
     onNode('packages', ['<rootDir>/packages']),
     onNode('server', ['<rootDir>/apps/server']),
