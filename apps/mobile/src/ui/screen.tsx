@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scrollRegionProps, useScreenFocus } from './keyboard-access';
+import { scrollRegionProps } from './keyboard-access';
+import { useScreenFocus } from './use-screen-focus';
 import { PageTitle } from './page-title';
 import { Text } from './text';
 import { sizes, space, useTheme } from './theme';
