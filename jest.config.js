@@ -3,11 +3,13 @@ import { availableParallelism } from 'node:os';
 /** More workers could exceed PostgreSQL's default of 100 connections. */
 const MAX_WORKERS = 6;
 
+const SWC = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const onNode = (displayName, roots) => ({
   displayName,
   roots,
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.[jt]s$': SWC },
   // These ship as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(jose|cookie|content-disposition|p-limit|yocto-queue)/)'],
 });
@@ -18,6 +20,8 @@ const onPhone = (platform) => ({
   rootDir: 'apps/mobile',
   testMatch: ['**/*.test.{ts,tsx}'],
   transform: {
+    // The packages are the same on every platform, and SWC is much faster than Babel.
+    '/packages/(core|maths|richtext)/.+\\.ts$': SWC,
     '\\.[jt]sx?$': [
       'babel-jest',
       {
