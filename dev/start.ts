@@ -18,7 +18,8 @@ function printMail({ to, subject, text }: Mail): void {
 }
 
 function printWelcome({ lan, apiPort, appPort }: DevOptions, hostname: string): void {
-  console.log(`\nCahier de maths is running: http://${hostname}:${appPort}\n`);
+  console.log(`\nCahier de maths is running: http://${hostname}:${appPort}`);
+  console.log('The first page can take a minute, while the app is bundled.\n');
   for (const [role, { email }] of Object.entries(DEMO_ACCOUNTS)) {
     console.log(`  ${role.padEnd(8)} ${email.padEnd(20)} password ${DEMO_PASSWORD}`);
   }
