@@ -4,7 +4,7 @@ import { createReceiptVerifiers } from './billing/store-settings.ts';
 import { describeProblem, readCourse } from './catalogue/read-course.ts';
 import { systemClock } from './clock.ts';
 import { createCompilerPool } from './compiler/compiler-pool.ts';
-import { withPrecompiledItems } from './compiler/precompiled.ts';
+import { addPrecompiledCache } from './compiler/precompiled.ts';
 import { createServer } from './create-server.ts';
 import { migrate } from './database/migrate.ts';
 import { reachDatabase } from './database/reach-database.ts';
@@ -29,7 +29,7 @@ async function createServices(settings: Settings): Promise<Services> {
     db: await reachDatabase(settings.DATABASE_URL),
     clock: systemClock,
     secret: settings.SESSION_SECRET,
-    compiler: withPrecompiledItems(pool, join(import.meta.dirname, 'compiled')),
+    compiler: addPrecompiledCache(pool, join(import.meta.dirname, 'compiled')),
     receipts,
     answerer,
     freeAiCap: settings.AI_FREE_DAILY_CAP,

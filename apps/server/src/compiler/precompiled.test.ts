@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SEEDS } from '../publishing/publish.ts';
-import { precompileItems, withPrecompiledItems } from './precompiled.ts';
+import { precompileItems, addPrecompiledCache } from './precompiled.ts';
 
 const lesson = { id: 'cours', type: 'lesson', title: 'Leçon', isPremium: false, skills: [], body: '$\\alpha + 1$' };
 const faultyLesson = { ...lesson, body: '$\\inconnue$' };
@@ -29,6 +29,6 @@ test.each([
 ])('%s gets the pool’s result with %i calls to it', async (_name, expectedCallCount, changes) => {
   const task = { source: lesson, macros: {}, seeds: SEEDS.course, ...changes };
   const run = jest.fn(checkTask);
-  expect(await withPrecompiledItems({ run }, directory).run('check', task)).toEqual(await checkTask('check', task));
+  expect(await addPrecompiledCache({ run }, directory).run('check', task)).toEqual(await checkTask('check', task));
   expect(run).toHaveBeenCalledTimes(expectedCallCount);
 });

@@ -36,7 +36,7 @@ export async function precompileItems(pool: CompilerPool, sources: ItemSource[],
 }
 
 /** Answers a check from the files in `directory` when it can, and passes every other task to `pool`. */
-export function withPrecompiledItems(pool: CompilerPool, directory: string): CompilerPool {
+export function addPrecompiledCache(pool: CompilerPool, directory: string): CompilerPool {
   const limitReads = pLimit(MAX_OPEN_FILES);
 
   async function runCheck(task: CheckTask): Promise<ReturnType<Tasks['check']>> {

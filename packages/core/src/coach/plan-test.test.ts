@@ -48,10 +48,10 @@ test('a distant test leaves the sessions alone until its last two weeks', () => 
 });
 
 describe('a card that is not due for weeks', () => {
-  const easyOn = (...days) => buildRecords(Object.fromEntries(days.map((day) => [day, [rate('card-1', 'easy')]])));
+  const rateEasyOn = (...days) => buildRecords(Object.fromEntries(days.map((day) => [day, [rate('card-1', 'easy')]])));
 
   test('comes back once before a test in 12 days', () => {
-    const records = studied(MONDAY, planClassTest('2027-03-20', 'ln'), easyOn('2027-02-01', '2027-02-10', MONDAY));
+    const records = studied(MONDAY, planClassTest('2027-03-20', 'ln'), rateEasyOn('2027-02-01', '2027-02-10', MONDAY));
     expect(records.cards['card-1'].intervalDays).toBe(36);
     expect(getPlanOn(MONDAY, records).days.filter(({ steps }) => hasCard(steps))).toMatchObject([
       { day: '2027-03-13' },
@@ -60,7 +60,7 @@ describe('a card that is not due for weeks', () => {
 
   test('comes back before the bac', () => {
     const grade = { type: 'setSetting', name: 'grade', value: 'finalSpec' };
-    const records = studied('2027-05-15', [grade], easyOn('2027-04-01', '2027-04-10', '2027-05-15'));
+    const records = studied('2027-05-15', [grade], rateEasyOn('2027-04-01', '2027-04-10', '2027-05-15'));
     const offered = ['2027-05-16', '2027-06-04'].map((day) =>
       hasCard(planSession(createStudent(day, chapters, records), 5)),
     );

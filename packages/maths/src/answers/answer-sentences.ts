@@ -14,7 +14,7 @@ const INTRODUCTIONS: RegExp[] = [
 const PRECISION =
   /\(?(arrondie? )?(à (0,0*1|10\^?[-⁻][\d¹²³⁴]) près|(à l['’]unité|au (dix|cent|mill)ième)( près)?)\)?\s*$/i;
 
-export function withoutSentence(text: string): string {
+export function stripSentence(text: string): string {
   if (!mayContainWord(text)) return text;
   return [...INTRODUCTIONS, PRECISION].reduce((result, pattern) => overwrite(result, pattern), text);
 }

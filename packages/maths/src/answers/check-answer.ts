@@ -1,6 +1,6 @@
 import { comparePython } from '../python/compare-python.ts';
 import { readPython } from '../python/read-python.ts';
-import { withoutPhrases, withTimesSigns } from '../read/phrases.ts';
+import { withoutPhrases, normalizeTimesSigns } from '../read/phrases.ts';
 import { MAX_LENGTH } from '../read/read-maths.ts';
 import { findWords } from '../read/words.ts';
 import { isDefined } from '../solve/conditions.ts';
@@ -62,7 +62,7 @@ function read({ kind, unit, round }: AnswerSpec, text: string, expected?: Tree):
   if (kind === 'sign') return readSign(text);
   const mayUseXAsTimes =
     expected && (kind === 'number' || kind === 'expression') && !mentions(expected, 'x') && text.length <= MAX_LENGTH;
-  return readAnswer(mayUseXAsTimes ? withTimesSigns(text) : text, {
+  return readAnswer(mayUseXAsTimes ? normalizeTimesSigns(text) : text, {
     kind,
     unit,
     round,

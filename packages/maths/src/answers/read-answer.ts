@@ -7,12 +7,12 @@ import { compare, negate } from '../tree/build.ts';
 import { exponentOfE, unsigned } from '../tree/shapes.ts';
 import type { Tree } from '../tree/tree.ts';
 import { childrenOf, isConstant, mapChildren, mentions, someNode, variablesOf } from '../tree/walk.ts';
-import { withoutSentence } from './answer-sentences.ts';
+import { stripSentence } from './answer-sentences.ts';
 import { shapeAnswer } from './answer-shape.ts';
 import { isTrueChain, resultOfChain } from './chains.ts';
 import type { UnreadableReason } from './reasons.ts';
 import type { AnswerKind, AnswerSpec } from './spec.ts';
-import { withoutNeutralUnit, withoutRepeatedUnit, withoutUnit } from './units.ts';
+import { stripNeutralUnit, stripRepeatedUnit, withoutUnit } from './units.ts';
 
 export type AnswerReading = { ok: true; tree: Tree } | { ok: false; error: UnreadableReason };
 
@@ -51,7 +51,7 @@ export function readAnswer(text: string, context: Context): AnswerReading {
   const wrongKind: AnswerReading = { ok: false, error: { code: 'wrongKind', kind: context.kind } };
   if (someNode(reading.tree, ({ type }) => type === 'derivative')) return wrongKind;
   const tree =
-    shapeAnswer(context.kind, withoutWorkedValues(reading.tree, context)) ??
+    shapeAnswer(context.kind, stripWorkedValues(reading.tree, context)) ??
     endOfChain(reading.tree, context) ??
     readPercentageChain(text, context);
   if (tree) return { ok: true, tree };
@@ -61,9 +61,9 @@ export function readAnswer(text: string, context: Context): AnswerReading {
 }
 
 /** In a set of solutions, `x = ln 2 ≈ 0,69` stands for `x = ln 2`, if every link between its numbers holds. */
-function withoutWorkedValues(tree: Tree, context: Context): Tree {
+function stripWorkedValues(tree: Tree, context: Context): Tree {
   if (context.kind !== 'set') return tree;
-  if (tree.type !== 'compare') return mapChildren(tree, (child) => withoutWorkedValues(child, context));
+  if (tree.type !== 'compare') return mapChildren(tree, (child) => stripWorkedValues(child, context));
   const [subject, ...items] = tree.items;
   const [comparator, ...comparators] = tree.comparators;
   if (subject?.type !== 'variable' || comparator !== '=' || items.length < 2) return tree;
@@ -90,10 +90,10 @@ function readPercentageChain(text: string, context: Context): Tree | undefined {
 /** Reads an answer without the words, name and unit around it. */
 export function readAsTyped(text: string, { kind, unit, sequences }: Context): Reading {
   if (text.length > MAX_LENGTH) return readMaths(text);
-  let plain = withoutSentence(withoutPhrases(text));
-  if (unit && (kind === 'set' || kind === 'interval' || kind === 'tuple')) plain = withoutRepeatedUnit(plain, unit);
+  let plain = stripSentence(withoutPhrases(text));
+  if (unit && (kind === 'set' || kind === 'interval' || kind === 'tuple')) plain = stripRepeatedUnit(plain, unit);
   if (unit) plain = withoutUnit(plain, unit);
-  else if (kind === 'number') plain = withoutNeutralUnit(plain);
+  else if (kind === 'number') plain = stripNeutralUnit(plain);
   return readMaths(trim(plain, kind), {
     sequences,
     sets: kind === 'set' || kind === 'interval',
@@ -119,13 +119,13 @@ function trim(text: string, kind: AnswerKind): string {
     case 'limit':
       return overwrite(splitLabel(text).rest, SIDE_OF_ZERO, '0');
     case 'number':
-      return withoutLabel(overwrite(text, NAME_OF_POINT));
+      return stripLabel(overwrite(text, NAME_OF_POINT));
     default:
-      return withoutLabel(overwrite(overwrite(text, RANGE_OF_CONSTANT), RANGE_OF_VARIABLE));
+      return stripLabel(overwrite(overwrite(text, RANGE_OF_CONSTANT), RANGE_OF_VARIABLE));
   }
 }
 
-function withoutLabel(text: string): string {
+function stripLabel(text: string): string {
   const { label, rest } = splitLabel(overwrite(overwrite(text, MAPS_TO), COMPOUND_NAME));
   // `x = 2x + 1` is an equation.
   const reading = label?.length === 1 ? readMaths(rest) : undefined;

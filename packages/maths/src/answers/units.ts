@@ -45,7 +45,7 @@ export function findUnit(text: string): string | undefined {
 }
 
 /** Blanks out a unit that the question does not declare, if it cannot change the value: `12 €`, `18 élèves`. */
-export function withoutNeutralUnit(text: string): string {
+export function stripNeutralUnit(text: string): string {
   const unit = findUnit(text);
   const isNeutral = unit && (EUROS.test(unit) || (PLURAL_NOUN.test(unit) && !SCALE_OR_MEASURE.test(unit)));
   return isNeutral ? text.slice(0, text.lastIndexOf(unit)) : text;
@@ -57,7 +57,7 @@ export function withoutUnit(text: string, unit: string): string {
 }
 
 /** Blanks out the unit after each value of a set, an interval or a tuple: `1 cm ; 2 cm`. */
-export function withoutRepeatedUnit(text: string, unit: string): string {
+export function stripRepeatedUnit(text: string, unit: string): string {
   return overwrite(text, new RegExp(`(?<=[\\d)]\\s*)${buildUnitPattern(unit)}(?=\\s*([;})[\\]]|(et|ou)\\b))`, 'g'));
 }
 

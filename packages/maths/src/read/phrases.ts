@@ -66,7 +66,7 @@ export function withBothSigns(text: string): string {
 }
 
 /** Reads the x of `7 x 10^3` as a product sign, unless `text` also uses x as a variable. */
-export function withTimesSigns(text: string): string {
+export function normalizeTimesSigns(text: string): string {
   const replaced = text.replace(/(?<=[\d)²³]\s*)x(?=\s*[\d(√π])/g, '×');
   return /x(?!p)/.test(replaced) ? text : replaced;
 }

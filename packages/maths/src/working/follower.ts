@@ -2,7 +2,7 @@ import { unnamed } from '../answers/answer-shape.ts';
 import { mistypedLetter, sequencesOf } from '../answers/read-answer.ts';
 import type { UnreadableReason } from '../answers/reasons.ts';
 import { splitLabel } from '../read/label.ts';
-import { withTimesSigns } from '../read/phrases.ts';
+import { normalizeTimesSigns } from '../read/phrases.ts';
 import { MAX_LENGTH } from '../read/read-maths.ts';
 import { isCondition } from '../solve/conditions.ts';
 import { isRealSet, isSolved, joinConditions } from '../solve/real-sets.ts';
@@ -16,7 +16,7 @@ import { combine, compareValues, type Exercise, OK, UNDECIDED } from './exercise
 import { checkNumericSideLine, NumericSideLines } from './numeric-side-lines.ts';
 import { checkQuotedFormula, inferFunctions, usesFunctionLetters } from './quoted-formulas.ts';
 import { readLine } from './read-line.ts';
-import { asCondition, givesSolutions, withExactValues, withNamedSolutions } from './resolution.ts';
+import { asCondition, givesSolutions, withExactValues, resolveNamedSolutions } from './resolution.ts';
 import { type DeferredResult, ResolutionState } from './resolution-state.ts';
 import type { LineResult } from './results.ts';
 import { checkRemarks, type Definitions, remarksOf } from './side-lines.ts';
@@ -54,7 +54,7 @@ export class Follower {
   check(text: string, lineIndex: number, isHandedIn: boolean): LineResult {
     if (text.length > MAX_LENGTH) return TOO_LONG;
     if (text.trim() === '') return unreadable({ code: 'empty', position: 0, text: '' });
-    const clauses = splitClauses(this.letters.includes('x') ? text : withTimesSigns(text));
+    const clauses = splitClauses(this.letters.includes('x') ? text : normalizeTimesSigns(text));
     if (!clauses) return UNDECIDED;
     if (clauses.length === 0) return isHandedIn ? UNDECIDED : { status: 'comment' };
 
@@ -85,7 +85,7 @@ export class Follower {
     if (aside) return aside;
     if (role === 'step') return this.resolve(reading.tree, lineIndex, isHandedIn);
 
-    const condition = asCondition(withNamedSolutions(reading.tree, this.exercise.letter), this.letters);
+    const condition = asCondition(resolveNamedSolutions(reading.tree, this.exercise.letter), this.letters);
     if (!condition) return NOT_A_CONDITION;
     const statement = this.expandLetters(condition);
     const refusal = this.refusalOf(statement);
@@ -137,7 +137,7 @@ export class Follower {
     if (sideResult) return isHandedIn && !givesSolutions(this.reached) ? combine([sideResult, UNDECIDED]) : sideResult;
 
     const { start, letter } = this.exercise;
-    const typed = sidesOfEquation(start) ? withNamedSolutions(line, letter) : line;
+    const typed = sidesOfEquation(start) ? resolveNamedSolutions(line, letter) : line;
     const condition = asCondition(typed, this.letters);
     if (!condition) return NOT_A_CONDITION;
 

@@ -39,7 +39,7 @@ export function asCondition(line: Tree, letters: string[]): Tree | undefined {
 }
 
 /** Reads `2`, `1 et 2` and `x = 1 ou 2` as solutions for `letter`. Any other line is returned unchanged. */
-export function withNamedSolutions(line: Tree, letter: string): Tree {
+export function resolveNamedSolutions(line: Tree, letter: string): Tree {
   const parts = splitOn(line, 'list', 'or', 'and');
   const isNumber = (part: Tree): boolean => isExpression(part) && isConstant(part);
   if (!parts.some(isNumber)) return line;

@@ -80,7 +80,7 @@ function isStatedInWords({ typed, mention }: Value, secret: Secret, verb: RegExp
   const clause = clauseOf(mention);
   if (!verb.test(clause) || /\b(si|lorsque|quand)\b/.test(clause)) return false;
   if (ANSWER_NOUN.test(clause)) return true;
-  const subject = formulasOf(clause, mention)
+  const subject = extractMaths(clause, mention)
     .filter((formula) => !isBareValue(spellingOf(formula)))
     .at(-1);
   if (subject !== undefined) return isNameOf(secret, subject);
@@ -93,7 +93,7 @@ function clauseOf({ before }: Mention): string {
   return before.replace(NEXT_IN_LIST, '').split(CLAUSE_START).at(-1) ?? '';
 }
 
-function formulasOf(clause: string, { before, earlier }: Mention): string[] {
+function extractMaths(clause: string, { before, earlier }: Mention): string[] {
   const count = (prose: string): number => prose.split('#').length - 1;
   const end = count(before.replace(NEXT_IN_LIST, ''));
   return earlier.slice(end - count(clause), end).map(asTyped);
