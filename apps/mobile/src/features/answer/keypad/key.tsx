@@ -67,5 +67,13 @@ function Face({ name, isCode }: Omit<Props, 'onPress'>): ReactNode {
 export const keyStyles = StyleSheet.create({
   // The gaps between caps belong to the targets, so that no tap falls between two keys.
   target: { flex: 1, minHeight: 48, padding: 2.5 },
-  cap: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm + 2, overflow: 'hidden' },
+  cap: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm + 2,
+    overflow: 'hidden',
+    // The face is replaced when the typesetter loads. A tap whose target is removed midway would be lost.
+    pointerEvents: 'none',
+  },
 });

@@ -1,0 +1,23 @@
+import { expect, test } from '../support/fixtures.ts';
+
+// The service worker would serve the compiler's chunk without going through `page.route`.
+test.use({ serviceWorkers: 'block' });
+
+test('a key that is held while the typesetter loads is typed', { tag: '@answers' }, async ({ page }) => {
+  let releaseCompiler = () => {};
+  const compilerReleased = new Promise<void>((resolve) => {
+    releaseCompiler = resolve;
+  });
+  await page.route('**/compiler-*.js', (route) => compilerReleased.then(() => route.continue()));
+  await page.goto('/exercise/t-ln-ex-aller-retour', { waitUntil: 'commit' });
+  const key = page.getByRole('button', { name: '7', exact: true });
+
+  await expect(key).toHaveText('7');
+  await key.hover();
+  await page.mouse.down();
+  releaseCompiler();
+  await key.locator('svg').waitFor();
+  await page.mouse.up();
+
+  await expect(page.getByRole('textbox', { name: /7$/ })).toBeAttached();
+});
