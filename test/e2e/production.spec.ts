@@ -123,8 +123,11 @@ test.describe('the production build', { tag: '@production' }, () => {
     await deployNextRelease(join(deployment.buildDirectory, 'web'));
     await deployment.startServer({ PORT: new URL(server.url).port });
     await expect.poll(() => hasUpdateWaiting(page)).toBe(true);
-    await page.reload({ waitUntil: 'commit' });
-    await expect(page.locator('#next-release')).toBeAttached();
+    // On a busy computer, the waiting service worker may not activate at the first reload.
+    await expect(async () => {
+      await page.reload({ waitUntil: 'commit' });
+      await expect(page.locator('#next-release')).toBeAttached();
+    }).toPass();
     expect(await readStoredProgress(server)).toEqual([]);
 
     await context.unroute(SYNC_URL);
