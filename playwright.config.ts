@@ -19,6 +19,8 @@ export default defineConfig({
     timezoneId: 'Europe/Paris',
     viewport: { width: 390, height: 844 },
     launchOptions: chromiumOptions(),
+    // Request interception misses requests while a service worker claims the page. See WITH_SERVICE_WORKER.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -9,7 +9,6 @@ export default defineConfig({
   use: {
     ...journeys.use,
     contextOptions: { reducedMotion: 'reduce' },
-    serviceWorkers: 'block',
     viewport: { width: Number(process.env.COURSE_WIDTH ?? 320), height: 720 },
   },
   webServer: journeys.webServer && {

@@ -30,7 +30,7 @@ async function activateControl(page: Page, target: Locator, key = 'Enter') {
   await page.keyboard.press(key);
 }
 
-test.use({ ...LAPTOP, serviceWorkers: 'block' });
+test.use(LAPTOP);
 
 // Exercises and cards by keyboard are in answers.spec.ts and study-cards.spec.ts.
 test.describe('keyboard only', { tag: '@production' }, () => {

@@ -39,8 +39,6 @@ async function countAnimatedElements(page: Page) {
   return transformsByElement.evaluate((map) => [...map.values()].filter(({ size }) => size > 2).length);
 }
 
-test.use({ serviceWorkers: 'block' });
-
 test.describe('motion', { tag: '@production' }, () => {
   test('cards, progress bars, sheets and toasts animate by default', async ({ page }) => {
     expect(await countAnimatedElements(page)).toBe(4);

@@ -43,7 +43,7 @@ async function setFontScale(page: Page, session: CDPSession, fontScale: number) 
 }
 
 // With no animation, each screen is at rest when it is checked.
-test.use({ contextOptions: { reducedMotion: 'reduce' }, serviceWorkers: 'block' });
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('200 % text doubles the interface text and the course text', { tag: '@production' }, async ({ page, context }) => {
   await page.goto('/read/t-demo-cours');

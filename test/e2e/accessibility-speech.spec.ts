@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures.ts';
 
 const TEX_CHARACTERS = /[\\^_$]/;
 
-test.use({ locale: 'en-GB', serviceWorkers: 'block' });
+test.use({ locale: 'en-GB' });
 
 test.describe('spoken labels', { tag: '@production' }, () => {
   test('each formula and figure of a lesson is labelled in French words, even in English', async ({ page }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { AUTHORING_GRADE, startAsAuthor } from '../support/authoring.ts';
 import type { Backend } from '../support/backend.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { untilReadyForOffline } from '../support/offline.ts';
+import { untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, openChapter, shown, startAsGuest, tab } from '../support/study.ts';
 
 const PACK_URL = '**/api/chapters/*/pack';
@@ -27,7 +27,9 @@ async function loadOffline(page: Page, path: string) {
   await page.goto(path);
 }
 
-test.describe('downloads', { tag: '@accounts' }, () => {
+test.describe('download updates', { tag: '@accounts' }, () => {
+  test.use(WITH_SERVICE_WORKER);
+
   test('an outdated download offers an update, which then opens offline', async ({ page, backend, newDevice }) => {
     const { title, newLesson } = await createOutdatedDownload(page, await newDevice(), backend);
     await page.goto('/settings');
@@ -42,15 +44,18 @@ test.describe('downloads', { tag: '@accounts' }, () => {
 
   test('an interrupted update keeps the previous version', async ({ page, context, backend, newDevice }) => {
     const { title, oldLesson } = await createOutdatedDownload(page, await newDevice(), backend);
-    await page.goto('/downloads');
+    await untilReadyForOffline(page);
     await context.route(PACK_URL, (route) => route.abort('internetdisconnected'));
+    await page.goto('/downloads');
     await button(page, `Mettre à jour ${title}`).click();
     await expect(page.getByText('Le téléchargement n’a pas abouti')).toBeVisible();
 
     await loadOffline(page, `/read/${oldLesson.id}`);
     await expect(shown(page, OLD_TEXT)).toBeVisible();
   });
+});
 
+test.describe('downloads', { tag: '@accounts' }, () => {
   test('a whole-year download shows its progress, and keeps completed chapters when stopped', async ({
     page,
     context,

@@ -2,7 +2,7 @@ import { json } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 import { field, markLessonRead, signIn, signOut, submitPassword, untilSynced } from '../support/account.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { untilReadyForOffline } from '../support/offline.ts';
+import { untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, expectCompletion, openChapter, shown, startAsGuest, tab } from '../support/study.ts';
 
 async function downloadChapterThenGoOffline(page: Page) {
@@ -21,7 +21,9 @@ async function exportData(page: Page) {
   return json(await download.createReadStream());
 }
 
-test.describe('sync', { tag: '@accounts' }, () => {
+test.describe('sync after offline study', { tag: '@accounts' }, () => {
+  test.use(WITH_SERVICE_WORKER);
+
   test('a lesson read offline waits as one write, then reaches a second device', async ({
     page,
     backend,
@@ -72,7 +74,9 @@ test.describe('sync', { tag: '@accounts' }, () => {
     await untilSynced(page);
     expect(await onServer(lea)).toContain('"state":"read"');
   });
+});
 
+test.describe('sync', { tag: '@accounts' }, () => {
   test('a refused write is listed in Settings until a retry goes through', async ({ page, backend }) => {
     await signIn(page, await backend.createAccount());
     await untilSynced(page);

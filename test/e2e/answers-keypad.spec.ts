@@ -1,8 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
 
-// The service worker would serve the compiler's chunk without going through `page.route`.
-test.use({ serviceWorkers: 'block' });
-
 test('a key that is held while the typesetter loads is typed', { tag: '@answers' }, async ({ page }) => {
   let releaseCompiler = () => {};
   const compilerReleased = new Promise<void>((resolve) => {

@@ -1,15 +1,18 @@
 import { expect, test } from '../support/fixtures.ts';
 import { tapAnswer } from '../support/keypad.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
+import { untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, expectCompletion, openChapter, shown, startAsGuest, tab } from '../support/study.ts';
 
 test.describe('with no connection', { tag: '@answers' }, () => {
+  test.use(WITH_SERVICE_WORKER);
+
   test.beforeEach(async ({ page, context }) => {
     await startAsGuest(page, 'Première');
     await openChapter(page, 'Toutes les réponses', 'Exercices');
     await page.getByRole('switch', { name: 'Télécharger' }).click();
     await expect(page.getByRole('switch')).toBeChecked();
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await untilReadyForOffline(page);
     await context.setOffline(true);
     await page.reload();
   });

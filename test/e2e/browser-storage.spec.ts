@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures.ts';
-import { untilReadyForOffline } from '../support/offline.ts';
+import { untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, expectCompletion, openChapter, shown, startAsGuest } from '../support/study.ts';
 
 async function markAsRead(page: Page) {
@@ -9,6 +9,8 @@ async function markAsRead(page: Page) {
 }
 
 test.describe('in a browser', { tag: '@study' }, () => {
+  test.use(WITH_SERVICE_WORKER);
+
   test.beforeEach(({ page }) => startAsGuest(page));
 
   test('the app starts with no connection weeks later, on a page never visited', async ({ page, context }) => {

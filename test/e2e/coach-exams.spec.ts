@@ -3,6 +3,7 @@ import { signIn, untilSynced } from '../support/account.ts';
 import { submitAnswer, cachePagesAndGoOffline, solveDrill } from '../support/coach.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
+import { WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, shown, startAsGuest, tab } from '../support/study.ts';
 
 const HOUR_MS = 3_600_000;
@@ -27,7 +28,9 @@ async function handInPaper(page: Page, warning: string) {
   await expect(page.getByRole('heading', { name: /^Correction/ })).toBeVisible();
 }
 
-test.describe('mock exams', { tag: '@coach' }, () => {
+test.describe('mock exams, offline', { tag: '@coach' }, () => {
+  test.use(WITH_SERVICE_WORKER);
+
   test('a Terminale paper is sat offline across a reload, marked, and shown on a second device', async ({
     page,
     backend,
@@ -117,7 +120,9 @@ test.describe('mock exams', { tag: '@coach' }, () => {
     await expect(getMarkRow(page, 'Réponses vérifiées')).toContainText('10 / 18');
     await expect(shown(page, '120 min')).toBeVisible();
   });
+});
 
+test.describe('mock exams', { tag: '@coach' }, () => {
   test('a single exercise lasts an hour, and giving up leaves no mark', async ({ page }) => {
     await startAsGuest(page);
     await button(page, 'Bac blanc').click();

@@ -9,6 +9,7 @@ import {
 } from '../support/coach.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
+import { WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, shown, startAsGuest, tab } from '../support/study.ts';
 
 const MONDAY = '2027-03-08';
@@ -26,6 +27,8 @@ async function tickChapter(page: Page) {
 }
 
 test.describe('the coach, offline and with no account', { tag: '@coach' }, () => {
+  test.use(WITH_SERVICE_WORKER);
+
   test.beforeEach(async ({ page }) => {
     await page.clock.setSystemTime(`${MONDAY}T17:00:00Z`);
     await startAsGuest(page, 'Première');

@@ -1,6 +1,6 @@
 import { markLessonRead, signIn, untilSynced } from '../support/account.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { untilReadyForOffline } from '../support/offline.ts';
+import { untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { expectLocked, expectUnlocked, PREMIUM_EXERCISE, getPlanOption } from '../support/premium.ts';
 import { button, expectCompletion, openChapter, openDevPanel, shown, tab } from '../support/study.ts';
 
@@ -47,6 +47,10 @@ test.describe('a subscription', { tag: '@premium' }, () => {
     await page.reload();
     await expectCompletion(page, 20);
   });
+});
+
+test.describe('a subscription, offline', { tag: '@premium' }, () => {
+  test.use(WITH_SERVICE_WORKER);
 
   test('completes a download, which then opens offline until three days after its end', async ({
     page,

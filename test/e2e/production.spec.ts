@@ -6,7 +6,7 @@ import { generateServiceWorker } from '../../tools/web/service-worker.ts';
 import { field, markLessonRead, signIn, untilSynced } from '../support/account.ts';
 import { exportApp } from '../support/export-dev-app.ts';
 import { test as base, expect } from '../support/fixtures.ts';
-import { hasUpdateWaiting, untilReadyForOffline } from '../support/offline.ts';
+import { hasUpdateWaiting, untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, shown, startAsGuest } from '../support/study.ts';
 
 // These journeys use the production entry points of the app and the server, with no optional setting.
@@ -102,37 +102,38 @@ test.describe('the production build', { tag: '@production' }, () => {
     }).toPass();
   });
 
-  test('keeps a queued write through a killed server and an app update', async ({
-    page,
-    context,
-    deployment,
-    server,
-    consoleErrors,
-  }) => {
-    consoleErrors.allow(/net::ERR_(CONNECTION_|EMPTY_RESPONSE)|fetching the script/);
-    await signIn(page, await createLogin(server));
-    await page.goto('/chapter/t-demo');
-    await page.getByRole('switch', { name: 'Télécharger' }).click();
-    await expect(page.getByRole('switch', { name: /Hors ligne/ })).toBeChecked();
-    await untilReadyForOffline(page);
-    await server.stop('SIGKILL');
-    await markLessonRead(page);
+  test.describe('with its service worker', () => {
+    test.use(WITH_SERVICE_WORKER);
 
-    // The previous release must not send the write once the server is back.
-    await context.route(SYNC_URL, (route) => route.abort('connectionrefused'));
-    await deployNextRelease(join(deployment.buildDirectory, 'web'));
-    await deployment.startServer({ PORT: new URL(server.url).port });
-    await expect.poll(() => hasUpdateWaiting(page)).toBe(true);
-    // On a busy computer, the waiting service worker may not activate at the first reload.
-    await expect(async () => {
+    test('keeps a queued write through a killed server and an app update', async ({
+      page,
+      context,
+      deployment,
+      server,
+      consoleErrors,
+    }) => {
+      consoleErrors.allow(/net::ERR_(CONNECTION_|EMPTY_RESPONSE)|fetching the script/);
+      await signIn(page, await createLogin(server));
+      await page.goto('/chapter/t-demo');
+      await page.getByRole('switch', { name: 'Télécharger' }).click();
+      await expect(page.getByRole('switch', { name: /Hors ligne/ })).toBeChecked();
+      await untilReadyForOffline(page);
+      await server.stop('SIGKILL');
+      // The previous release must not send the write once the server is back.
+      await context.route(SYNC_URL, (route) => route.abort('connectionrefused'));
+      await markLessonRead(page);
+
+      await deployNextRelease(join(deployment.buildDirectory, 'web'));
+      await deployment.startServer({ PORT: new URL(server.url).port });
+      await expect.poll(() => hasUpdateWaiting(page)).toBe(true);
       await page.reload({ waitUntil: 'commit' });
       await expect(page.locator('#next-release')).toBeAttached();
-    }).toPass();
-    expect(await readStoredProgress(server)).toEqual([]);
+      expect(await readStoredProgress(server)).toEqual([]);
 
-    await context.unroute(SYNC_URL);
-    await page.goto('/');
-    await untilSynced(page);
-    expect(await readStoredProgress(server)).toMatchObject([{ value: { itemId: 't-demo-cours', state: 'read' } }]);
+      await context.unroute(SYNC_URL);
+      await page.goto('/');
+      await untilSynced(page);
+      expect(await readStoredProgress(server)).toMatchObject([{ value: { itemId: 't-demo-cours', state: 'read' } }]);
+    });
   });
 });

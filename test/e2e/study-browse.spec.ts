@@ -99,8 +99,6 @@ test.describe('finding one’s way', { tag: '@study' }, () => {
 });
 
 test.describe('on a first visit, before the app is cached', { tag: '@study' }, () => {
-  test.use({ serviceWorkers: 'block' });
-
   test('a screen whose code was cut short opens on Retry', async ({ page, consoleErrors }) => {
     consoleErrors.allow(/ERR_FAILED.*deferred-screens/);
     await page.route(/deferred-screens/, (route) => route.abort());

@@ -7,8 +7,10 @@ const LARGEST_FILE_BYTES = 10_000_000;
 const HEAD_TAGS = [
   '<link rel="manifest" href="/manifest.webmanifest">',
   '<link rel="apple-touch-icon" href="/icon.png">',
-  '<script defer src="/register-sw.js"></script>',
+  '<script defer src="/load-app.js"></script>',
 ].join('');
+/** As Expo writes it. */
+const APP_SCRIPT_TAG = /<script src="([^"]+)" defer><\/script>/g;
 
 interface AppConfig {
   expo: { name: string; description: string; icon: string; web: { lang: string; themeColor: string } };
@@ -31,18 +33,23 @@ async function writeManifest(webDir: string): Promise<void> {
   await writeFile(join(webDir, 'manifest.webmanifest'), JSON.stringify(manifest));
 }
 
-async function linkFromPage(webDir: string): Promise<void> {
-  const page = join(webDir, 'index.html');
-  const html = await readFile(page, 'utf8');
-  if (!html.includes('</head>')) throw new Error(`${page} has no head to add the service worker to.`);
-  if (!html.includes(HEAD_TAGS)) await writeFile(page, html.replace('</head>', `${HEAD_TAGS}</head>`));
-  await copyFile(join(import.meta.dirname, 'register-sw.js'), join(webDir, 'register-sw.js'));
+/** Links the manifest and the loader, and turns the app's scripts into preloads, which the loader runs. */
+async function addLoaderToPage(webDir: string): Promise<void> {
+  await copyFile(join(import.meta.dirname, 'load-app.js'), join(webDir, 'load-app.js'));
+  const pagePath = join(webDir, 'index.html');
+  const html = await readFile(pagePath, 'utf8');
+  if (html.includes(HEAD_TAGS)) return;
+  const preloadingHtml = html.replace(APP_SCRIPT_TAG, '<link rel="preload" as="script" href="$1">');
+  if (preloadingHtml === html || !html.includes('</head>')) {
+    throw new Error(`Expected a </head> and a script tag matching ${APP_SCRIPT_TAG} in ${pagePath}.`);
+  }
+  await writeFile(pagePath, preloadingHtml.replace('</head>', `${HEAD_TAGS}</head>`));
 }
 
 /** Makes a web export installable, and able to start with no connection, lazy chunks included. */
 export async function generateServiceWorker(webDir: string): Promise<void> {
   await writeManifest(webDir);
-  await linkFromPage(webDir);
+  await addLoaderToPage(webDir);
   const { warnings } = await generateSW({
     globDirectory: webDir,
     swDest: join(webDir, 'sw.js'),
