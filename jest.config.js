@@ -47,7 +47,7 @@ export default {
   maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
   projects: [
     onNode('packages', ['<rootDir>/packages']),
-    onNode('server', ['<rootDir>/apps/server']),
+    { ...onNode('server', ['<rootDir>/apps/server']), globalSetup: '<rootDir>/apps/server/test/global-setup.ts' },
     onNode('tools', ['<rootDir>/tools']),
     onPhone('ios'),
     onPhone('android'),

@@ -16,7 +16,7 @@ const { itemCount, compiledCount } = await bundleCourse('content', 'dist');
 console.log(`${compiledCount} of ${itemCount} items passed their checks.`);
 
 console.log('Exporting the web app…');
-await exportWeb('apps/mobile', WEB_EXPORT, constants.BROTLI_MAX_QUALITY);
+await exportWeb('apps/mobile', WEB_EXPORT, { brotliQuality: constants.BROTLI_MAX_QUALITY });
 await cp(WEB_EXPORT, 'dist/web', { recursive: true });
 await rm(WEB_EXPORT, { recursive: true });
 
