@@ -8,3 +8,5 @@ jest.mock('expo-notifications', () => require('./doubles/expo-notifications'));
 jest.mock('expo-secure-store', () => require('./doubles/expo-secure-store'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (array) => require('node:crypto').randomFillSync(array) }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// The app does not use it, but expo-router's testing library loads it, and Babel would transform its 300 files.
+jest.mock('react-native-reanimated', () => ({}));
