@@ -19,6 +19,7 @@ test.describe('the paywall', { tag: '@premium' }, () => {
     await expect(getPlanOption(page, 'Annuel')).toContainText('7 jours d’essai gratuit');
     await expect(getPlanOption(page, 'Mensuel')).toHaveText('Mensuel4,99 €par mois');
     await expect(shown(page, 'exercices corrigés')).toBeVisible();
+    await expect(shown(page, 'questions à l’IA par jour')).toBeVisible();
     await expectNoSidewaysScroll(page);
 
     await button(page, 'M’abonner').click();

@@ -72,6 +72,7 @@ test.describe('the production build', { tag: '@production' }, () => {
     await signIn(page, await createLogin(server));
     await page.goto('/paywall');
     await expect(page.getByText('L’abonnement se prend dans l’application pour téléphone')).toBeVisible();
+    await expect(shown(page, 'questions à l’IA par jour')).toBeHidden();
     await page.goto('/exercise/t-demo-ex');
     await button(page, 'Demander à l’IA').click();
     await expect(page.getByText('L’aide de l’IA n’est pas disponible')).toBeVisible();

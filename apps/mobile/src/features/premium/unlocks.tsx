@@ -12,6 +12,7 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { useTutorStatus } from '../tutor/use-tutor-status';
 import { premiumStrings } from './strings';
 
 /** What Premium adds to the student's own grade, counted from the catalogue. */
@@ -21,6 +22,8 @@ export function Unlocks(): ReactNode {
   const grade = useSetting('grade');
   const chapters = useCatalogue().data?.chapters ?? [];
   const counts = countUnlocks(chapters.filter((chapter) => !grade || chapter.grade === grade));
+  // The status is unknown to a guest, who must sign in before buying.
+  const isTutorOff = useTutorStatus().data?.provider === null;
   return (
     <>
       <Text color="soft">{t.pitch(grade ? GRADE_NAMES[grade] : undefined)}</Text>
@@ -33,12 +36,14 @@ export function Unlocks(): ReactNode {
             <Text variant="caption">{t.unlocks[kind][counts[kind] > 1 ? 1 : 0]}</Text>
           </View>
         ))}
-        <View style={styles.ai}>
-          <Icon icon={Sparkles} size={20} color="ink" />
-          <Text variant="caption" style={styles.words}>
-            {t.ai(TUTOR_LIMITS.daily.premium, TUTOR_LIMITS.daily.free)}
-          </Text>
-        </View>
+        {!isTutorOff && (
+          <View style={styles.ai}>
+            <Icon icon={Sparkles} size={20} color="ink" />
+            <Text variant="caption" style={styles.words}>
+              {t.ai(TUTOR_LIMITS.daily.premium, TUTOR_LIMITS.daily.free)}
+            </Text>
+          </View>
+        )}
       </Card>
     </>
   );
