@@ -5,7 +5,7 @@ import { navigateTo } from '../course/open-items.ts';
 import { field, signIn } from './account.ts';
 import { LAPTOP, press } from './authoring.ts';
 import type { Backend } from './backend.ts';
-import { submitAnswer } from './coach.ts';
+import { playSession, submitAnswer } from './coach.ts';
 import { OTHER_GUEST_SCREENS, STUDY_SCREENS } from './screens.ts';
 import { button, shown, startAsGuest, tab } from './study.ts';
 
@@ -109,6 +109,25 @@ const visitExamScreens: VisitScreens = async (page, checkScreen) => {
   await checkAfterText('Réponses vérifiées');
 };
 
+const visitSummaryAndFailureStates: VisitScreens = async (page, checkScreen) => {
+  const { checkAfterText, checkRoutes, checkDialog } = createSteps(page, checkScreen);
+  await page.route('**/api/chapters/t-demo/pack', (route) => route.fulfill({ json: {} }));
+  await startAsGuest(page, 'Première');
+  await button(page, 'Coche les chapitres vus en classe').click();
+  await page.getByRole('checkbox', { name: 'Calcul mental' }).click();
+  await button(page, 'Me situer en 6 questions').click();
+  await playSession(page, { fails: 'moyenne' });
+  await checkAfterText('Test terminé');
+  await navigateTo(page, '/downloads');
+  await button(page, 'Télécharger toute mon année').click();
+  await checkAfterText('Toute ton année est disponible hors ligne.');
+  await checkDialog('Retirer Calcul mental');
+
+  await checkRoutes({ '/read/t-demo-cours': 'Ça n’a pas marché' });
+  await page.context().setOffline(true);
+  await checkRoutes({ '/quiz/t-offert': 'Pas de connexion', '/': 'Tu es hors ligne' });
+};
+
 const visitAccountScreens: VisitScreens = async (page, checkScreen, backend) => {
   const { checkAfterText, checkRoutes, checkDialog } = createSteps(page, checkScreen);
   await page.goto('/sign-in');
@@ -129,7 +148,9 @@ const visitAccountScreens: VisitScreens = async (page, checkScreen, backend) => 
   await checkScreen('tutor answer');
   await checkDialog('Besoin de parler à quelqu’un');
   await press(page.getByRole('dialog'), 'Fermer');
-  await checkRoutes({ '/settings': 'Me déconnecter', '/delete-account': 'Supprimer mon compte' });
+  await checkRoutes({ '/settings': 'Me déconnecter' });
+  await checkDialog('Me déconnecter');
+  await checkRoutes({ '/delete-account': 'Supprimer mon compte' });
 };
 
 const visitConsoleScreens: VisitScreens = async (page, checkScreen, backend) => {
@@ -166,6 +187,7 @@ export const SCREEN_VISITS = {
   'study screens': visitStudyScreens,
   'answer states and guest screens': visitAnswerStates,
   'class test and exam screens': visitExamScreens,
+  'session summary, error and offline states': visitSummaryAndFailureStates,
   'account and tutor screens': visitAccountScreens,
   'console screens': visitConsoleScreens,
 };
