@@ -3,8 +3,15 @@ import type { Language } from './strings';
 const LOCALES: Record<Language, string> = { fr: 'fr-FR', en: 'en-GB' };
 const SIZE_UNITS = { fr: { kilo: 'ko', mega: 'Mo' }, en: { kilo: 'kB', mega: 'MB' } };
 
+// Constructing a formatter costs far more than using it, and lists format a value in each row.
+const numberFormatters = new Map<string, Intl.NumberFormat>();
+const dayFormatters = new Map<string, Intl.DateTimeFormat>();
+
 export function formatNumber(value: number, language: Language, maximumFractionDigits = 1): string {
-  return new Intl.NumberFormat(LOCALES[language], { maximumFractionDigits }).format(value);
+  const key = `${language}/${maximumFractionDigits}`;
+  const formatter = numberFormatters.get(key) ?? new Intl.NumberFormat(LOCALES[language], { maximumFractionDigits });
+  numberFormatters.set(key, formatter);
+  return formatter.format(value);
 }
 
 export function formatSize(bytes: number, language: Language): string {
@@ -12,9 +19,6 @@ export function formatSize(bytes: number, language: Language): string {
   const kilobytes = Math.ceil(bytes / 1000);
   return kilobytes < 1000 ? `${kilobytes}\u00A0${kilo}` : `${formatNumber(kilobytes / 1000, language)}\u00A0${mega}`;
 }
-
-// Constructing a formatter costs far more than using it, and lists format a day in each row.
-const dayFormatters = new Map<string, Intl.DateTimeFormat>();
 
 /** `day` is a calendar date, YYYY-MM-DD: it is read and printed in UTC so that no time zone shifts it. */
 export function formatDay(day: string, language: Language, options: Intl.DateTimeFormatOptions): string {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconShape } from './icon';
+import { memoPressable } from './memo-pressable';
 import { Text } from './text';
 import { type ColorName, radius, space, useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -27,7 +28,15 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, disabled, busy, style }: Props): ReactNode {
+export const Button = memoPressable(function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  busy,
+  style,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { ground, text } = VARIANTS[variant];
   return (
@@ -35,7 +44,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, bu
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, ground && { backgroundColor: colors[ground] }, disabled && styles.disabled, style]}
     >
       {busy ? (
@@ -48,7 +57,7 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, bu
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

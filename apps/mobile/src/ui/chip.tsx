@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
+import { memoPressable } from './memo-pressable';
 import { Text } from './text';
 import { radius, sizes, space, useTheme } from './theme';
 import { type Tone, TONES } from './tones';
@@ -20,7 +21,16 @@ interface Props {
   busy?: boolean;
 }
 
-export function Chip({ label, spokenLabel, icon, tone, onPress, selected, disabled, busy }: Props): ReactNode {
+export const Chip = memoPressable(function Chip({
+  label,
+  spokenLabel,
+  icon,
+  tone,
+  onPress,
+  selected,
+  disabled,
+  busy,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { ground, text } = TONES[tone ?? (selected ? 'solid' : 'ink')];
   const pill = (
@@ -49,13 +59,13 @@ export function Chip({ label, spokenLabel, icon, tone, onPress, selected, disabl
       aria-checked={selected}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.target, disabled && styles.disabled]}
     >
       {pill}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.target, minWidth: sizes.target, maxWidth: '100%', justifyContent: 'center' },

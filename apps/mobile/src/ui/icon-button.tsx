@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconShape } from './icon';
+import { memoPressable } from './memo-pressable';
 import { type ColorName, radius, sizes, useTheme } from './theme';
 import { Touchable } from './touchable';
 
@@ -13,20 +14,26 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, disabled }: Props): ReactNode {
+export const IconButton = memoPressable(function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  disabled,
+}: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, disabled && styles.disabled]}
       activeStyle={{ backgroundColor: colors.well }}
     >
       <Icon icon={icon} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -14,25 +14,27 @@ const LAST_LOOK_DAYS = { test: 7, exam: 30 };
 
 type Wanted = (card: CardState | undefined) => boolean;
 
-/** At most `count` cards: those that a test calls for, the day's review, then those that the exam calls back. */
+/** At most `count` cards. */
 export function pickCards(student: Student, count: number): CardStep[] {
-  const { chapters, records, reach, today } = student;
-  // `reviewQueue` introduces new cards in the order of its chapters.
-  const chaptersByWeight = [...chapters].sort((a, b) => b.examWeight - a.examWeight);
-  const queue = [
-    ...cardsForTests(student),
-    ...reviewQueue(chaptersByWeight, records, reach.tier, today),
-    ...cardsForExam(student),
-  ];
+  const startedById = new Map(student.started.map((chapter) => [chapter.id, chapter]));
   const steps = new Map<string, CardStep>();
-  for (const { cardId, chapterId } of queue) {
-    if (steps.size >= count) break;
-    const chapter = student.started.find(({ id }) => id === chapterId);
-    const card = chapter?.items.find(({ id }) => id === cardId);
-    if (chapter && card && canReach(card, chapter, reach))
-      steps.set(cardId, { kind: 'card', itemId: cardId, chapterId, minutes: CARD_MINUTES });
+  // In order of priority. Each source scans the catalogue, so it runs only if the previous ones left room.
+  for (const listCards of [cardsForTests, listReviewCards, cardsForExam]) {
+    for (const { cardId, chapterId } of listCards(student)) {
+      if (steps.size >= count) return [...steps.values()];
+      const chapter = startedById.get(chapterId);
+      const card = chapter?.items.find(({ id }) => id === cardId);
+      if (chapter && card && canReach(card, chapter, student.reach))
+        steps.set(cardId, { kind: 'card', itemId: cardId, chapterId, minutes: CARD_MINUTES });
+    }
   }
   return [...steps.values()];
+}
+
+function listReviewCards({ chapters, records, reach, today }: Student) {
+  // `reviewQueue` introduces new cards in the order of its chapters.
+  const chaptersByWeight = [...chapters].sort((a, b) => b.examWeight - a.examWeight);
+  return reviewQueue(chaptersByWeight, records, reach.tier, today);
 }
 
 function cardsForTests(student: Student) {

@@ -1,6 +1,6 @@
 import type { OpenPack } from '@cahier/core/content/pack';
 import { type UseQueryOptions, type UseQueryResult, useQueries, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { refreshCatalogue } from '../catalogue/catalogue-query';
 import { useCatalogue } from '../catalogue/use-catalogue';
@@ -8,6 +8,9 @@ import { useDevice, useDeviceFields, useDeviceState } from '../device-context';
 import { type Loadable, toLoadable } from '../loadable';
 import { useOnline } from '../use-online';
 import { type PackLibrary, packKey, type Reader } from './pack-library';
+
+/** Lets the current screen paint before a pack is parsed. */
+const PRELOAD_DELAY_MS = 300;
 
 interface Packs {
   /** Those at hand, in the order asked for. */
@@ -61,6 +64,21 @@ export function usePack(chapterId: string): Loadable<OpenPack> {
   const query = useQuery(packQuery(useDevice().library, chapterId, reader));
   useNewest(query.data ? [query.data] : [], reader);
   return toLoadable(query, useOnline());
+}
+
+/** Reads a stored pack into memory, so that the screen that needs it opens with no loading state. */
+export function usePreloadedPack(chapterId: string | undefined): void {
+  const { library, queryClient } = useDevice();
+  const reader = useReader();
+  const storedId = useDeviceState(({ packs }) => chapterId && packs[chapterId]?.chapterId);
+  useEffect(() => {
+    if (!storedId) return;
+    const timer = setTimeout(
+      () => void queryClient.prefetchQuery(packQuery(library, storedId, reader)),
+      PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [library, queryClient, reader, storedId]);
 }
 
 const selectPacks = (queries: UseQueryResult<OpenPack>[]) => queries.flatMap(({ data }) => data ?? []);

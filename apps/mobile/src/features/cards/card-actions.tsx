@@ -1,8 +1,6 @@
-import { previewIntervals, type Rating, RATINGS } from '@cahier/core/study/scheduling';
+import { type Rating, RATINGS } from '@cahier/core/study/scheduling';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecords } from '../../data/records/use-records';
-import { useToday } from '../../data/use-today';
 import { useStrings } from '../../i18n/strings';
 import { haptic } from '../../platform/haptics';
 import { Button } from '../../ui/button';
@@ -13,6 +11,7 @@ import { Touchable } from '../../ui/touchable';
 import { useLargeText } from '../../ui/use-large-text';
 import { useShortcuts } from '../../ui/use-shortcuts';
 import { cardStrings } from './strings';
+import { useIntervalPreview } from './use-interval-preview';
 
 const RATING_TONES: Record<Rating, Tone> = { again: 'wrong', hard: 'warning', good: 'solid', easy: 'right' };
 
@@ -23,23 +22,30 @@ interface Props {
   onRate: (rating: Rating) => void;
 }
 
-/** Flip, then rate. Each rating shows when it would bring the card back. */
+/** Flip, then rate. */
 export function CardActions({ cardId, flipped, onFlip, onRate }: Props): ReactNode {
+  return flipped ? <RatingButtons cardId={cardId} onRate={onRate} /> : <FlipButton onFlip={onFlip} />;
+}
+
+function FlipButton({ onFlip }: Pick<Props, 'onFlip'>): ReactNode {
+  const t = useStrings(cardStrings);
+  useShortcuts({ ' ': onFlip, Enter: onFlip });
+  return <Button label={t.flip} onPress={onFlip} style={styles.tall} />;
+}
+
+/** Each rating shows when it would bring the card back. */
+function RatingButtons({ cardId, onRate }: Pick<Props, 'cardId' | 'onRate'>): ReactNode {
   const t = useStrings(cardStrings);
   const { colors } = useTheme();
   // With large text the four no longer fit in a row, and make two.
   const flexBasis = useLargeText() ? '40%' : '20%';
-  const state = useRecords((records) => records.cards[cardId]);
-  const intervals = previewIntervals(state, useToday());
+  const intervals = useIntervalPreview(cardId);
   const rate = (rating: Rating) => () => {
     haptic('tap');
     onRate(rating);
   };
-  useShortcuts(
-    flipped ? { 1: rate('again'), 2: rate('hard'), 3: rate('good'), 4: rate('easy') } : { ' ': onFlip, Enter: onFlip },
-  );
+  useShortcuts({ 1: rate('again'), 2: rate('hard'), 3: rate('good'), 4: rate('easy') });
 
-  if (!flipped) return <Button label={t.flip} onPress={onFlip} style={styles.tall} />;
   return (
     <View style={styles.ratings}>
       {RATINGS.map((rating) => {

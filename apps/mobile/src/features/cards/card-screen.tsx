@@ -1,8 +1,8 @@
 import type { Flashcard } from '@cahier/core/content/items';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useChapter } from '../../data/catalogue/use-catalogue';
-import { useRecords } from '../../data/records/use-records';
 import { joinFacts } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -14,6 +14,7 @@ import { ItemFooter } from '../report/item-footer';
 import { CardActions } from './card-actions';
 import { FlashcardView } from './flashcard-view';
 import { cardStrings } from './strings';
+import { useCardSide } from './use-card-side';
 import type { Sitting } from './use-sitting';
 
 interface Props {
@@ -23,16 +24,24 @@ interface Props {
   header?: ReactNode;
 }
 
+/** The sitting is compared by value, so that a card does not render again while its rating is stored. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return shallow(previous.sitting, next.sitting) && previous.title === next.title && previous.header === next.header;
+}
+
 /** The card that a sitting has reached. */
-export function CardScreen({ sitting: { remaining, ratedCount, rate }, card, title, header }: Props): ReactNode {
+export const CardScreen = memo(function CardScreen({
+  sitting: { remaining, isNew, ratedCount, rate },
+  card,
+  title,
+  header,
+}: Props): ReactNode {
   const t = useStrings(cardStrings);
   const hasKeyboard = useWide() && Platform.OS === 'web';
   const chapter = useChapter(card.chapterId).data;
-  const isNew = useRecords((records) => !(card.id in records.cards));
   // A second look may follow the first at once, so the card's id alone does not tell two turns apart.
   const turn = `${ratedCount}/${card.id}`;
-  const [flippedTurn, setFlippedTurn] = useState<string>();
-  const side = { flipped: flippedTurn === turn, onFlip: () => setFlippedTurn(turn) };
+  const side = useCardSide(turn);
   const heading = joinFacts(chapter?.title, isNew && t.fresh, remaining[0]?.isSecondLook && t.secondLook);
 
   return (
@@ -41,7 +50,7 @@ export function CardScreen({ sitting: { remaining, ratedCount, rate }, card, tit
       header={header}
       footer={
         <>
-          <CardActions {...side} cardId={card.id} onRate={(rating) => void rate(rating)} />
+          <CardActions {...side} cardId={card.id} onRate={rate} />
           {hasKeyboard && (
             <Text variant="caption" color="soft" align="center">
               {t.keys}
@@ -62,7 +71,7 @@ export function CardScreen({ sitting: { remaining, ratedCount, rate }, card, tit
       <ItemFooter item={card} />
     </Screen>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   progress: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -3,15 +3,19 @@ import type { OpenPack } from '@cahier/core/content/pack';
 import { afterRating, type QueuedCard } from '@cahier/core/study/review-queue';
 import type { Rating } from '@cahier/core/study/scheduling';
 import { useState } from 'react';
+import { useRecords } from '../../data/records/use-records';
 import { useSave } from '../../data/records/use-save';
+import { useStableHandler } from '../../ui/use-stable-handler';
 
 export interface Sitting {
   /** The card on show. Undefined while its pack is loading, and once the sitting is over. */
   card: Flashcard | undefined;
   /** Starts with the card on show. */
   remaining: QueuedCard[];
+  /** The card on show has never been rated. */
+  isNew: boolean;
   ratedCount: number;
-  rate: (rating: Rating) => Promise<void>;
+  rate: (rating: Rating) => void;
 }
 
 /**
@@ -23,18 +27,20 @@ export function useSitting(queue: QueuedCard[], packs: OpenPack[], pendingChapte
   const [ratedIds, setRatedIds] = useState<string[]>([]);
   const [secondLooks, setSecondLooks] = useState<QueuedCard[]>([]);
   // The card stays on show until its rating is stored, and for good if that fails.
-  const [whileSaving, setWhileSaving] = useState<QueuedCard[]>();
+  const [whileSaving, setWhileSaving] = useState<Pick<Sitting, 'remaining' | 'isNew'>>();
 
   const cards = packs.flatMap((pack) => pack.items.filter((item) => item.type === 'card'));
   const atHand = new Set(cards.map(({ id }) => id));
   const unrated = queue.filter(({ cardId }) => !ratedIds.includes(cardId));
   const isAvailable = ({ cardId, chapterId }: QueuedCard) => atHand.has(cardId) || pendingChapterIds?.has(chapterId);
-  const remaining = whileSaving ?? [...unrated, ...secondLooks].filter(isAvailable);
+  const remaining = whileSaving?.remaining ?? [...unrated, ...secondLooks].filter(isAvailable);
   const card = cards.find(({ id }) => id === remaining[0]?.cardId);
+  const isUnrated = useRecords((records) => card !== undefined && !(card.id in records.cards));
+  const isNew = whileSaving?.isNew ?? isUnrated;
 
-  async function rate(rating: Rating): Promise<void> {
+  async function saveRating(rating: Rating): Promise<void> {
     if (!card || whileSaving) return;
-    setWhileSaving(remaining);
+    setWhileSaving({ remaining, isNew });
     if (await save({ type: 'rateCard', cardId: card.id, rating })) {
       setRatedIds([...ratedIds, card.id]);
       setSecondLooks(afterRating(remaining, rating).filter(({ isSecondLook }) => isSecondLook));
@@ -42,5 +48,6 @@ export function useSitting(queue: QueuedCard[], packs: OpenPack[], pendingChapte
     setWhileSaving(undefined);
   }
 
-  return { card, remaining, ratedCount: ratedIds.length, rate };
+  const rate = useStableHandler((rating: Rating) => void saveRating(rating));
+  return { card, remaining, isNew, ratedCount: ratedIds.length, rate };
 }

@@ -2,6 +2,7 @@ import { hasStudied } from '@cahier/core/study/progress';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useItemSummary } from '../../data/catalogue/use-catalogue';
+import { usePreloadedPack } from '../../data/packs/use-pack';
 import { useRecords, useSetting } from '../../data/records/use-records';
 import { useReviewQueue } from '../../data/records/use-review-queue';
 import { joinFacts } from '../../i18n/format';
@@ -20,6 +21,7 @@ export function Resume(): ReactNode {
   const dueCount = useReviewQueue().length;
   const showsCards = useRecords(hasStudied) || dueCount > 0;
   const openItem = useOpenItem();
+  usePreloadedPack(last?.chapter.id);
   if (!last && !showsCards) return null;
   return (
     <List>

@@ -1,6 +1,6 @@
 import type { ItemSummary } from '@cahier/core/content/items';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { Icon } from '../../ui/icon';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Ends every item: the way to report it, and who has signed it off. */
-export function ItemFooter({ item, seed }: Props): ReactNode {
+export const ItemFooter = memo(function ItemFooter({ item, seed }: Props): ReactNode {
   const t = useStrings(reportStrings);
   return (
     <View style={styles.footer}>
@@ -31,7 +31,7 @@ export function ItemFooter({ item, seed }: Props): ReactNode {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

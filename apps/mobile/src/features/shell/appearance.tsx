@@ -1,5 +1,4 @@
 import type { Settings } from '@cahier/core/study/settings';
-import { useLocales } from 'expo-localization';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -7,6 +6,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Language, LanguageContext } from '../../i18n/strings';
 import { applyColorScheme } from '../../platform/color-scheme';
+import { useDeviceLanguages } from '../../platform/device-languages';
 import { FontScaleProvider } from '../../ui/font-scale';
 import { ThemeContext, themes } from '../../ui/theme';
 import { ReducedMotionContext, useSystemReducedMotion } from '../../ui/use-reduced-motion';
@@ -16,8 +16,7 @@ interface Props extends Pick<Settings, 'language' | 'theme'> {
 }
 
 function useDeviceLanguage(): Language {
-  const preferred = useLocales().map((locale) => locale.languageCode);
-  return preferred.find((code) => code === 'fr' || code === 'en') ?? 'fr';
+  return useDeviceLanguages().find((code) => code === 'fr' || code === 'en') ?? 'fr';
 }
 
 /** Gives the screens their language and colours, and keeps the system's own bars and pickers in step. */

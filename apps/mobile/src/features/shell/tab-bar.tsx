@@ -27,7 +27,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const t = useStrings(shellStrings);
   const { colors } = useTheme();
   const wide = useWide();
-  const dueCount = useReviewQueue().length;
   const shape = wide
     ? [styles.rail, { paddingTop: insets.top + space.md, marginLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -58,28 +57,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Text variant={wide ? 'strong' : 'tiny'} color={color} maxFontSizeMultiplier={fontScales.maxInGrid}>
                 {t.tabs[name]}
               </Text>
-              {name === 'review' && dueCount > 0 && (
-                <View
-                  style={[
-                    styles.badge,
-                    wide ? styles.railBadge : styles.barBadge,
-                    { backgroundColor: colors.highlighter },
-                  ]}
-                >
-                  <Text
-                    variant="tiny"
-                    color="onHighlighter"
-                    align="center"
-                    maxFontSizeMultiplier={fontScales.maxInGrid}
-                  >
-                    {dueCount}
-                  </Text>
-                </View>
-              )}
+              {name === 'review' && <DueBadge />}
             </Touchable>
           );
         })}
       </View>
+    </View>
+  );
+}
+
+function DueBadge(): ReactNode {
+  const { colors } = useTheme();
+  const position = useWide() ? styles.railBadge : styles.barBadge;
+  const dueCount = useReviewQueue().length;
+  if (dueCount === 0) return null;
+  return (
+    <View style={[styles.badge, position, { backgroundColor: colors.highlighter }]}>
+      <Text variant="tiny" color="onHighlighter" align="center" maxFontSizeMultiplier={fontScales.maxInGrid}>
+        {dueCount}
+      </Text>
     </View>
   );
 }

@@ -1,26 +1,28 @@
 import type { Flashcard } from '@cahier/core/content/items';
 import type { Rating } from '@cahier/core/study/scheduling';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useChapter } from '../../../data/catalogue/use-catalogue';
 import { useSave } from '../../../data/records/use-save';
 import { Header } from '../../../ui/header';
 import { Screen } from '../../../ui/screen';
 import { CardActions } from '../../cards/card-actions';
 import { FlashcardView } from '../../cards/flashcard-view';
+import { useCardSide } from '../../cards/use-card-side';
 import { ItemFooter } from '../../report/item-footer';
 
 interface Props {
   card: Flashcard;
+  /** Identifies this step of the session. */
+  turn: string;
   header: ComponentProps<typeof Header>;
   /** Called once the rating is stored. */
   onRated: (rating: Rating) => void;
 }
 
-export function CardStep({ card, header, onRated }: Props): ReactNode {
+export function CardStep({ card, turn, header, onRated }: Props): ReactNode {
   const save = useSave();
   const chapter = useChapter(card.chapterId).data;
-  const [flipped, setFlipped] = useState(false);
-  const side = { flipped, onFlip: () => setFlipped(true) };
+  const side = useCardSide(turn);
   const rate = async (rating: Rating) => {
     if (await save({ type: 'rateCard', cardId: card.id, rating })) onRated(rating);
   };
@@ -29,7 +31,7 @@ export function CardStep({ card, header, onRated }: Props): ReactNode {
       header={<Header {...header} />}
       footer={<CardActions {...side} cardId={card.id} onRate={(rating) => void rate(rating)} />}
     >
-      <FlashcardView {...side} card={card} heading={chapter?.title ?? ''} />
+      <FlashcardView key={turn} {...side} card={card} heading={chapter?.title ?? ''} />
       <ItemFooter item={card} />
     </Screen>
   );

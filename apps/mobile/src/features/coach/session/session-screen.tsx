@@ -51,6 +51,7 @@ function CurrentStep({ title, run, step, onChange }: Props): ReactNode {
   const isFetching = useIsFetching() > 0;
   const position = run.done.length;
   const count = position + run.remaining.length;
+  const turn = `${run.seed}/${position}`;
 
   const header = {
     title,
@@ -69,21 +70,11 @@ function CurrentStep({ title, run, step, onChange }: Props): ReactNode {
   } as const;
 
   if (item?.type === 'card')
-    return (
-      <CardStep key={position} card={item} header={header} onRated={(rating) => onChange(afterStep(run, rating))} />
-    );
+    return <CardStep card={item} turn={turn} header={header} onRated={(rating) => onChange(afterStep(run, rating))} />;
   if (pack && (item?.type === 'drill' || item?.type === 'question' || item?.type === 'exercise')) {
     const next = { label: t.next, onPress: () => onChange(afterStep(run)) };
     return (
-      <TaskStep
-        key={position}
-        item={item}
-        pack={pack}
-        seed={drawSeed(run)}
-        turn={`${run.seed}/${position}`}
-        header={header}
-        next={next}
-      />
+      <TaskStep key={position} item={item} pack={pack} seed={drawSeed(run)} turn={turn} header={header} next={next} />
     );
   }
   const skip = { label: t.next, onPress: () => onChange(withoutStep(run)) };

@@ -1,4 +1,4 @@
-import type { ChapterRecord } from '@cahier/core/api/authoring';
+import type { ChapterRecord, ItemEntry } from '@cahier/core/api/authoring';
 import { ITEM_TYPES } from '@cahier/core/content/source';
 import { router } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
@@ -13,6 +13,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { List } from '../../../ui/list';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
+import { useRenderLimit } from '../../../ui/use-render-limit';
 import { NotReady } from '../../content/not-ready';
 import { layout } from '../parts/layout';
 import { useEntries } from '../server';
@@ -21,6 +22,9 @@ import { EntryRow } from './entry-row';
 import { PublishPrompts } from './publish-prompts';
 import { ReviewRing } from './review-ring';
 import { treeStrings } from './strings';
+
+/** About one screen. */
+const INITIAL_GROUP_COUNT = 2;
 
 export function ChapterPanel({ chapter }: { chapter: ChapterRecord }): ReactNode {
   const t = useStrings(treeStrings);
@@ -63,19 +67,22 @@ export function ChapterPanel({ chapter }: { chapter: ChapterRecord }): ReactNode
       <PublishPrompts chapter={chapter} entries={entries} />
       {loaded.status !== 'ready' && <NotReady {...loaded} />}
       {loaded.data?.total === 0 && <EmptyState icon={BookOpen} title={t.noItems} message={t.noItemsBody} />}
-      {ITEM_TYPES.map((type) => {
-        const ofType = entries.filter((entry) => entry.type === type);
-        const rows = ofType.map((entry, index) => (
-          <EntryRow key={entry.id} entry={entry} place={isReordering ? { index, count: ofType.length } : undefined} />
-        ));
-        return (
-          rows.length > 0 && (
-            <List key={type} title={t.groups[type]}>
-              {rows}
-            </List>
-          )
-        );
-      })}
+      {entries.length > 0 && <EntryGroups entries={entries} isReordering={isReordering} />}
     </>
   );
+}
+
+function EntryGroups({ entries, isReordering }: { entries: ItemEntry[]; isReordering: boolean }): ReactNode {
+  const t = useStrings(treeStrings);
+  const types = ITEM_TYPES.filter((type) => entries.some((entry) => entry.type === type));
+  return types.slice(0, useRenderLimit(INITIAL_GROUP_COUNT)).map((type) => {
+    const group = entries.filter((entry) => entry.type === type);
+    return (
+      <List key={type} title={t.groups[type]}>
+        {group.map((entry, index) => (
+          <EntryRow key={entry.id} entry={entry} place={isReordering ? { index, count: group.length } : undefined} />
+        ))}
+      </List>
+    );
+  });
 }

@@ -37,7 +37,6 @@ export function SectionView({
   footerOf,
 }: Props): ReactNode {
   const t = useStrings(exerciseStrings);
-  const { colors } = useTheme();
   const isProblem = section.number > 0;
   const renderLimit = useRenderLimit(INITIAL_QUESTION_COUNT);
 
@@ -54,14 +53,7 @@ export function SectionView({
           return (
             <View key={asked.key} role="group" aria-label={name} style={styles.question}>
               <Passage document={asked.question.lead} blanks={blanks} />
-              <View style={[styles.heading, { borderColor: colors.line }]}>
-                <Text role="heading" aria-level={3} variant="strong" color="ink">
-                  {name}
-                </Text>
-                <Text variant="label" color="soft">
-                  {pointsOf(asked)}
-                </Text>
-              </View>
+              <QuestionHeading name={name} points={pointsOf(asked)} />
               {!isProblem && index === 0 && statement}
               <Passage document={asked.question.prompt} blanks={blanks} />
               {answerOf(asked)}
@@ -73,6 +65,20 @@ export function SectionView({
     );
   });
 }
+
+const QuestionHeading = memo(function QuestionHeading({ name, points }: { name: string; points: string }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.heading, { borderColor: colors.line }]}>
+      <Text role="heading" aria-level={3} variant="strong" color="ink">
+        {name}
+      </Text>
+      <Text variant="label" color="soft">
+        {points}
+      </Text>
+    </View>
+  );
+});
 
 /** Its blanks are compared by value, so that typing in one question does not redraw the whole page. */
 const Passage = memo(
