@@ -1,11 +1,8 @@
+import { delayCompilerChunk } from '../support/compiler-chunk.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('a key that is held while the typesetter loads is typed', { tag: '@answers' }, async ({ page }) => {
-  let releaseCompiler = () => {};
-  const compilerReleased = new Promise<void>((resolve) => {
-    releaseCompiler = resolve;
-  });
-  await page.route('**/compiler-*.js', (route) => compilerReleased.then(() => route.continue()));
+  const releaseCompiler = await delayCompilerChunk(page);
   await page.goto('/exercise/t-ln-ex-aller-retour', { waitUntil: 'commit' });
   const key = page.getByRole('button', { name: '7', exact: true });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { field, signIn } from '../support/account.ts';
@@ -13,6 +14,7 @@ import {
   uniqueTitle,
   visible,
 } from '../support/authoring.ts';
+import { delayCompilerChunk } from '../support/compiler-chunk.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { tapAnswer } from '../support/keypad.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
@@ -72,6 +74,24 @@ test('a student has no way into the console @authoring', async ({ page, backend 
   await tab(page, 'Réglages').click();
   await expect(button(page, 'Me déconnecter')).toBeVisible();
   await expect(button(page, 'Console auteur')).toHaveCount(0);
+});
+
+test('the inbox shows no report while the typesetter loads @authoring', async ({ page, backend }) => {
+  const releaseCompiler = await delayCompilerChunk(page);
+  const author = await startAsAuthor(page, backend);
+  const lesson = await author.add({ body: 'Deux est impair.' });
+  await backend.call('POST', '/reports', {
+    body: { id: randomUUID(), itemId: lesson.id, reason: 'other', comment: '' },
+  });
+  const inboxResponse = page.waitForResponse('**/api/reports');
+  await page.goto('/console/reports', { waitUntil: 'commit' });
+  await (await inboxResponse).finished();
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })));
+
+  const report = page.getByRole('article').filter({ hasText: author.title });
+  await expect(report).toBeHidden();
+  releaseCompiler();
+  await expect(report).toBeVisible();
 });
 
 test.describe('on a laptop', () => {

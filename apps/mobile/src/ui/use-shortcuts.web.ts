@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import type { Shortcuts } from './use-shortcuts';
 
 /** Typing, dialogs and the browser's own shortcuts come before the screen's. */
@@ -20,7 +20,8 @@ export function useShortcuts(shortcuts: Shortcuts, enabled = true): void {
     handler();
   });
 
-  useEffect(() => {
+  // Before the paint, so that a key pressed as the screen appears is not lost.
+  useLayoutEffect(() => {
     if (!active) return;
     // A control reached with Tab keeps Enter and Space. One that was merely clicked does not.
     let tabbing = false;

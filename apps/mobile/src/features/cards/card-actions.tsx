@@ -24,13 +24,18 @@ interface Props {
 
 /** Flip, then rate. */
 export function CardActions({ cardId, flipped, onFlip, onRate }: Props): ReactNode {
-  return flipped ? <RatingButtons cardId={cardId} onRate={onRate} /> : <FlipButton onFlip={onFlip} />;
-}
-
-function FlipButton({ onFlip }: Pick<Props, 'onFlip'>): ReactNode {
   const t = useStrings(cardStrings);
-  useShortcuts({ ' ': onFlip, Enter: onFlip });
-  return <Button label={t.flip} onPress={onFlip} style={styles.tall} />;
+  const rate = (rating: Rating) => {
+    haptic('tap');
+    onRate(rating);
+  };
+  useShortcuts(
+    flipped
+      ? { 1: () => rate('again'), 2: () => rate('hard'), 3: () => rate('good'), 4: () => rate('easy') }
+      : { ' ': onFlip, Enter: onFlip },
+  );
+  if (!flipped) return <Button label={t.flip} onPress={onFlip} style={styles.tall} />;
+  return <RatingButtons cardId={cardId} onRate={rate} />;
 }
 
 /** Each rating shows when it would bring the card back. */
@@ -40,12 +45,6 @@ function RatingButtons({ cardId, onRate }: Pick<Props, 'cardId' | 'onRate'>): Re
   // With large text the four no longer fit in a row, and make two.
   const flexBasis = useLargeText() ? '40%' : '20%';
   const intervals = useIntervalPreview(cardId);
-  const rate = (rating: Rating) => () => {
-    haptic('tap');
-    onRate(rating);
-  };
-  useShortcuts({ 1: rate('again'), 2: rate('hard'), 3: rate('good'), 4: rate('easy') });
-
   return (
     <View style={styles.ratings}>
       {RATINGS.map((rating) => {
@@ -55,7 +54,7 @@ function RatingButtons({ cardId, onRate }: Pick<Props, 'cardId' | 'onRate'>): Re
           <Touchable
             key={rating}
             aria-label={`${t.ratings[rating]}, ${interval}`}
-            onPress={rate(rating)}
+            onPress={() => onRate(rating)}
             style={[styles.rating, styles.tall, { backgroundColor: colors[ground], flexBasis }]}
           >
             <Text variant="strong" color={text} style={styles.name}>

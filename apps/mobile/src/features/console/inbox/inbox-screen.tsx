@@ -7,6 +7,7 @@ import { Screen } from '../../../ui/screen';
 import { EmptyState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { treeHref } from '../links';
+import { useIsMarkdownSettled } from '../parts/markdown';
 import { WaitingScreen } from '../parts/waiting-screen';
 import { useFetched } from '../server';
 import { ReportCard } from './report-card';
@@ -15,7 +16,9 @@ import { inboxStrings } from './strings';
 export function ConsoleInboxScreen(): ReactNode {
   const t = useStrings(inboxStrings);
   const inbox = useFetched<Inbox>('/reports');
+  const isMarkdownSettled = useIsMarkdownSettled();
   if (inbox.status !== 'ready') return <WaitingScreen {...inbox} />;
+  if (!isMarkdownSettled) return <WaitingScreen status="loading" />;
   const { reports, total } = inbox.data;
   return (
     <Screen header={<Header title={t.title} fallback={treeHref()} />}>

@@ -13,7 +13,7 @@ import { showToast } from '../../../ui/toast';
 import { NotReady } from '../../content/not-ready';
 import { LatexField } from '../fields/latex-field';
 import { treeHref } from '../links';
-import { Markdown } from '../parts/markdown';
+import { Markdown, useIsMarkdownSettled } from '../parts/markdown';
 import { FaultyItems, Messages } from '../parts/messages';
 import { useAction, useMacros } from '../server';
 import { consoleStrings } from '../strings';
@@ -26,6 +26,7 @@ export function ConsoleMacrosScreen(): ReactNode {
   const t = useStrings(macroStrings);
   const { atLine } = useStrings(consoleStrings);
   const macros = useMacros();
+  const isMarkdownSettled = useIsMarkdownSettled();
   const { run, busy } = useAction();
   const { draft: latex = '', setDraft, clearDraft } = useDraft<string>('console/preamble');
   const [edited, setEdited] = useState<Macro>();
@@ -54,7 +55,7 @@ export function ConsoleMacrosScreen(): ReactNode {
         messages={outcome?.skipped.map(({ line, message }) => atLine(line, message)) ?? []}
       />
       <FaultyItems title={t.broken} items={outcome?.broken ?? []} />
-      {macros.status === 'ready' ? (
+      {macros.status === 'ready' && isMarkdownSettled ? (
         <List title={t.table}>
           {Object.entries(macros.data).map(([name, body]) => (
             <Row
@@ -75,7 +76,7 @@ export function ConsoleMacrosScreen(): ReactNode {
           />
         </List>
       ) : (
-        <NotReady {...macros} />
+        <NotReady status={macros.status === 'ready' ? 'loading' : macros.status} retry={macros.retry} />
       )}
       {edited && <MacroSheet macro={edited} onChanged={setOutcome} onClose={() => setEdited(undefined)} />}
     </Screen>

@@ -12,3 +12,8 @@ export function Markdown({ text, size = 16, ...look }: Props): ReactNode {
   const document = useMemo(() => compile?.(text).document, [compile, text]);
   return document ? <RichText document={document} size={size} {...look} /> : <Text>{text}</Text>;
 }
+
+/** False while the compiler loads. `Markdown` then changes height, which would move the controls below it during a tap. */
+export function useIsMarkdownSettled(): boolean {
+  return useCompiler().status !== 'loading';
+}
