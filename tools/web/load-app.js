@@ -4,15 +4,19 @@
 // still need. It activates once every tab is closed, or when the only tab loads.
 
 const TAB_LOCK = 'open-tab';
-const ACTIVATION_TIMEOUT_MS = 5000;
+const UPDATE_TIMEOUT_MS = 5000;
+
+const waitForever = () => new Promise(() => {});
+const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** Resolves once the lock is granted. Each tab holds it for as long as it lives, which is how tabs are counted. */
 function acquireTabLock() {
-  return new Promise((resolve) => {
-    navigator.locks.request(TAB_LOCK, { mode: 'shared' }, () => {
+  return new Promise((resolve, reject) => {
+    const holdLock = () => {
       resolve();
-      return new Promise(() => {});
-    });
+      return waitForever();
+    };
+    navigator.locks.request(TAB_LOCK, { mode: 'shared' }, holdLock).catch(reject);
   });
 }
 
@@ -22,8 +26,8 @@ async function isOnlyTab() {
 }
 
 /**
- * Must run before the app does: a browser activates the waiting worker only while the active one is idle, and each
- * request of the app wakes that one. On success the page reloads before the promise resolves.
+ * Resolves only if there is no update to apply. It must run before the app does: Chromium activates the waiting worker
+ * only while the active one is idle, and each request of the app wakes that one.
  */
 async function applyWaitingUpdate() {
   const [registration] = await Promise.all([navigator.serviceWorker.getRegistration(), acquireTabLock()]);
@@ -31,31 +35,28 @@ async function applyWaitingUpdate() {
   if (!waitingWorker || !(await isOnlyTab())) return;
   navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
   waitingWorker.postMessage({ type: 'SKIP_WAITING' });
-  await new Promise((resolve) => setTimeout(resolve, ACTIVATION_TIMEOUT_MS));
+  await waitForever();
 }
 
-function runPreloadedScripts() {
-  for (const link of document.querySelectorAll('link[rel="preload"][as="script"]')) {
+function runScript(url) {
+  return new Promise((resolve) => {
     const script = document.createElement('script');
-    script.src = link.href;
-    // Keeps them in document order.
+    script.src = url;
+    // Scripts then run in the order of their insertion.
     script.async = false;
+    script.onload = resolve;
     document.body.append(script);
-  }
-}
-
-function registerServiceWorkerAfterLoad() {
-  const register = () => navigator.serviceWorker.register('/sw.js');
-  if (document.readyState === 'complete') register();
-  else addEventListener('load', register);
+  });
 }
 
 async function loadApp() {
-  // There is none over plain HTTP, except on localhost.
-  if (!('serviceWorker' in navigator)) return runPreloadedScripts();
-  await applyWaitingUpdate().catch(console.warn);
-  runPreloadedScripts();
-  registerServiceWorkerAfterLoad();
+  // False over plain HTTP, except on localhost.
+  const supportsServiceWorker = 'serviceWorker' in navigator;
+  if (supportsServiceWorker) await Promise.race([applyWaitingUpdate().catch(console.warn), sleep(UPDATE_TIMEOUT_MS)]);
+  const preloadLinks = [...document.querySelectorAll('link[rel="preload"][as="script"]')];
+  await Promise.all(preloadLinks.map((link) => runScript(link.href)));
+  // Last, so that precaching does not compete with the first load for bandwidth.
+  if (supportsServiceWorker) await navigator.serviceWorker.register('/sw.js');
 }
 
 loadApp();
