@@ -1,7 +1,15 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+/** The headless shell comes first: it has no browser UI, and takes a third less CPU. */
+const COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
 
 /**
  * The toolbar's WebUI pages cost CPU in every new context. This list replaces Playwright's own, so it repeats the two
