@@ -25,7 +25,7 @@ test.describe('the journeys’ own checks', { tag: '@production' }, () => {
     const offsetSeenBy = async (options = {}) => {
       const device = await newDevice(options);
       const response = await device.goto(`${process.env.E2E_API_URL ?? ''}/api/dev/clock`);
-      return (await response?.json()).offsetMs;
+      return (await response.json()).offsetMs;
     };
     await backend.advanceDays(3);
     expect(await offsetSeenBy()).toBe(3 * DAY_MS);

@@ -59,4 +59,4 @@ async function loadApp() {
   if (supportsServiceWorker) await navigator.serviceWorker.register('/sw.js');
 }
 
-loadApp();
+void loadApp();
