@@ -3,11 +3,25 @@ import { availableParallelism } from 'node:os';
 /** More workers could exceed PostgreSQL's default of 100 connections. */
 const MAX_WORKERS = 6;
 
-const SWC = ['@swc/jest', { jsc: { target: 'es2022' } }];
+const SWC_OPTIONS = { target: 'es2022', transform: { react: { runtime: 'automatic' } } };
+const SWC = ['@swc/jest', { jsc: SWC_OPTIONS }];
+const SWC_WITH_JSX = ['@swc/jest', { jsc: { ...SWC_OPTIONS, parser: { syntax: 'ecmascript', jsx: true } } }];
+
+/** Each read of a global otherwise crosses the sandbox's proxy, which makes numeric code several times slower. */
+const sandboxInjectedGlobals = ['Math', 'Number', 'Object', 'Array'];
+
+/** Large libraries in plain JavaScript and JSX. */
+const LIBRARIES_WITHOUT_FLOW = [
+  'expo-router/build',
+  'react-native-screens/lib',
+  'react-native-svg/lib',
+  'react-native/Libraries/Renderer/implementations',
+];
 
 const onNode = (displayName, roots) => ({
   displayName,
   roots,
+  sandboxInjectedGlobals,
   testMatch: ['**/*.test.ts'],
   transform: { '\\.[jt]s$': SWC },
   // These ship as ES modules only.
@@ -25,9 +39,11 @@ const onPhone = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   rootDir: 'apps/mobile',
   testMatch,
+  sandboxInjectedGlobals,
   transform: {
-    // The packages are the same on every platform, and SWC is much faster than Babel.
-    '/packages/(core|maths|richtext)/.+\\.ts$': SWC,
+    // SWC is much faster than Babel, which is left with React Native's Flow sources and the small libraries.
+    '^(?!.*node_modules).+\\.tsx?$': SWC,
+    [`/node_modules/(${LIBRARIES_WITHOUT_FLOW.join('|')})/.+\\.js$`]: SWC_WITH_JSX,
     '\\.[jt]sx?$': [
       'babel-jest',
       {

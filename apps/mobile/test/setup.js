@@ -1,4 +1,6 @@
-/* global jest */
+// Expo's Babel preset inlines this variable. The libraries that SWC transforms read it at run time.
+process.env.EXPO_OS = require('react-native').Platform.OS;
+
 jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/async-storage'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-community/datetimepicker', () => require('./doubles/datetimepicker'));
@@ -10,3 +12,4 @@ jest.mock('expo-crypto', () => ({ getRandomValues: (array) => require('node:cryp
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 // The app does not use it, but expo-router's testing library loads it, and Babel would transform its 300 files.
 jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
