@@ -6,6 +6,9 @@ import { switchSubscription } from './local-store.ts';
 
 export const DEMO_PASSWORD = 'cahier-demo';
 
+/** Shared by all demo accounts, since tests create hundreds and Argon2 is slow by design. */
+let demoPasswordHash: Promise<string> | undefined;
+
 export interface DemoAccount {
   /** A new, unique address if left out. */
   email?: string;
@@ -21,7 +24,8 @@ export async function addDemoAccount(services: Services, account: DemoAccount = 
   const existing = await findUser(db, email);
   if (existing) return existing;
 
-  const user = await createUser(db, { email, passwordHash: await hashPassword(DEMO_PASSWORD), createdAt: clock.now() });
+  demoPasswordHash ??= hashPassword(DEMO_PASSWORD);
+  const user = await createUser(db, { email, passwordHash: await demoPasswordHash, createdAt: clock.now() });
   if (!user) throw new Error(`${email} was added twice at once.`);
   if (isAuthor) await setAuthor(db, email, true);
   if (account.premium) await switchSubscription(services, user.id, 'monthly');

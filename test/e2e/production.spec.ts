@@ -4,7 +4,7 @@ import { buildTestServer, createDeployment, type Deployment } from '../../apps/s
 import { DEMO_PASSWORD } from '../../dev/server/demo-accounts.ts';
 import { generateServiceWorker } from '../../tools/web/service-worker.ts';
 import { field, markLessonRead, signIn, untilSynced } from '../support/account.ts';
-import { exportApp } from '../support/export-dev-app.ts';
+import { exportApp } from '../support/export-app.ts';
 import { test as base, expect } from '../support/fixtures.ts';
 import { hasUpdateWaiting, untilReadyForOffline, WITH_SERVICE_WORKER } from '../support/offline.ts';
 import { button, shown, startAsGuest } from '../support/study.ts';

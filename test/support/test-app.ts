@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { createDevServer } from '../../dev/server/dev-server.ts';
 import { loadCourse } from '../../dev/server/load-course.ts';
 import { createScratchDatabase } from '../../dev/server/postgres.ts';
-import { exportDevApp } from './export-dev-app.ts';
+import { exportDevApp } from './export-app.ts';
 
 /** The fixtures, and the few shipped chapters that journeys open. The content check covers the others. */
 const JOURNEY_CONTENT = ['test/content', 'content/seconde/2-vec', 'content/premiere/1-deriv', 'content/terminale/t-ln'];

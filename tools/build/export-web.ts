@@ -12,7 +12,6 @@ const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
 const MAX_WORKERS = 8;
 
 interface ExportOptions {
-  minify?: boolean;
   brotliQuality?: number;
 }
 
@@ -20,15 +19,10 @@ interface ExportOptions {
  * Exports an Expo project as the server serves it: calling the API at its own origin, with its service worker, and
  * with each file compressed beside it. Expo wants `output` to be inside the project.
  */
-export async function exportWeb(
-  project: string,
-  output: string,
-  { minify = true, brotliQuality }: ExportOptions = {},
-): Promise<void> {
+export async function exportWeb(project: string, output: string, { brotliQuality }: ExportOptions = {}): Promise<void> {
   const args = ['export', '--platform', 'web', '--output-dir', resolve(output)];
   // Metro's default leaves one core idle, which is half of a two-core computer.
   args.push('--max-workers', String(Math.min(availableParallelism(), MAX_WORKERS)));
-  if (!minify) args.push('--no-minify');
   await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
     cwd: project,
     env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: '' },

@@ -41,8 +41,7 @@ export async function exportApp(project: 'apps/mobile' | 'dev/mobile'): Promise<
   await removeOldExports(exportsDirectory);
   // Renamed once complete, so that an interrupted or simultaneous run never serves half an export.
   const partial = join(exportsDirectory, randomUUID());
-  // The dev app is never shipped, so it is not minified: its export takes half the time, and its stack traces are readable.
-  await exportWeb(project, partial, { minify: project === 'apps/mobile' });
+  await exportWeb(project, partial);
   if (!existsSync(directory)) await rename(partial, directory);
   return directory;
 }
