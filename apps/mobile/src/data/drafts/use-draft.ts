@@ -11,8 +11,8 @@ interface DraftHandle<Value> {
 }
 
 /**
- * Plain JSON that belongs to the present user on this device, and survives a restart. Raise `version` when its
- * shape changes: a draft of another version reads as none.
+ * Plain JSON that belongs to the present user on this device, and survives a restart. A draft of another
+ * `version` reads as none, so raising it needs a migration in `prepareStorage`.
  */
 export function useDraft<Value>(key: string, version = 1): DraftHandle<Value> {
   const { store } = useDevice();
