@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { signIn, untilSynced } from '../support/account.ts';
+import { signIn, signOut, untilSynced } from '../support/account.ts';
 import { submitAnswer, cachePagesAndGoOffline, solveDrill } from '../support/coach.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
@@ -123,6 +123,21 @@ test.describe('mock exams, offline', { tag: '@coach' }, () => {
 });
 
 test.describe('mock exams', { tag: '@coach' }, () => {
+  test('an unfinished paper keeps its answers through signing out and in', async ({ page, backend }) => {
+    const account = await backend.createAccount();
+    await signIn(page, account);
+    await button(page, 'Bac blanc').click();
+    await button(page, 'Commencer (4 h)').click();
+    await answerQuestion(page, 1, '0,2');
+    await expect(button(page, /Ta réponse.*0,2/)).toBeVisible();
+    await page.goto('/');
+    await signOut(page);
+
+    await signIn(page, account);
+    await button(page, 'Reprendre l’épreuve').click();
+    await expect(button(page, /Ta réponse.*0,2/)).toBeVisible();
+  });
+
   test('a single exercise lasts an hour, and giving up leaves no mark', async ({ page }) => {
     await startAsGuest(page);
     await button(page, 'Bac blanc').click();

@@ -22,11 +22,15 @@ function remember(store: DeviceStore, key: string, draft: Draft | null): void {
   store.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
 
+export async function readDraft(owner: string, key: string): Promise<Draft | undefined> {
+  return parseStored<Draft>(await inTurn(() => fileStore.read(fileOf(owner, key))));
+}
+
 export async function loadDraft(store: DeviceStore, key: string): Promise<void> {
   const { owner } = store.getState().replica;
-  const text = await inTurn(() => fileStore.read(fileOf(owner, key))).catch(() => undefined);
+  const draft = await readDraft(owner, key).catch(() => undefined);
   const { replica, drafts } = store.getState();
-  if (replica.owner === owner && drafts[key] === undefined) remember(store, key, parseStored<Draft>(text) ?? null);
+  if (replica.owner === owner && drafts[key] === undefined) remember(store, key, draft ?? null);
 }
 
 /** Shows at once, since typing cannot wait for the disk. Null removes the draft. */
@@ -50,18 +54,23 @@ export function hasDrafts(owner: string, keyPrefix: string): Promise<boolean> {
   return inTurn(async () => (await filesOf(owner)).some((file) => file.startsWith(fileOf(owner, keyPrefix))));
 }
 
+/** Where both owners have a draft with the same key, each keeps their own. */
 export function moveDrafts(from: string, to: string): Promise<void> {
   return inTurn(async () => {
+    const existingFiles = await filesOf(to);
     for (const file of await filesOf(from)) {
+      const targetFile = file.replace(prefixOf(from), prefixOf(to));
+      if (existingFiles.includes(targetFile)) continue;
       const text = await fileStore.read(file);
-      if (text) await fileStore.write(file.replace(prefixOf(from), prefixOf(to)), text);
+      if (text) await fileStore.write(targetFile, text);
       await fileStore.remove(file);
     }
   });
 }
 
-export function forgetDrafts(owner: string): Promise<void> {
+export function forgetDrafts(owner: string, keptKeyPrefixes: string[] = []): Promise<void> {
+  const isKept = (file: string) => keptKeyPrefixes.some((keyPrefix) => file.startsWith(fileOf(owner, keyPrefix)));
   return inTurn(async () => {
-    for (const file of await filesOf(owner)) await fileStore.remove(file);
+    for (const file of await filesOf(owner)) if (!isKept(file)) await fileStore.remove(file);
   });
 }

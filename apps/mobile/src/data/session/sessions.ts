@@ -6,6 +6,7 @@ import { createApiClient } from '../api/api-client';
 import type { Clock } from '../clock';
 import { announce, type DeviceStore } from '../device-state';
 import { forgetDrafts } from '../drafts/drafts';
+import { forgetDraftsOnSignOut } from '../drafts/kept-drafts';
 import { forgetEntitlement } from '../entitlement/entitlement-cache';
 import { switchReminders } from '../reminders/reminder-switch';
 import { syncOver } from '../sync/sync-runner';
@@ -18,12 +19,24 @@ export interface Sessions {
   restore: () => Promise<void>;
   /** Resolves once the account's records are pulled, or could not be, so that the next screen knows its grade. */
   signIn: (session: Session, options: { mergeGuest: boolean }) => Promise<void>;
-  /** Works offline. Only unsent writes stay on the device: sync and warn about them first. */
+  /** Works offline. Unsent writes, an unfinished exam and unsaved console text stay on the device: warn about them first. */
   signOut: () => Promise<void>;
   /** For an account that was deleted: signs out and keeps nothing. */
   wipe: () => Promise<void>;
   /** Fetches a token with the present author flag. If that fails, the old one goes on serving. */
   renew: () => Promise<void>;
+}
+
+type ForgetWork = (userId: string) => Promise<void>;
+
+async function forgetOnSignOut(userId: string): Promise<void> {
+  await forgetSentWork(keyValueStore, userId);
+  await forgetDraftsOnSignOut(userId);
+}
+
+async function forgetOnDeletion(userId: string): Promise<void> {
+  await forgetAllWork(keyValueStore, userId);
+  await forgetDrafts(userId);
 }
 
 export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock): Sessions {
@@ -44,7 +57,7 @@ export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock)
       if (owner !== current) return;
       store.setState(sessionState(owner));
       announce(store, reason === 'deleted' ? 'accountDeleted' : 'sessionExpired');
-      if (reason === 'deleted') void inTurn(() => leave(owner, forgetAllWork));
+      if (reason === 'deleted') void inTurn(() => leave(owner, forgetOnDeletion));
     },
   };
 
@@ -68,14 +81,13 @@ export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock)
     return finishGuestMerge(replica).catch(() => announce(store, 'saveFailed'));
   }
 
-  async function forget(userId: string, forgetWork: typeof forgetAllWork): Promise<void> {
+  async function forget(userId: string, forgetWork: ForgetWork): Promise<void> {
     await switchReminders(store, 'off');
-    await forgetWork(keyValueStore, userId);
     await forgetEntitlement(userId);
-    await forgetDrafts(userId);
+    await forgetWork(userId);
   }
 
-  async function leave(owner: Owner | undefined, forgetWork: typeof forgetAllWork): Promise<void> {
+  async function leave(owner: Owner | undefined, forgetWork: ForgetWork): Promise<void> {
     if (!owner?.session) return;
     if (owner === current) {
       await removeSession();
@@ -91,12 +103,12 @@ export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock)
     await (mergeGuest ? planGuestMerge(session.user.id) : cancelGuestMerge());
     await writeSession(session);
     await enter(session, { pullFirst: true });
-    if (previous && previous !== session.user.id) await forget(previous, forgetSentWork);
+    if (previous && previous !== session.user.id) await forget(previous, forgetOnSignOut);
   }
 
   async function signOut(): Promise<void> {
     const token = current?.session?.token;
-    await leave(current, forgetSentWork);
+    await leave(current, forgetOnSignOut);
     if (!token) return;
     // Offline, the server's session is left to expire: its token is gone from the device either way.
     const farewell = createApiClient({ apiUrl, token: () => token });
@@ -120,7 +132,7 @@ export function createSessions(store: DeviceStore, apiUrl: string, clock: Clock)
     restore: () => inTurn(async () => enter(await readSession())),
     signIn: (session, { mergeGuest }) => inTurn(() => signIn(session, mergeGuest)),
     signOut: () => inTurn(signOut),
-    wipe: () => inTurn(() => leave(current, forgetAllWork)),
+    wipe: () => inTurn(() => leave(current, forgetOnDeletion)),
     renew: () => renew().catch(() => undefined),
   };
 }

@@ -37,8 +37,8 @@ export const accountStrings = defineStrings({
     signOutSafe: 'Ton travail est sauvegardé sur ton compte. Les rappels de cet appareil s’arrêtent.',
     signOutUnsent: (count: number) =>
       `Il reste ${countFr(count, 'modification')} à sauvegarder. Ce travail attendra sur cet appareil que tu t’y reconnectes\u00A0: d’ici là, tu ne le verras pas ailleurs.`,
-    signOutExam: 'Ton bac blanc en cours n’est que sur cet appareil\u00A0: ta copie sera effacée.',
-    signOutEdits: 'Les modifications non enregistrées dans la console seront effacées.',
+    signOutExam: 'Ton bac blanc en cours n’est que sur cet appareil\u00A0: reconnecte-toi ici pour retrouver ta copie.',
+    signOutEdits: 'Les modifications non enregistrées dans la console t’attendront sur cet appareil.',
     signOutAnyway: 'Me déconnecter quand même',
     delete: 'Supprimer mon compte',
     deleteWhat: (email?: string) =>
@@ -88,8 +88,8 @@ export const accountStrings = defineStrings({
     signOutSafe: 'Your work is backed up in your account. Reminders on this device will stop.',
     signOutUnsent: (count) =>
       `${countEn(count, 'change')} still to back up. That work will wait on this device until you sign in here again. Until then, you won’t see it anywhere else.`,
-    signOutExam: 'Your mock exam in progress is only on this device: your answers will be erased.',
-    signOutEdits: 'Unsaved changes in the console will be erased.',
+    signOutExam: 'Your mock exam in progress is only on this device: sign in here again to get your answers back.',
+    signOutEdits: 'Unsaved changes in the console will wait for you on this device.',
     signOutAnyway: 'Sign out anyway',
     delete: 'Delete my account',
     deleteWhat: (email) =>

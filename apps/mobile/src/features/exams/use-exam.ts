@@ -2,6 +2,7 @@ import { canOpen } from '@cahier/core/content/access';
 import { exercisesOf, type FrozenPaper, freezePaper, type Paper, thawPaper } from '@cahier/core/exams/paper';
 import { SITTING_FORMAT, type Sitting, startSitting } from '@cahier/core/exams/sitting';
 import { useMemo } from 'react';
+import { EXAM_KEY_PREFIX } from '../../data/drafts/kept-drafts';
 import { useDraft } from '../../data/drafts/use-draft';
 import { useTier } from '../../data/entitlement/use-tier';
 import { useNow } from '../../data/use-today';
@@ -20,7 +21,7 @@ export function useExam(): { loaded: boolean; exam: Exam | undefined; start: (pa
   const now = useNow();
   const tier = useTier();
   const work = useStoredSitting();
-  const frozen = useDraft<{ sittingId: string; paper: FrozenPaper }>('exam/paper', SITTING_FORMAT);
+  const frozen = useDraft<{ sittingId: string; paper: FrozenPaper }>(`${EXAM_KEY_PREFIX}paper`, SITTING_FORMAT);
   const paper = useMemo(() => frozen.draft && thawPaper(frozen.draft.paper), [frozen.draft]);
   const sitting = work.draft?.id === frozen.draft?.sittingId ? work.draft : undefined;
 
