@@ -19,7 +19,7 @@ function bundleWorker(): string {
 }
 
 /** Bundles the worker at most once. The path is in the environment, so that child processes reuse it. */
-export function ensureWorkerBundle(): string {
+function ensureWorkerBundle(): string {
   process.env.COMPILER_WORKER_BUNDLE ??= bundleWorker();
   return process.env.COMPILER_WORKER_BUNDLE;
 }

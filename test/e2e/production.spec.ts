@@ -1,6 +1,7 @@
 import { appendFile, cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { buildTestServer, createDeployment, type Deployment } from '../../apps/server/test/deployment.ts';
+import { buildTestServer } from '../../apps/server/test/build-test-server.ts';
+import { createDeployment, type Deployment } from '../../apps/server/test/deployment.ts';
 import { DEMO_PASSWORD } from '../../dev/server/demo-accounts.ts';
 import { generateServiceWorker } from '../../tools/web/service-worker.ts';
 import { field, markLessonRead, signIn, untilSynced } from '../support/account.ts';

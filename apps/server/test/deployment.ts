@@ -1,25 +1,10 @@
-import { mkdir, mkdtemp } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
 import { addDemoAccount, type DemoAccount } from '../../../dev/server/demo-accounts.ts';
 import { createScratchDatabase } from '../../../dev/server/postgres.ts';
-import { bundleCourse } from '../../../tools/build/bundle-course.ts';
-import { bundleServer } from '../../../tools/build/bundle-server.ts';
 import { createSessions } from '../src/accounts/sessions.ts';
 import { systemClock } from '../src/clock.ts';
 import { type ServerProcess, spawnServer } from './server-process.ts';
 
-export const BUILD_TIMEOUT_MS = 180_000;
 const SESSION_SECRET = 'a secret that only the tests use';
-
-/** The production server with one fixture chapter and no web app. It is inside the project, to find node_modules. */
-export async function buildTestServer() {
-  await mkdir('.cache', { recursive: true });
-  const directory = await mkdtemp(resolve('.cache/build-'));
-  await bundleServer(directory);
-  await bundleCourse('test/content/terminale/t-demo', directory, { threads: 1 });
-  await mkdir(join(directory, 'web'));
-  return directory;
-}
 
 /** Has the shape of `TestServer.request`, so that the same API clients work over HTTP. */
 function createRequester(url: string) {

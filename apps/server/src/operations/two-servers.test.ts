@@ -1,10 +1,9 @@
-import { rm } from 'node:fs/promises';
 import { synchronise } from '@cahier/core/sync/synchronise';
 import { TUTOR_LIMITS } from '@cahier/core/tutor/limits';
 import { createMemoryDevice } from '../../../../packages/core/test/memory-device.ts';
 import { mark } from '../../../../packages/core/test/study-fixtures.ts';
 import { startAuthoring } from '../../test/author.ts';
-import { BUILD_TIMEOUT_MS, buildTestServer, createDeployment } from '../../test/deployment.ts';
+import { createDeployment } from '../../test/deployment.ts';
 import { buildModelEnvironment, useFakeModelServer } from '../../test/fake-model-server.ts';
 import { syncClient } from '../../test/sync-client.ts';
 import { LIMITS } from '../accounts/limits.ts';
@@ -13,11 +12,11 @@ const model = useFakeModelServer();
 let deployment, servers;
 
 beforeAll(async () => {
-  deployment = await createDeployment(await buildTestServer());
+  deployment = await createDeployment(process.env.TEST_SERVER_BUILD);
   servers = await Promise.all([1, 2].map(() => deployment.startServer(buildModelEnvironment(model.baseUrl))));
-}, BUILD_TIMEOUT_MS);
+});
 
-afterAll(() => Promise.all([deployment.destroy(), rm(deployment.buildDirectory, { recursive: true })]));
+afterAll(() => deployment.destroy());
 
 /** Sends `requestCount` simultaneous requests, half to each server, and counts the replies by status. */
 async function countStatuses(requestCount: number, path: string, options: object) {
