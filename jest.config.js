@@ -5,18 +5,11 @@ const MAX_WORKERS = 6;
 
 const SWC_OPTIONS = { target: 'es2022', transform: { react: { runtime: 'automatic' } } };
 const SWC = ['@swc/jest', { jsc: SWC_OPTIONS }];
-const SWC_WITH_JSX = ['@swc/jest', { jsc: { ...SWC_OPTIONS, parser: { syntax: 'ecmascript', jsx: true } } }];
+const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true };
+const SWC_WITH_FLOW = ['@swc/jest', { jsc: { ...SWC_OPTIONS, parser: FLOW_PARSER } }];
 
 /** Each read of a global otherwise crosses the sandbox's proxy, which makes numeric code several times slower. */
 const sandboxInjectedGlobals = ['Math', 'Number', 'Object', 'Array'];
-
-/** Large libraries in plain JavaScript and JSX. */
-const LIBRARIES_WITHOUT_FLOW = [
-  'expo-router/build',
-  'react-native-screens/lib',
-  'react-native-svg/lib',
-  'react-native/Libraries/Renderer/implementations',
-];
 
 const onNode = (displayName, roots) => ({
   displayName,
@@ -40,19 +33,8 @@ const onPhone = (platform, testMatch) => ({
   rootDir: 'apps/mobile',
   testMatch,
   sandboxInjectedGlobals,
-  transform: {
-    // SWC is much faster than Babel, which is left with React Native's Flow sources and the small libraries.
-    '^(?!.*node_modules).+\\.tsx?$': SWC,
-    [`/node_modules/(${LIBRARIES_WITHOUT_FLOW.join('|')})/.+\\.js$`]: SWC_WITH_JSX,
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'jest', platform },
-      },
-    ],
-  },
+  // Several times faster than the preset's Babel. The journeys and the exported bundles go through Babel.
+  transform: { '\\.tsx?$': SWC, '\\.jsx?$': SWC_WITH_FLOW },
   // The builds that these offer to phones are ES modules, which Jest cannot load.
   moduleNameMapper: {
     '^lucide-react-native/(.*)': '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/$1.js',
