@@ -4,6 +4,9 @@ import { chromiumOptions } from './test/support/chromium.ts';
 /** An app that is already running. Without one, Playwright starts the server below and sets this for its workers. */
 const appUrl = process.env.E2E_APP_URL;
 
+/** A journey's pages last a few seconds, so V8's optimising compilers cost more CPU than they save. */
+const NO_OPTIMISING_COMPILERS = '--js-flags=--no-maglev,--no-turbofan';
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -18,7 +21,7 @@ export default defineConfig({
     locale: 'fr-FR',
     timezoneId: 'Europe/Paris',
     viewport: { width: 390, height: 844 },
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions([NO_OPTIMISING_COMPILERS]),
     // Request interception misses requests while a service worker claims the page. See WITH_SERVICE_WORKER.
     serviceWorkers: 'block',
     actionTimeout: 15_000,

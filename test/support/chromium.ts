@@ -33,13 +33,14 @@ function findChromium(): string {
 }
 
 /** The computer's own Chromium, in which no host but this computer resolves. */
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
       `--disable-features=${DISABLED_FEATURES.join()}`,
+      ...extraArgs,
     ],
   };
 }
