@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { runInNewContext } from 'node:vm';
 
 type Action = 'reset' | 'execute' | 'evaluate';
@@ -12,7 +13,8 @@ let interpreter: Promise<Perform> | undefined;
 
 async function startInterpreter(): Promise<Perform> {
   const { loadPyodide } = await import('pyodide');
-  const pyodide = await loadPyodide();
+  // By default Pyodide finds its files from a stack trace, which source maps rewrite.
+  const pyodide = await loadPyodide({ indexURL: fileURLToPath(new URL('.', import.meta.resolve('pyodide'))) });
   return pyodide.runPython(await readFile(new URL('session.py', import.meta.url), 'utf8')) as Perform;
 }
 
