@@ -47,8 +47,8 @@ test("a slider redraws the curve in the theme's ink, and speaks its values", () 
   expect(pathsIn(themes.dark.colors.ink)).not.toEqual(before);
 });
 
-test('a blank shows its name, or else shows and speaks what the student typed', () => {
+test('a blank shows its name, and shows and speaks what the student typed', () => {
   render(<FigureView {...fenced('arbre', 'A : [[a]]', 'B : [[b]]')} blanks={{ a: { text: '0,4', state: 'right' } }} />);
-  expect(screen.UNSAFE_getAllByType(Text).map(({ props }) => props.children)).toEqual(['0,4', 'b']);
+  expect(screen.UNSAFE_getAllByType(Text).map(({ props }) => props.children)).toEqual(['a', '0,4', 'b']);
   expect(screen.getByLabelText(/case a : 0,4/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { formulaPath, UNITS_PER_EM } from '@cahier/richtext/formula-path';
 import type { ReactNode } from 'react';
 import { G, Path, Text } from 'react-native-svg';
 import { fonts } from '../theme';
-import { BLANK_COLORS } from './blanks';
+import { BLANK_COLORS, BLANK_NAME_SCALE } from './blanks';
 import type { Look } from './look';
 import { useTypeset } from './use-compiler';
 
@@ -11,6 +11,8 @@ import { useTypeset } from './use-compiler';
 const BASELINE_OFFSET_EM = 0.35;
 /** The share of the box's width and height that a formula may fill. */
 const MAX_FILL = 0.86;
+const NAME_INSET_EM = 0.25;
+const LETTER_WIDTH_EM = 0.5;
 
 interface Props {
   box: BlankBox;
@@ -19,8 +21,32 @@ interface Props {
   look: Look;
 }
 
-/** SVG content of a blank: its typeset value, or its name. The box has a fixed size, so a long value is scaled down. */
-export function BlankContent({ box: { name, x, y, width, height }, fontSize, look }: Props): ReactNode {
+/** SVG content of a blank. Once it is filled, its name moves to the top left corner. */
+export function BlankContent({ box, fontSize, look }: Props): ReactNode {
+  const { text, state } = look.blanks?.[box.name] ?? {};
+  if (!text) return <CentredContent box={box} fontSize={fontSize} look={look} />;
+
+  const nameSize = fontSize * BLANK_NAME_SCALE;
+  const nameWidth = Math.min(box.width / 2, nameSize * (NAME_INSET_EM + LETTER_WIDTH_EM * box.name.length));
+  const valueBox = { ...box, x: box.x + nameWidth, width: box.width - nameWidth };
+  return (
+    <>
+      <Text
+        x={box.x + NAME_INSET_EM * nameSize}
+        y={box.y + nameSize}
+        fontFamily={fonts.italic}
+        fontSize={nameSize}
+        fill={look.colors[BLANK_COLORS[state ?? 'idle'].text]}
+      >
+        {box.name}
+      </Text>
+      <CentredContent box={valueBox} fontSize={fontSize} look={look} />
+    </>
+  );
+}
+
+/** The typeset value, or else the text or the name. The box has a fixed size, so a long value is scaled down. */
+function CentredContent({ box: { name, x, y, width, height }, fontSize, look }: Props): ReactNode {
   const { text, tex, state } = look.blanks?.[name] ?? {};
   const color = look.colors[BLANK_COLORS[state ?? 'idle'].text];
   const result = useTypeset(tex);

@@ -4,14 +4,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../icon';
 import { fonts, radius, space } from '../theme';
-import { BLANK_COLORS } from './blanks';
+import { BLANK_COLORS, BLANK_NAME_SCALE } from './blanks';
 import { FormulaDrawing } from './formula-drawing';
 import type { Look } from './look';
 import { useTypeset } from './use-compiler';
 
 export const BLANK_WIDTH_EM = 2.4;
+/** The width that a filled blank adds to its value: its name, its padding and its icon. */
+export const BLANK_MARGINS_EM = 2.2;
 
-/** A box that shows its name until the student fills it in. */
+/** A box that shows its name, which shrinks into a corner once the student fills it in. */
 export function BlankView({ name, look }: { name: string; look: Look }): ReactNode {
   const { colors, fontSize } = look;
   const { text, tex, state } = look.blanks?.[name] ?? {};
@@ -24,6 +26,14 @@ export function BlankView({ name, look }: { name: string; look: Look }): ReactNo
   };
   return (
     <View style={[styles.box, box, !text && !state && styles.empty]}>
+      {text ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.name, { fontSize: fontSize * BLANK_NAME_SCALE, color: colors[tone.text] }]}
+        >
+          {name}
+        </Text>
+      ) : null}
       {result?.ok ? (
         <FormulaDrawing pieces={result.formula.pieces} look={{ ...look, glyphs: result.glyphs, color: tone.text }} />
       ) : (
@@ -57,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   empty: { borderStyle: 'dashed' },
+  name: { alignSelf: 'flex-start', marginRight: 2, fontFamily: fonts.italic },
   text: { flexShrink: 1 },
 });

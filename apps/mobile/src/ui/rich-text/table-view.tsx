@@ -2,7 +2,7 @@ import type { Block, Inline } from '@cahier/richtext/document';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fonts, radius, space } from '../theme';
-import { BLANK_WIDTH_EM } from './blank-view';
+import { BLANK_MARGINS_EM, BLANK_WIDTH_EM } from './blank-view';
 import { InlineText } from './inline-text';
 import { type Look, pixelsPerUnit } from './look';
 import { SideScroll } from './side-scroll';
@@ -89,7 +89,7 @@ function widthOf(part: Part, look: Look): number {
     case 'blank':
       return Math.max(
         BLANK_WIDTH_EM * look.fontSize,
-        textWidthOf(look.blanks?.[part.name]?.text ?? '', look) + 1.6 * look.fontSize,
+        textWidthOf(look.blanks?.[part.name]?.text ?? '', look) + BLANK_MARGINS_EM * look.fontSize,
       );
     case 'break':
       return 0;
