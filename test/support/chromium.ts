@@ -1,7 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-/** The headless shell comes first: it has no browser UI, and takes a third less CPU. */
+/** The headless shell comes first: it has no browser UI to draw. */
 const COMMANDS = [
   'chromium-headless-shell',
   'chromium',
