@@ -69,8 +69,15 @@ export function layOut(tex: string, display: boolean): Box {
   return output.root;
 }
 
+// Bounded by the font. `elementById` is a linear search.
+const pathById = new Map<string, string>();
+
 /** The path that a `<use>` element refers to. */
 export function glyphPath(id: string): string {
-  const definition = adaptor.elementById(output.fontCache.getCache(), id);
-  return String(definition.attributes.d);
+  let path = pathById.get(id);
+  if (path === undefined) {
+    path = String(adaptor.elementById(output.fontCache.getCache(), id).attributes.d);
+    pathById.set(id, path);
+  }
+  return path;
 }
