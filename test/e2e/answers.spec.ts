@@ -1,3 +1,4 @@
+import { waitForDraftWrites } from '../support/drafts.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { tapAnswer } from '../support/keypad.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
@@ -29,6 +30,7 @@ test.describe('with no connection', { tag: '@answers' }, () => {
     await expect(page.getByRole('textbox', { name: /x>$/ })).toBeVisible();
     await tapAnswer(page, '- ln 5 fraction 2');
     await expect(shown(page, 'Exercice réussi')).toBeVisible();
+    await waitForDraftWrites(page);
     await page.reload();
     await expect(page.getByRole('img', { name: /^Ligne fausse/ })).toBeVisible();
   });

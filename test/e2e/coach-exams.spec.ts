@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { signIn, signOut, untilSynced } from '../support/account.ts';
 import { submitAnswer, cachePagesAndGoOffline, solveDrill } from '../support/coach.ts';
+import { waitForDraftWrites } from '../support/drafts.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
 import { WITH_SERVICE_WORKER } from '../support/offline.ts';
@@ -101,12 +102,14 @@ test.describe('mock exams, offline', { tag: '@coach' }, () => {
     await answerQuestion(page, 1, first.answer);
     await expect(button(page, `Ta réponse : ${first.answer}`)).toBeVisible();
     await expectNoSidewaysScroll(page);
+    await waitForDraftWrites(page);
     await page.reload();
     await answerQuestion(page, 2, second.answer);
     await button(page, /^Suite/).click();
     await answerQuestion(page, 1, 7);
     await expect(button(page, 'Ta réponse : 7')).toBeVisible();
 
+    await waitForDraftWrites(page);
     await page.clock.setSystemTime(Date.now() + 3 * HOUR_MS);
     await page.goto('/');
     await button(page, 'Reprendre l’épreuve').click();
@@ -130,6 +133,7 @@ test.describe('mock exams', { tag: '@coach' }, () => {
     await button(page, 'Commencer (4 h)').click();
     await answerQuestion(page, 1, '0,2');
     await expect(button(page, /Ta réponse.*0,2/)).toBeVisible();
+    await waitForDraftWrites(page);
     await page.goto('/');
     await signOut(page);
 

@@ -7,6 +7,7 @@ import {
   playSession,
   solveDrill,
 } from '../support/coach.ts';
+import { waitForDraftWrites } from '../support/drafts.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { expectNoSidewaysScroll } from '../support/layout.ts';
 import { WITH_SERVICE_WORKER } from '../support/offline.ts';
@@ -116,6 +117,7 @@ test.describe('the coach, offline and with no account', { tag: '@coach' }, () =>
     await button(page, '1 erreur à refaire').click();
     await button(page, 'Un milieu').click();
     const { answer } = await solveDrill(page.getByRole('main'));
+    await waitForDraftWrites(page);
     await page.reload();
     await submitAnswer(page, answer);
     await button(page, 'Continuer').click();
